@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+const commaSeparatedListSchema = z
+  .string()
+  .default('')
+  .transform((text) =>
+    text
+      .split(',')
+      .map((item) => item.trim())
+      .filter(Boolean),
+  );
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^mysql$/ }),
+  AUTH_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  EMAIL_FROM: z.string().min(3),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }),
+
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  CORS_ORIGINS: commaSeparatedListSchema,
+  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
+
+  HOURLY_SIGN_IN_LIMIT_PER_EMAIL: positiveIntegerSchema.default(8),
+  HOURLY_SIGN_IN_LIMIT_PER_IP: positiveIntegerSchema.default(1000),
+
+  AI_BASE_URL: z.url({ protocol: /^https?$/ }).optional(),
+  AI_API_KEY: z.string().optional(),
+  AI_CHAT_MODEL: z.string().default('default'),
+  AI_TRANSCRIPTION_MODEL: z.string().default('default'),
+
+  STUN_URLS: commaSeparatedListSchema,
+  TURN_URLS: commaSeparatedListSchema,
+  TURN_SECRET: z.string().optional(),
+
+  APPLE_APP_IDS: commaSeparatedListSchema,
+  ANDROID_PACKAGE_NAME: z.string().default('app.evenday'),
+  ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema,
+});
+
+export type Config = z.output<typeof configSchema>;
+
+/** A failure that the operator fixes in the environment. Entry points print its message without a stack. */
+export class StartupError extends Error {}
+
+export function parseConfig(environment: Record<string, string | undefined>): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

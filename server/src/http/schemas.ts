@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { EMAIL_PATTERN, LANGUAGES, MAX_EMAIL_LENGTH } from '@domain/profile';
+
+export const idSchema = z.guid();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** An instant in a request. Responses use `z.date()`, which is documented and serialized in the same format. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .refine(
+    (date) => date.getUTCFullYear() >= 1970 && date.getUTCFullYear() < 3000,
+    'Year must be from 1970 to 2999',
+  );
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, { abort: true })
+  .refine((text) => EMAIL_PATTERN.test(text), 'Invalid e-mail address')
+  .meta({ format: 'email' });
+
+export const languageSchema = z.enum(LANGUAGES);
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone');
+
+/** Text that may be absent, null or blank, all of which parse to null. */
+export function createOptionalTextSchema(
+  maxLength: number,
+): z.ZodType<string | null, string | null | undefined> {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .nullish()
+    .transform((text) => (text === '' ? null : (text ?? null)));
+}

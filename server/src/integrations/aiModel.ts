@@ -1,0 +1,19 @@
+import type { Language } from '@domain/profile';
+
+export interface AudioRecording {
+  data: Buffer;
+  /** Container format, such as `m4a`. */
+  fileExtension: string;
+  language: Language;
+}
+
+export interface ChatMessage {
+  role: 'system' | 'user' | 'assistant';
+  text: string;
+}
+
+/** A method is absent when the model does not offer that capability. */
+export interface AiModel {
+  transcribeAudio?: (recording: AudioRecording) => Promise<string>;
+  generateReply?: (messages: ChatMessage[]) => Promise<string>;
+}

@@ -1,0 +1,16 @@
+import { authModule } from './auth/routes';
+import { drugsModule } from './drugs/routes';
+import { healthModule } from './health/routes';
+import { notificationsModule } from './notifications/routes';
+import { profileModule } from './profile/routes';
+import type { ServerModule } from './serverModule';
+import { syncModule } from './sync/routes';
+
+export const serverModules: ServerModule[] = [
+  authModule,
+  drugsModule,
+  healthModule,
+  notificationsModule,
+  profileModule,
+  syncModule,
+];

@@ -1,0 +1,92 @@
+import {
+  EARLIEST_RECORD_TIME_MS,
+  normalizeEntryValue,
+  SERVER_FUTURE_TOLERANCE_MS,
+  UNITS_BY_ENTRY_TYPE,
+} from '@domain/entries';
+import { identifyInsulin } from '@domain/insulins';
+import type { CollectionName } from '@domain/sync';
+import type { QueryExecutor, Transaction } from '../../database/client';
+import { entries, moodLogs, reminders } from '../../database/schema/records';
+import {
+  entryFieldsSchema,
+  moodLogFieldsSchema,
+  reminderFieldsSchema,
+  type Entry,
+  type MoodLog,
+  type Reminder,
+} from './recordSchemas';
+import {
+  buildUpsertConfig,
+  matchRevisionRange,
+  type RevisionRange,
+  type SyncedTable,
+  type VersionColumns,
+} from './repository';
+import type { RejectionCode } from './schemas';
+
+/** What differs between the record kinds that `POST /sync` carries. */
+export interface Collection<Fields extends object> {
+  name: CollectionName;
+  table: SyncedTable;
+  parseFields: (record: unknown, now: Date) => Fields | RejectionCode;
+  upsertRows: (transaction: Transaction, rows: (Fields & VersionColumns)[]) => Promise<unknown>;
+  selectRows: (executor: QueryExecutor, range: RevisionRange) => Promise<(Fields & VersionColumns)[]>;
+}
+
+type FieldsOf<SyncedRecord> = Omit<SyncedRecord, 'id' | 'updatedAt'>;
+
+function isPlausibleTime(occurredAt: Date, now: Date): boolean {
+  const timeMs = occurredAt.getTime();
+  return timeMs >= EARLIEST_RECORD_TIME_MS && timeMs <= now.getTime() + SERVER_FUTURE_TOLERANCE_MS;
+}
+
+export const entryCollection: Collection<FieldsOf<Entry>> = {
+  name: 'entries',
+  table: entries,
+  parseFields(record, now) {
+    const fields = entryFieldsSchema.safeParse(record).data;
+    if (!fields || !UNITS_BY_ENTRY_TYPE[fields.type].includes(fields.unit)) return 'invalid_record';
+    if (fields.type === 'medication' && !fields.medicationName) return 'invalid_record';
+    const value = normalizeEntryValue(fields.value, fields.unit);
+    if (value === null) return 'value_out_of_range';
+    if (!isPlausibleTime(fields.occurredAt, now)) return 'time_out_of_range';
+
+    const insulinFields =
+      fields.type === 'insulin'
+        ? identifyInsulin(fields.insulinName, fields.rxcui)
+        : { insulinActionClass: null };
+    return { ...fields, ...insulinFields, value, createdAt: fields.createdAt ?? now };
+  },
+  upsertRows: (transaction, rows) =>
+    transaction.insert(entries).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(entries, rows)),
+  selectRows: (executor, range) =>
+    executor
+      .select()
+      .from(entries, { forceIndex: 'entries_revision' })
+      .where(matchRevisionRange(entries, range)),
+};
+
+export const moodLogCollection: Collection<FieldsOf<MoodLog>> = {
+  name: 'moodLogs',
+  table: moodLogs,
+  parseFields(record, now) {
+    const fields = moodLogFieldsSchema.safeParse(record).data;
+    if (!fields) return 'invalid_record';
+    return isPlausibleTime(fields.occurredAt, now) ? fields : 'time_out_of_range';
+  },
+  upsertRows: (transaction, rows) =>
+    transaction.insert(moodLogs).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(moodLogs, rows)),
+  selectRows: (executor, range) =>
+    executor.select().from(moodLogs).where(matchRevisionRange(moodLogs, range)),
+};
+
+export const reminderCollection: Collection<FieldsOf<Reminder>> = {
+  name: 'reminders',
+  table: reminders,
+  parseFields: (record) => reminderFieldsSchema.safeParse(record).data ?? 'invalid_record',
+  upsertRows: (transaction, rows) =>
+    transaction.insert(reminders).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(reminders, rows)),
+  selectRows: (executor, range) =>
+    executor.select().from(reminders).where(matchRevisionRange(reminders, range)),
+};

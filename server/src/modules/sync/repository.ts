@@ -1,0 +1,176 @@
+import { and, eq, getTableColumns, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import type { CollectionName } from '@domain/sync';
+import type { QueryExecutor, Transaction } from '../../database/client';
+import {
+  supersededVersions,
+  tombstones,
+  type entries,
+  type moodLogs,
+  type reminders,
+} from '../../database/schema/records';
+import { patientProfiles } from '../../database/schema/users';
+import { ApiError } from '../../http/errors';
+
+export type SyncedTable = typeof entries | typeof moodLogs | typeof reminders;
+export type VersionColumns = Omit<typeof tombstones.$inferSelect, 'collection'>;
+export type StoredVersion = Pick<VersionColumns, 'id' | 'updatedAt' | 'clientUpdatedAt'>;
+
+interface CollectionTable {
+  name: CollectionName;
+  table: SyncedTable;
+}
+
+export interface RevisionRange {
+  patientId: string;
+  afterRevision: number;
+  throughRevision: number;
+}
+
+/** Serializes the patient's writes until the transaction ends, so that revisions commit in ascending order. */
+export async function lockSyncRevision(transaction: Transaction, patientId: string): Promise<number> {
+  const [profile] = await transaction
+    .select({ syncRevision: patientProfiles.syncRevision })
+    .from(patientProfiles)
+    .where(eq(patientProfiles.userId, patientId))
+    .for('update');
+  if (!profile) throw new ApiError('account_deleted', 'The account was deleted');
+  return profile.syncRevision;
+}
+
+export async function saveSyncRevision(
+  transaction: Transaction,
+  patientId: string,
+  syncRevision: number,
+): Promise<void> {
+  await transaction
+    .update(patientProfiles)
+    .set({ syncRevision })
+    .where(eq(patientProfiles.userId, patientId));
+}
+
+export function matchRevisionRange(
+  table: SyncedTable | typeof tombstones,
+  range: RevisionRange,
+): SQL | undefined {
+  return and(
+    eq(table.patientId, range.patientId),
+    gt(table.revision, range.afterRevision),
+    lte(table.revision, range.throughRevision),
+  );
+}
+
+function matchRecords(
+  table: SyncedTable | typeof tombstones | typeof supersededVersions,
+  patientId: string,
+  ids: string[],
+): SQL | undefined {
+  return and(eq(table.patientId, patientId), inArray(table.id, ids));
+}
+
+function matchTombstones(collection: CollectionName, patientId: string, ids: string[]): SQL | undefined {
+  return and(eq(tombstones.collection, collection), matchRecords(tombstones, patientId, ids));
+}
+
+/** Updates the columns that `rows` contain. VALUES() is the one syntax that MySQL and MariaDB share. */
+export function buildUpsertConfig(
+  table: SyncedTable | typeof tombstones,
+  [firstRow = {}]: object[],
+): { set: Record<string, SQL> } {
+  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in firstRow);
+  return { set: Object.fromEntries(columns.map(([key, column]) => [key, sql`values(${column})`])) };
+}
+
+/** Returns the current version of each of `ids` that exists, as a record or as a tombstone. */
+export function selectStoredVersions(
+  transaction: Transaction,
+  { name, table }: CollectionTable,
+  patientId: string,
+  ids: string[],
+): Promise<StoredVersion[]> {
+  const tombstoneVersions = transaction
+    .select({
+      id: tombstones.id,
+      updatedAt: tombstones.updatedAt,
+      clientUpdatedAt: tombstones.clientUpdatedAt,
+    })
+    .from(tombstones)
+    .where(matchTombstones(name, patientId, ids));
+  return transaction
+    .select({ id: table.id, updatedAt: table.updatedAt, clientUpdatedAt: table.clientUpdatedAt })
+    .from(table)
+    .where(matchRecords(table, patientId, ids))
+    .unionAll(tombstoneVersions);
+}
+
+export async function selectSupersededVersions(
+  transaction: Transaction,
+  patientId: string,
+  ids: string[],
+): Promise<(typeof supersededVersions.$inferSelect)[]> {
+  if (ids.length === 0) return [];
+  return transaction
+    .select()
+    .from(supersededVersions)
+    .where(matchRecords(supersededVersions, patientId, ids));
+}
+
+export async function insertSupersededVersions(
+  transaction: Transaction,
+  patientId: string,
+  versions: StoredVersion[],
+): Promise<void> {
+  if (versions.length === 0) return;
+  const rows = versions.map(({ id, clientUpdatedAt }) => ({ patientId, id, clientUpdatedAt }));
+  await transaction.insert(supersededVersions).ignore().values(rows);
+}
+
+export async function replaceWithTombstones(
+  transaction: Transaction,
+  { name, table }: CollectionTable,
+  patientId: string,
+  versions: VersionColumns[],
+): Promise<void> {
+  if (versions.length === 0) return;
+  const rows = versions.map((version) => ({ ...version, collection: name }));
+  await transaction.delete(table).where(
+    matchRecords(
+      table,
+      patientId,
+      rows.map((row) => row.id),
+    ),
+  );
+  await transaction.insert(tombstones).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(tombstones, rows));
+}
+
+/** Selects first, because deleting an absent key takes a gap lock that can deadlock with other patients' inserts. */
+export async function deleteTombstones(
+  transaction: Transaction,
+  collection: CollectionName,
+  patientId: string,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  const rows = await transaction
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(matchTombstones(collection, patientId, ids));
+  if (rows.length === 0) return;
+  await transaction.delete(tombstones).where(
+    matchTombstones(
+      collection,
+      patientId,
+      rows.map((row) => row.id),
+    ),
+  );
+}
+
+export function selectTombstones(
+  executor: QueryExecutor,
+  collection: CollectionName,
+  range: RevisionRange,
+): Promise<VersionColumns[]> {
+  return executor
+    .select()
+    .from(tombstones)
+    .where(and(eq(tombstones.collection, collection), matchRevisionRange(tombstones, range)));
+}
