@@ -3,11 +3,13 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { createApp } from '../src/app';
 import { parseConfig } from '../src/config';
 import { connectDatabase } from '../src/database/client';
+import { createHttpAiModel } from '../src/integrations/httpAiModel';
 import { createSmtpMailer } from '../src/integrations/mailer';
 import { exitOnStartupError, serveApp } from '../src/lifecycle';
 import { createLogger } from '../src/logger';
 import { pushEvent } from '../src/modules/notifications/schemas';
 import { createMigratedDatabase, DEV_DATABASE_URL } from './databases';
+import { createDevAiModel } from './devAiModel';
 import { createFakePushSender } from './fakePushSender';
 import { seedDatabase } from './seed';
 import { TEST_LOGINS } from './seed/testLogins';
@@ -45,7 +47,7 @@ async function startDevServer(): Promise<void> {
     database: await connectDatabase(config.DATABASE_URL),
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config),
-    aiModel: null,
+    aiModel: createHttpAiModel(config) ?? createDevAiModel(),
     createPushSender: (realtime) =>
       createFakePushSender((userId, payload) => {
         console.log(`Push to ${userId}: ${JSON.stringify(payload)}`);

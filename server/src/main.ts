@@ -1,6 +1,7 @@
 import { createApp } from './app';
 import { parseConfig } from './config';
 import { connectDatabase } from './database/client';
+import { createHttpAiModel } from './integrations/httpAiModel';
 import { createSmtpMailer } from './integrations/mailer';
 import { exitOnStartupError, serveApp } from './lifecycle';
 import { createLogger } from './logger';
@@ -14,7 +15,7 @@ async function startServer(): Promise<void> {
     database,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config),
-    aiModel: null,
+    aiModel: createHttpAiModel(config),
     createPushSender: (realtime) => createSocketPushSender(database, realtime),
     getNow: () => new Date(),
   });

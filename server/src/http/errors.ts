@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  invalid_audio: 400,
 
   unauthenticated: 401,
   token_expired: 401,
@@ -20,6 +21,7 @@ const STATUS_BY_ERROR_CODE = {
   already_onboarded: 409,
 
   payload_too_large: 413,
+  audio_too_long: 413,
 
   rate_limited: 429,
 

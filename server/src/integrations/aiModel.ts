@@ -17,3 +17,6 @@ export interface AiModel {
   transcribeAudio?: (recording: AudioRecording) => Promise<string>;
   generateReply?: (messages: ChatMessage[]) => Promise<string>;
 }
+
+/** Thrown by `transcribeAudio` when the fault is in the recording and not in the model. */
+export class AudioDecodingError extends Error {}
