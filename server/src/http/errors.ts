@@ -23,6 +23,11 @@ const STATUS_BY_ERROR_CODE = {
   payload_too_large: 413,
   audio_too_long: 413,
 
+  date_order_required: 422,
+  invalid_encoding: 422,
+  malformed_csv: 422,
+  unknown_format: 422,
+
   rate_limited: 429,
 
   internal_error: 500,

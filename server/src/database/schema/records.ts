@@ -61,6 +61,8 @@ export const entries = mysqlTable(
     insulinActionClass: mysqlEnum(INSULIN_ACTION_CLASSES),
     activityKind: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
     medicationName: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
+    /** Has no foreign key or index: only an undo reads it, and either would slow every insert. */
+    importId: uuid(),
     createdAt: utcDateTime().notNull(),
   },
   (table) => [
