@@ -1,0 +1,71 @@
+import { eq, inArray, or, type SQL } from 'drizzle-orm';
+import type { MySqlTransactionConfig } from 'drizzle-orm/mysql-core';
+import { OPEN_APPOINTMENT_STATUSES } from '@domain/appointments';
+import type { UserRole } from '@domain/profile';
+import type { Transaction } from '../../database/client';
+import { appointments, type AppointmentRow } from '../../database/schema/appointments';
+import { careLinks } from '../../database/schema/careLinks';
+import { ApiError } from '../../http/errors';
+
+/** Takes no gap locks, and a read that follows a row lock sees what the lock's previous holder committed. */
+export const READ_COMMITTED: MySqlTransactionConfig = { isolationLevel: 'read committed' };
+
+export const isOpenAppointment = inArray(appointments.status, OPEN_APPOINTMENT_STATUSES);
+
+export function hasParty(userId: string): SQL | undefined {
+  return or(eq(appointments.patientId, userId), eq(appointments.clinicianId, userId));
+}
+
+export function getPartyRole(appointment: AppointmentRow, userId: string): UserRole {
+  return appointment.patientId === userId ? 'patient' : 'clinician';
+}
+
+export function haveBothJoined({ patientJoinedAt, clinicianJoinedAt }: AppointmentRow): boolean {
+  return patientJoinedAt !== null && clinicianJoinedAt !== null;
+}
+
+/** Serializes a patient's bookings with each other, with link removal and with account deletion. */
+export function lockCareLinks(
+  transaction: Transaction,
+  role: UserRole,
+  userId: string,
+): Promise<(typeof careLinks.$inferSelect)[]> {
+  return transaction
+    .select()
+    .from(careLinks)
+    .where(eq(careLinks[`${role}Id`], userId))
+    .for('update');
+}
+
+export async function lockAppointment(
+  transaction: Transaction,
+  id: string,
+): Promise<AppointmentRow | undefined> {
+  const [appointment] = await transaction
+    .select()
+    .from(appointments)
+    .where(eq(appointments.id, id))
+    .for('update');
+  return appointment;
+}
+
+/** Throws `not_found` unless `userId` is one of the appointment's two parties. */
+export async function lockOwnAppointment(
+  transaction: Transaction,
+  id: string,
+  userId: string,
+): Promise<AppointmentRow> {
+  const appointment = await lockAppointment(transaction, id);
+  if (!appointment || ![appointment.patientId, appointment.clinicianId].includes(userId))
+    throw new ApiError('not_found', `Appointment ${id} does not exist`);
+  return appointment;
+}
+
+export async function updateAppointment(
+  transaction: Transaction,
+  appointment: AppointmentRow,
+  changes: Partial<Omit<AppointmentRow, 'isActive'>>,
+): Promise<AppointmentRow> {
+  await transaction.update(appointments).set(changes).where(eq(appointments.id, appointment.id));
+  return { ...appointment, ...changes };
+}
