@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  slot_in_past: 400,
   invalid_audio: 400,
 
   unauthenticated: 401,
@@ -19,6 +20,14 @@ const STATUS_BY_ERROR_CODE = {
   not_found: 404,
 
   already_onboarded: 409,
+  slot_taken: 409,
+  slot_overlap: 409,
+  appointment_overlap: 409,
+  appointment_closed: 409,
+  cancellation_deadline_passed: 409,
+  outside_join_window: 409,
+  call_not_joined: 409,
+  stale_negotiation: 409,
 
   payload_too_large: 413,
   audio_too_long: 413,
