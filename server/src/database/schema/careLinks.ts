@@ -67,8 +67,7 @@ export const accessEvents = mysqlTable(
   ],
 );
 
-/** A cache of the figures in the clinician's patient list. */
-export const glucoseSummaries = mysqlTable('glucose_summaries', {
+export const glucoseSummaryColumns = {
   patientId: uuid()
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
@@ -77,4 +76,7 @@ export const glucoseSummaries = mysqlTable('glucose_summaries', {
   bandCounts: bandCountsJson().notNull(),
   previousBandCounts: bandCountsJson().notNull(),
   lastReadingAt: utcDateTime(),
-});
+};
+
+/** A cache of the figures in the clinician's patient list. */
+export const glucoseSummaries = mysqlTable('glucose_summaries', glucoseSummaryColumns);

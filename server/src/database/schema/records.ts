@@ -45,40 +45,38 @@ const versionColumns = {
   clientUpdatedAt: utcDateTime().notNull(),
 };
 
-export const entries = mysqlTable(
-  'entries',
-  {
-    ...versionColumns,
-    type: mysqlEnum(ENTRY_TYPES).notNull(),
-    value: decimal({ precision: 6, scale: 2, mode: 'number' }).notNull(),
-    unit: mysqlEnum(ENTRY_UNITS).notNull(),
-    occurredAt: utcDateTime().notNull(),
-    source: mysqlEnum(ENTRY_SOURCES).notNull(),
-    note: varchar({ length: MAX_NOTE_LENGTH }),
-    glucoseContext: mysqlEnum(GLUCOSE_CONTEXTS),
-    insulinName: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
-    rxcui: varchar({ length: 10 }),
-    insulinActionClass: mysqlEnum(INSULIN_ACTION_CLASSES),
-    activityKind: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
-    medicationName: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
-    /** Has no foreign key or index: only an undo reads it, and either would slow every insert. */
-    importId: uuid(),
-    createdAt: utcDateTime().notNull(),
-  },
-  (table) => [
-    primaryKey({ columns: [table.patientId, table.id] }),
-    index('entries_revision').on(table.patientId, table.revision),
-    // Covers the columns that the report reads.
-    index('entries_report').on(
-      table.patientId,
-      table.type,
-      table.occurredAt,
-      table.value,
-      table.glucoseContext,
-      table.insulinActionClass,
-    ),
-  ],
-);
+export const entryColumns = {
+  ...versionColumns,
+  type: mysqlEnum(ENTRY_TYPES).notNull(),
+  value: decimal({ precision: 6, scale: 2, mode: 'number' }).notNull(),
+  unit: mysqlEnum(ENTRY_UNITS).notNull(),
+  occurredAt: utcDateTime().notNull(),
+  source: mysqlEnum(ENTRY_SOURCES).notNull(),
+  note: varchar({ length: MAX_NOTE_LENGTH }),
+  glucoseContext: mysqlEnum(GLUCOSE_CONTEXTS),
+  insulinName: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
+  rxcui: varchar({ length: 10 }),
+  insulinActionClass: mysqlEnum(INSULIN_ACTION_CLASSES),
+  activityKind: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
+  medicationName: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
+  /** Has no foreign key or index: only an undo reads it, and either would slow every insert. */
+  importId: uuid(),
+  createdAt: utcDateTime().notNull(),
+};
+
+export const entries = mysqlTable('entries', entryColumns, (table) => [
+  primaryKey({ columns: [table.patientId, table.id] }),
+  index('entries_revision').on(table.patientId, table.revision),
+  // Covers the columns that the report reads.
+  index('entries_report').on(
+    table.patientId,
+    table.type,
+    table.occurredAt,
+    table.value,
+    table.glucoseContext,
+    table.insulinActionClass,
+  ),
+]);
 
 export const moodLogs = mysqlTable(
   'mood_logs',
