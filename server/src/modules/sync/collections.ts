@@ -6,6 +6,7 @@ import {
 } from '@domain/entries';
 import { identifyInsulin } from '@domain/insulins';
 import type { CollectionName } from '@domain/sync';
+import { bulkUpsertRows } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
 import { entries, moodLogs, reminders } from '../../database/schema/records';
 import {
@@ -16,13 +17,7 @@ import {
   type MoodLog,
   type Reminder,
 } from './recordSchemas';
-import {
-  buildUpsertConfig,
-  matchRevisionRange,
-  type RevisionRange,
-  type SyncedTable,
-  type VersionColumns,
-} from './repository';
+import { matchRevisionRange, type RevisionRange, type SyncedTable, type VersionColumns } from './repository';
 import type { RejectionCode } from './schemas';
 
 /** What differs between the record kinds that `POST /sync` carries. */
@@ -30,7 +25,7 @@ export interface Collection<Fields extends object> {
   name: CollectionName;
   table: SyncedTable;
   parseFields: (record: unknown, now: Date) => Fields | RejectionCode;
-  upsertRows: (transaction: Transaction, rows: (Fields & VersionColumns)[]) => Promise<unknown>;
+  upsertRows: (transaction: Transaction, rows: (Fields & VersionColumns)[]) => Promise<void>;
   selectRows: (executor: QueryExecutor, range: RevisionRange) => Promise<(Fields & VersionColumns)[]>;
 }
 
@@ -58,8 +53,7 @@ export const entryCollection: Collection<FieldsOf<Entry>> = {
         : { insulinActionClass: null };
     return { ...fields, ...insulinFields, value, createdAt: fields.createdAt ?? now };
   },
-  upsertRows: (transaction, rows) =>
-    transaction.insert(entries).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(entries, rows)),
+  upsertRows: (transaction, rows) => bulkUpsertRows(transaction, entries, rows),
   selectRows: (executor, range) =>
     executor
       .select()
@@ -75,8 +69,7 @@ export const moodLogCollection: Collection<FieldsOf<MoodLog>> = {
     if (!fields) return 'invalid_record';
     return isPlausibleTime(fields.occurredAt, now) ? fields : 'time_out_of_range';
   },
-  upsertRows: (transaction, rows) =>
-    transaction.insert(moodLogs).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(moodLogs, rows)),
+  upsertRows: (transaction, rows) => bulkUpsertRows(transaction, moodLogs, rows),
   selectRows: (executor, range) =>
     executor.select().from(moodLogs).where(matchRevisionRange(moodLogs, range)),
 };
@@ -85,8 +78,7 @@ export const reminderCollection: Collection<FieldsOf<Reminder>> = {
   name: 'reminders',
   table: reminders,
   parseFields: (record) => reminderFieldsSchema.safeParse(record).data ?? 'invalid_record',
-  upsertRows: (transaction, rows) =>
-    transaction.insert(reminders).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(reminders, rows)),
+  upsertRows: (transaction, rows) => bulkUpsertRows(transaction, reminders, rows),
   selectRows: (executor, range) =>
     executor.select().from(reminders).where(matchRevisionRange(reminders, range)),
 };

@@ -1,5 +1,6 @@
-import { and, eq, getTableColumns, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
 import type { CollectionName } from '@domain/sync';
+import { bulkUpsertRows } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
 import {
   supersededVersions,
@@ -71,15 +72,6 @@ function matchTombstones(collection: CollectionName, patientId: string, ids: str
   return and(eq(tombstones.collection, collection), matchRecords(tombstones, patientId, ids));
 }
 
-/** Updates the columns that `rows` contain. VALUES() is the one syntax that MySQL and MariaDB share. */
-export function buildUpsertConfig(
-  table: SyncedTable | typeof tombstones,
-  [firstRow = {}]: object[],
-): { set: Record<string, SQL> } {
-  const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in firstRow);
-  return { set: Object.fromEntries(columns.map(([key, column]) => [key, sql`values(${column})`])) };
-}
-
 /** Returns the current version of each of `ids` that exists, as a record or as a tombstone. */
 export function selectStoredVersions(
   transaction: Transaction,
@@ -139,7 +131,7 @@ export async function replaceWithTombstones(
       rows.map((row) => row.id),
     ),
   );
-  await transaction.insert(tombstones).values(rows).onDuplicateKeyUpdate(buildUpsertConfig(tombstones, rows));
+  await bulkUpsertRows(transaction, tombstones, rows);
 }
 
 /** Selects first, because deleting an absent key takes a gap lock that can deadlock with other patients' inserts. */
