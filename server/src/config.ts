@@ -12,6 +12,11 @@ const commaSeparatedListSchema = z
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
 
+const certificateFingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'Expected a SHA-256 fingerprint as 32 colon-separated hex bytes');
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^mysql$/ }),
   AUTH_SECRET: z.string().min(32),
@@ -40,7 +45,7 @@ const configSchema = z.object({
 
   APPLE_APP_IDS: commaSeparatedListSchema,
   ANDROID_PACKAGE_NAME: z.string().default('app.evenday'),
-  ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema,
+  ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedListSchema.pipe(z.array(certificateFingerprintSchema)),
 });
 
 export type Config = z.output<typeof configSchema>;

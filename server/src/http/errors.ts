@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  invalid_attestation: 400,
   slot_in_past: 400,
   invalid_audio: 400,
 
@@ -11,6 +12,7 @@ const STATUS_BY_ERROR_CODE = {
   session_revoked: 401,
   account_deleted: 401,
   invalid_code: 401,
+  invalid_passkey: 401,
 
   forbidden: 403,
   onboarding_required: 403,
@@ -20,6 +22,7 @@ const STATUS_BY_ERROR_CODE = {
   not_found: 404,
 
   already_onboarded: 409,
+  passkey_limit_reached: 409,
   slot_taken: 409,
   slot_overlap: 409,
   appointment_overlap: 409,

@@ -2,6 +2,7 @@ import { authModule } from './auth/routes';
 import { drugsModule } from './drugs/routes';
 import { healthModule } from './health/routes';
 import { notificationsModule } from './notifications/routes';
+import { passkeysModule } from './passkeys/routes';
 import { profileModule } from './profile/routes';
 import type { ServerModule } from './serverModule';
 import { syncModule } from './sync/routes';
@@ -11,6 +12,7 @@ export const serverModules: ServerModule[] = [
   drugsModule,
   healthModule,
   notificationsModule,
+  passkeysModule,
   profileModule,
   syncModule,
 ];
