@@ -1,0 +1,61 @@
+import Papa from 'papaparse';
+import { ApiError } from '../../http/errors';
+
+export interface CsvDialect {
+  delimiter: string;
+  newline: '\n' | '\r';
+}
+
+export interface CsvRow {
+  /** The line on which the row starts, from 1. */
+  line: number;
+  cells: string[];
+  isMalformed: boolean;
+}
+
+/** In UTF-16 code units. It is also the maximum row length. */
+const CHUNK_LENGTH = 32 * 1024;
+
+/** `\n` covers CRLF and the CRCRLF of some Clarity files, because cells are trimmed. */
+export const CSV_DIALECTS: CsvDialect[] = (['\n', '\r'] as const).flatMap((newline) =>
+  [',', ';', '\t', '|'].map((delimiter) => ({ delimiter, newline })),
+);
+
+export function decodeText(bytes: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new ApiError(
+      'invalid_encoding',
+      'file is not UTF-8 text; upload the original export or "CSV UTF-8"',
+    );
+  }
+}
+
+/** Yields the non-blank rows of `text` one chunk at a time, so that the caller can yield to the event loop. */
+export function* readRowChunks(text: string, dialect: CsvDialect): Generator<CsvRow[], void> {
+  let offset = 0;
+  let line = 1;
+  while (offset < text.length) {
+    const chunk = text.slice(offset, offset + CHUNK_LENGTH);
+    const results: Papa.ParseStepResult<string[]>[] = [];
+    Papa.parse<string[]>(chunk, { ...dialect, step: (result) => results.push(result) });
+    // The chunk boundary can split the last row, so the next chunk starts with that row.
+    if (offset + chunk.length < text.length) results.pop();
+
+    const rows: CsvRow[] = [];
+    let rowOffset = 0;
+    for (const { data, errors, meta } of results) {
+      const cells = data.map((cell) => cell.trim());
+      if (cells.some(Boolean)) rows.push({ line, cells, isMalformed: errors.length > 0 });
+      line += chunk.slice(rowOffset, meta.cursor).split(dialect.newline).length - 1;
+      rowOffset = meta.cursor;
+    }
+    if (rowOffset === 0) {
+      yield [{ line, cells: [], isMalformed: true }];
+      return;
+    }
+    offset += rowOffset;
+    yield rows;
+  }
+}
