@@ -1,5 +1,6 @@
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import type { EntryType } from '@domain/entries';
+import { bulkInsertRows } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
 import { entries, tombstones } from '../../database/schema/records';
 import { deleteTombstones } from '../sync/repository';
@@ -86,7 +87,7 @@ export async function insertImportedEntries(
       updatedAt: now,
       clientUpdatedAt: now,
     }));
-    await transaction.insert(entries).values(rows);
+    await bulkInsertRows(transaction, entries, rows);
     await deleteTombstones(
       transaction,
       'entries',

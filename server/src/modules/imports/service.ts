@@ -4,6 +4,7 @@ import { MAX_IMPORT_FILE_NAME_LENGTH } from '@domain/imports';
 import type { AppContext } from '../../context';
 import { imports } from '../../database/schema/imports';
 import { ApiError } from '../../http/errors';
+import { buildKeyset, createPage, type Page, type PageQuery } from '../../http/pagination';
 import { getUser } from '../profile/repository';
 import { lockSyncRevision, saveSyncRevision } from '../sync/repository';
 import { parseFile, type ParsedEntry } from './parseFile';
@@ -70,6 +71,21 @@ export async function importFile(
     excludedCount: entries.length - includedEntries.length,
     resemblances: await findResemblances(database, patientId, includedEntries, newEntries),
   };
+}
+
+export async function listImports(
+  { database }: AppContext,
+  patientId: string,
+  query: PageQuery,
+): Promise<Page<ImportSummary>> {
+  const keyset = buildKeyset({ time: imports.createdAt, id: imports.id }, query);
+  const rows = await database
+    .select()
+    .from(imports)
+    .where(and(eq(imports.patientId, patientId), keyset.condition))
+    .orderBy(...keyset.orderBy)
+    .limit(keyset.limit);
+  return createPage(rows, query, (row) => ({ time: row.createdAt, id: row.id }));
 }
 
 export function undoImport(
