@@ -26,17 +26,18 @@ export async function bulkInsertRows<Table extends MySqlTable>(
   if (rows.length > 0) await executor.execute(buildInsertStatement(table, rows));
 }
 
-/** Like `bulkInsertRows`, but overwrites a row whose key exists. */
+/** Like `bulkInsertRows`, but overwrites a row whose key exists, except for `preservedColumns`. */
 export async function bulkUpsertRows<Table extends MySqlTable>(
   executor: QueryExecutor,
   table: Table,
   rows: Table['$inferSelect'][],
+  preservedColumns: MySqlColumn[] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
   // VALUES() is the one syntax that MySQL and MariaDB share.
-  const assignments = Object.values(getTableColumns(table)).map(
-    (column) => sql`${column} = values(${column})`,
-  );
+  const assignments = Object.values(getTableColumns(table))
+    .filter((column) => !preservedColumns.includes(column))
+    .map((column) => sql`${column} = values(${column})`);
   await executor.execute(
     sql`${buildInsertStatement(table, rows)} on duplicate key update ${sql.join(assignments, sql`, `)}`,
   );

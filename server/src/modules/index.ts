@@ -1,6 +1,7 @@
 import { authModule } from './auth/routes';
 import { drugsModule } from './drugs/routes';
 import { healthModule } from './health/routes';
+import { importsModule } from './imports/routes';
 import { notificationsModule } from './notifications/routes';
 import { passkeysModule } from './passkeys/routes';
 import { profileModule } from './profile/routes';
@@ -11,6 +12,7 @@ export const serverModules: ServerModule[] = [
   authModule,
   drugsModule,
   healthModule,
+  importsModule,
   notificationsModule,
   passkeysModule,
   profileModule,

@@ -31,7 +31,7 @@ export interface Collection<Fields extends object> {
 
 type FieldsOf<SyncedRecord> = Omit<SyncedRecord, 'id' | 'updatedAt'>;
 
-function isPlausibleTime(occurredAt: Date, now: Date): boolean {
+export function isPlausibleTime(occurredAt: Date, now: Date): boolean {
   const timeMs = occurredAt.getTime();
   return timeMs >= EARLIEST_RECORD_TIME_MS && timeMs <= now.getTime() + SERVER_FUTURE_TOLERANCE_MS;
 }
@@ -53,7 +53,14 @@ export const entryCollection: Collection<FieldsOf<Entry>> = {
         : { insulinActionClass: null };
     return { ...fields, ...insulinFields, value, createdAt: fields.createdAt ?? now };
   },
-  upsertRows: (transaction, rows) => bulkUpsertRows(transaction, entries, rows),
+  // An edited entry stays part of its import.
+  upsertRows: (transaction, rows) =>
+    bulkUpsertRows(
+      transaction,
+      entries,
+      rows.map((row) => ({ importId: null, ...row })),
+      [entries.importId],
+    ),
   selectRows: (executor, range) =>
     executor
       .select()
