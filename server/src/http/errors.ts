@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  self_invitation: 400,
   invalid_attestation: 400,
   slot_in_past: 400,
   invalid_audio: 400,
@@ -22,6 +23,8 @@ const STATUS_BY_ERROR_CODE = {
   not_found: 404,
 
   already_onboarded: 409,
+  already_invited: 409,
+  invitation_closed: 409,
   passkey_limit_reached: 409,
   slot_taken: 409,
   slot_overlap: 409,

@@ -1,4 +1,5 @@
 import { authModule } from './auth/routes';
+import { careLinksModule } from './careLinks/routes';
 import { drugsModule } from './drugs/routes';
 import { healthModule } from './health/routes';
 import { importsModule } from './imports/routes';
@@ -10,6 +11,7 @@ import { syncModule } from './sync/routes';
 
 export const serverModules: ServerModule[] = [
   authModule,
+  careLinksModule,
   drugsModule,
   healthModule,
   importsModule,

@@ -1,9 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { QueryExecutor, Transaction } from '../../database/client';
 import { careLinks } from '../../database/schema/careLinks';
 import { ApiError } from '../../http/errors';
 
-export type CareLinkRow = typeof careLinks.$inferSelect;
+export type CareLinkRow = Omit<typeof careLinks.$inferSelect, 'isOpen'>;
 
 export interface CareLinkParties {
   patientId: string;
@@ -61,4 +61,28 @@ export async function lockActiveCareLink(
   const careLink = await lockCareLink(transaction, id);
   if (careLink?.status !== 'active') throw createMissingLinkError(parties);
   return careLink;
+}
+
+/** Throws `not_found` unless `userId` is the link's patient or clinician. */
+export async function lockOwnCareLink(
+  transaction: Transaction,
+  userId: string,
+  id: string,
+): Promise<CareLinkRow> {
+  const careLink = await lockCareLink(transaction, id);
+  if (careLink && [careLink.patientId, careLink.clinicianId].includes(userId)) return careLink;
+  throw new ApiError('not_found', `Care link ${id} does not exist`);
+}
+
+export async function updateCareLink(
+  transaction: Transaction,
+  careLink: CareLinkRow,
+  changes: Partial<Pick<CareLinkRow, 'clinicianId' | 'status' | 'reportConsent' | 'consentChangedAt'>>,
+): Promise<CareLinkRow> {
+  await transaction.update(careLinks).set(changes).where(eq(careLinks.id, careLink.id));
+  return { ...careLink, ...changes };
+}
+
+export function matchPendingInvitations(inviteEmail: string): SQL | undefined {
+  return and(eq(careLinks.inviteEmail, inviteEmail), eq(careLinks.status, 'invited'));
 }

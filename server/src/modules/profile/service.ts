@@ -4,6 +4,8 @@ import type { AppContext } from '../../context';
 import { clinicianProfiles, patientProfiles, users } from '../../database/schema/users';
 import { ApiError } from '../../http/errors';
 import { requireAccess, type SessionUser } from '../auth/access';
+import { activateInvitations } from '../careLinks/invitations';
+import { publishCareLinkChange } from '../careLinks/notifications';
 import { getUser } from './repository';
 import type { OnboardingRequest, ProfileUpdate, User } from './schemas';
 
@@ -20,12 +22,12 @@ function hasFields(fields: object): boolean {
   return Object.keys(fields).length > 0;
 }
 
-export function completeOnboarding(
-  { database }: AppContext,
+export async function completeOnboarding(
+  context: AppContext,
   userId: string,
   request: OnboardingRequest,
 ): Promise<User> {
-  return database.transaction(async (transaction) => {
+  const { user, activatedLinks } = await context.database.transaction(async (transaction) => {
     const { role, displayName, timezone, language } = request;
     const [result] = await transaction
       .update(users)
@@ -42,8 +44,14 @@ export function completeOnboarding(
       const { specialty, organization } = request;
       await transaction.insert(clinicianProfiles).values({ userId, specialty, organization });
     }
-    return getUser(transaction, userId);
+    const onboardedUser = await getUser(transaction, userId);
+    return {
+      user: onboardedUser,
+      activatedLinks: role === 'clinician' ? await activateInvitations(transaction, onboardedUser) : [],
+    };
   });
+  for (const careLink of activatedLinks) await publishCareLinkChange(context, careLink);
+  return user;
 }
 
 export function updateProfile(
