@@ -5,12 +5,17 @@ import { getUser } from '../profile/repository';
 import { composeAppointmentEmail, type AppointmentNotificationType } from './emails';
 import { appointmentChangedEvent, callEndedEvent } from './events';
 
+type ChangedAppointment = Pick<
+  AppointmentRow,
+  'id' | 'status' | 'start' | 'patientId' | 'clinicianId' | 'cancelledBy'
+>;
+
 /** The change is already committed, so a delivery failure is logged and does not fail the request. */
 async function notifyUser(
   { database, logger, mailer, pushSender }: AppContext,
   userId: string,
   type: AppointmentNotificationType,
-  { id, start }: AppointmentRow,
+  { id, start }: ChangedAppointment,
 ): Promise<void> {
   const logFailure = (error: unknown): void =>
     logger.error({ error, type }, 'Appointment notification failed');
@@ -27,7 +32,7 @@ async function notifyUser(
 /** Call after the commit. Emits the new status to both parties; a booking or cancellation also notifies the other party. */
 export async function publishAppointmentChange(
   context: AppContext,
-  appointment: AppointmentRow,
+  appointment: ChangedAppointment,
 ): Promise<void> {
   const { id, status, patientId, clinicianId, cancelledBy } = appointment;
   for (const userId of [patientId, clinicianId].filter((partyId) => partyId !== null)) {
@@ -43,7 +48,7 @@ export async function publishAppointmentChange(
 
 export async function publishAppointmentChanges(
   context: AppContext,
-  changedAppointments: AppointmentRow[],
+  changedAppointments: ChangedAppointment[],
 ): Promise<void> {
   for (const appointment of changedAppointments) await publishAppointmentChange(context, appointment);
 }

@@ -1,6 +1,6 @@
-import { eq, inArray, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
 import type { MySqlTransactionConfig } from 'drizzle-orm/mysql-core';
-import { OPEN_APPOINTMENT_STATUSES } from '@domain/appointments';
+import { isClosedStatus, OPEN_APPOINTMENT_STATUSES } from '@domain/appointments';
 import type { UserRole } from '@domain/profile';
 import type { Transaction } from '../../database/client';
 import { appointments, type AppointmentRow } from '../../database/schema/appointments';
@@ -22,6 +22,26 @@ export function getPartyRole(appointment: AppointmentRow, userId: string): UserR
 
 export function haveBothJoined({ patientJoinedAt, clinicianJoinedAt }: AppointmentRow): boolean {
   return patientJoinedAt !== null && clinicianJoinedAt !== null;
+}
+
+export function createMissingAppointmentError(id: string): ApiError {
+  return new ApiError('not_found', `Appointment ${id} does not exist`);
+}
+
+export function requireOpenAppointment({ id, status }: AppointmentRow): void {
+  if (isClosedStatus(status))
+    throw new ApiError('appointment_closed', `Appointment ${id} is ${status}`, { status });
+}
+
+export async function findActiveAppointment(
+  transaction: Transaction,
+  slotId: string,
+): Promise<AppointmentRow | undefined> {
+  const [appointment] = await transaction
+    .select()
+    .from(appointments)
+    .where(and(eq(appointments.slotId, slotId), eq(appointments.isActive, true)));
+  return appointment;
 }
 
 /** Serializes a patient's bookings with each other, with link removal and with account deletion. */
@@ -57,7 +77,7 @@ export async function lockOwnAppointment(
 ): Promise<AppointmentRow> {
   const appointment = await lockAppointment(transaction, id);
   if (!appointment || ![appointment.patientId, appointment.clinicianId].includes(userId))
-    throw new ApiError('not_found', `Appointment ${id} does not exist`);
+    throw createMissingAppointmentError(id);
   return appointment;
 }
 
