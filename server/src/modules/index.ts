@@ -1,4 +1,6 @@
+import { appointmentsModule } from './appointments/routes';
 import { authModule } from './auth/routes';
+import { callsModule } from './calls/routes';
 import { careLinksModule } from './careLinks/routes';
 import { drugsModule } from './drugs/routes';
 import { healthModule } from './health/routes';
@@ -10,7 +12,9 @@ import type { ServerModule } from './serverModule';
 import { syncModule } from './sync/routes';
 
 export const serverModules: ServerModule[] = [
+  appointmentsModule,
   authModule,
+  callsModule,
   careLinksModule,
   drugsModule,
   healthModule,
