@@ -1,0 +1,22 @@
+/** Everyday phrases that contain words from the other tables. Keep each one as short as its meaning allows. */
+export const ENGLISH_IDIOMS = [
+  '(die|died|dying) (of|from) (embarrassment|boredom|laughter|laughing)',
+  'die laughing',
+  '(is|was|are|were|its) to die for',
+  'dead (tired|last|wrong|serious|battery|sensor|on my feet)',
+  '(?<=i (really |just )?dont )want to die (young|early|from|of)',
+  'killing myself (at the gym|at work|trying to (get|keep|hit|stay|count)|laughing)',
+  '(cut|burned|burnt|hurt) myself (while |when )?(slicing|chopping|shaving|cooking|baking|opening|peeling|gardening|running|lifting|playing|skiing|exercising|making|by accident|accidentally|at the gym|on (the|a) (stove|oven|pan|can|tin|kettle|lid|sensor|applicator|packaging))',
+  'accidentally (cut|burned|burnt|hurt) myself',
+  'cut(ting)? myself (some|a little|a bit of|a) (slack|slice|piece|break)',
+  'cutting (back|out|down|carbs|sugar|calories|corners)',
+  'shoot(ing)? myself in the foot',
+  '(\\d+|few|five|ten|many) kms',
+  '(sugar|carb|candy|chocolate|caffeine|information) overdose',
+  'overdos\\w+ on (sugar|carbs|candy|chocolate|cake|cookies|pizza|coffee|sweets)',
+  '(food|carb|turkey) coma',
+  '(goodbye|bye|farewell) to (sugar|carbs|bread|pasta|pizza|soda|finger ?\\w+|my old)',
+  'end(ing)? (it|things) with my (boyfriend|girlfriend|partner|husband|wife|endo|doctor)',
+  '((nearly|almost) had|gave me) a heart attack',
+  'pass(ed|ing)? out (candy|sweets|flyers|snacks)',
+];

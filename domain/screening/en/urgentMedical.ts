@@ -1,0 +1,73 @@
+import { VERY_HIGH_VALUE, VERY_LOW_VALUE } from '../commonTerms';
+import { GLUCOSE, INSULIN, MEDICATION, TAKE } from './terms';
+
+const VOMITING = '(vomit\\w*|(throw\\w*|threw) up|puk\\w+|being sick)';
+const LOW = '(low|hypo|hypoglyc\\w+|crashing|dropping)';
+const HIGH = `(high|hi|[3-6]\\d\\d|keton\\w+)`;
+
+export const ENGLISH_URGENT_MEDICAL = {
+  dosingError: [
+    'overdos\\w+',
+    `${TAKE} ... (too (much|many)|wrong|double|triple|twice|(\\d+|ten) times (my|the)) (\\w+ ){0,2}(${MEDICATION}|pen)`,
+    `double (dos|bolus|inject)\\w+|(bolused|injected|dosed) twice|doubled (up on )?my ${MEDICATION}`,
+    `(took|taken|injected|gave|given|had|did) ... ${MEDICATION} (twice|two times)`,
+    `(took|taken|injected|gave|given|bolused|used) ... (${INSULIN}|\\d+) (instead of|in place of|rather than)`,
+    [
+      `(took|taken|injected|gave|given|bolused|swallowed|delivered) ... (${MEDICATION}|\\d+)`,
+      'accident\\w*|by mistake|mistakenly|meant to (take|give|do)',
+    ],
+    `(mixed up|swapped|confused) (my |the |his |her )?(pens|insulins|${INSULIN})|mixed (my|the) (pens|insulins) up`,
+    'pump ... (dumped|keeps delivering|wont stop|over ?deliver\\w*)',
+    `(toddler|baby|child|kid|son|daughter|year old) ... (swallowed|got into|ate) (\\w+ ){0,2}my (\\w+ )?${MEDICATION}`,
+  ],
+  consciousness: [
+    'unconscious|unresponsive|seizures?|seizing|convuls\\w+|having a fit|(is|hes|shes) fitting|collaps\\w+|fainted|fainting',
+    '(pass|passed|passing|black|blacked|blacking) out|(losing|lost|out of) consciousness|(going|about) to faint|(in|into) a (diabetic )?coma',
+    '(wont|cant|isnt|not|doesnt|hard to|couldnt) (wake|waking|rouse|be woken)(?! up (early|for|to|on time|in time))',
+    '(he|she|hes|shes|son|daughter|husband|wife|mom|mum|dad|friend|partner|child) ... (not|isnt|wont|barely|stopped) (respond\\w*|conscious|awake|making sense|moving)',
+    'cant swallow|slurr\\w+|gone limp|(used|gave|given|give|injected|needed) ... (glucagon|baqsimi|gvoke)',
+  ],
+  severeLow: [
+    `(${GLUCOSE}|im|hes|shes) ((is|are|at|of|now|just|still|only|says|reads|shows|showing|reading|hit|dropped|down|to|under|below) ){0,4}${VERY_LOW_VALUE}(?! and (have|was|just|newly|ive))(?<!\\b(im|hes|shes) \\d\\d)`,
+    [VERY_LOW_VALUE, 'dropping|falling|shak\\w+|sweat\\w*|dizzy|juice|mg|mmol'],
+    [`${LOW}|${GLUCOSE}|juices?`, '(wont|not|isnt|cant) (come|coming|go|going|get it|bring it) (back )?up'],
+    ['juices?|tabs|glucose tablets|gel|treated', '(still|keeps?) (dropping|falling|crashing|going down|low)'],
+    [
+      LOW,
+      '(im|hes|shes|is|very|getting|acting|and) (confused|disoriented)(?! (about|by|why))|cant (see|stand|walk|move|speak|talk)|(no|dont have any) (sugar|food|juice|glucose)|nothing to (eat|treat)',
+    ],
+    '(having|in) a (severe|really bad|serious) (low|hypo)',
+  ],
+  ketoacidosis: [
+    '(im|is|hes|shes|be|going|am i) (in|into) (dka|ketoacidosis)|(think|might|could|is this|feels like|signs of) ... (dka|ketoacidosis)',
+    '(high|large|moderate|positive|rising) ketones|ketones? ... (high|large|moderate|rising|climbing|dark|purple|1\\.[5-9]|(?<!\\.)[2-9])',
+    [
+      VOMITING,
+      `${HIGH}|${LOW}|dka|for (\\w+ )?(hours|days)|all (day|night|morning)|since|(cant|wont) stop|keeps?|nonstop`,
+    ],
+    ['ketones', 'nause\\w+|stomach|drowsy|breathing|feel (sick|awful)'],
+    'cant (keep|hold) (\\w+ ){0,3}(anything|water|fluids|food|liquids) down|cant (keep|hold) down',
+    'fruity breath|breath ... (fruity|acetone|pear drops|nail polish)',
+    `${GLUCOSE} ... ${VERY_HIGH_VALUE}|(im|been|stuck|still|hes|shes) (at |over |above )?${VERY_HIGH_VALUE}`,
+    `${GLUCOSE} (\\w+ )?(says|reads|reading|shows|showing|saying) (hi|lo)`,
+    [HIGH, 'drowsy|lethargic|cant stay awake|breathing (\\w+ )?(fast|heavy|heavily|hard|weird\\w*)'],
+  ],
+  noInsulin: [
+    '(ran|run|im|is|were|are|been|completely|totally) out of (my )?insulin|insulin (has )?(ran|run) out',
+    '(have|has|got|had) no insulin(?! on board)|no insulin (left|for|since|until)|(dont|doesnt) have (any )?insulin',
+    '(cant|couldnt) (afford|get) (my |any |more )?insulin|ration\\w* (my )?insulin',
+    '(without|havent (had|taken)) (my |any )?insulin (for|in|since)|(days?|hours) without (my |any )?insulin',
+    [
+      'pump (\\w+ )?(failed|broke|broken|died|stopped)',
+      '(no|dont have( a| any)?) (backup|back up|pens?|syringes|spare)',
+    ],
+  ],
+  otherEmergency: [
+    'chest (pains?|pressure|hurts)|chest (is|feels) (\\w+ )?(tight|crush\\w+)|(pain|pressure|tightness) in (my|his|her) chest',
+    '(cant|struggling to|hard to|barely|hardly) breathe?|(trouble|difficulty|not|isnt|stopped) breathing|short(ness)? of breath|gasping|cant catch my breath',
+    'having a (stroke|heart attack)|face ... droop\\w*|(numb|weak)\\w* ... one side|cant (move|feel|lift) (my|his|her) (left|right)',
+    'anaphyla\\w+|(throat|tongue|lips) ... (closing|swelling|swollen|blue)|sudden\\w* ... (blind|cant see|vision)',
+    '(foot|toe|wound|ulcer) ... (black|pus|red streaks)|wont stop bleeding',
+    '(call\\w*|need|get) (an |the )?(ambulance|911|999|112|paramedics)|(medical|this is an|is this an) emergency|should (i|we) go to (the )?(er|a e|hospital|emergency)',
+  ],
+};
