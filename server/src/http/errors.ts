@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
+  alias_invalid: 400,
+  alias_reserved: 400,
+  alias_reveals_identity: 400,
   self_invitation: 400,
   invalid_attestation: 400,
   slot_in_past: 400,
@@ -19,10 +22,15 @@ const STATUS_BY_ERROR_CODE = {
   onboarding_required: 403,
   access_not_granted: 403,
   care_link_required: 403,
+  ai_agreement_required: 403,
+  own_post: 403,
 
   not_found: 404,
 
   already_onboarded: 409,
+  alias_taken: 409,
+  post_id_conflict: 409,
+  post_removed: 409,
   already_invited: 409,
   invitation_closed: 409,
   passkey_limit_reached: 409,

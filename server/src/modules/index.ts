@@ -1,10 +1,13 @@
+import { aiChatModule } from './aiChat/routes';
 import { appointmentsModule } from './appointments/routes';
 import { authModule } from './auth/routes';
 import { callsModule } from './calls/routes';
 import { careLinksModule } from './careLinks/routes';
+import { communityModule } from './community/routes';
 import { drugsModule } from './drugs/routes';
 import { healthModule } from './health/routes';
 import { importsModule } from './imports/routes';
+import { moderationModule } from './moderation/routes';
 import { notificationsModule } from './notifications/routes';
 import { passkeysModule } from './passkeys/routes';
 import { profileModule } from './profile/routes';
@@ -12,13 +15,16 @@ import type { ServerModule } from './serverModule';
 import { syncModule } from './sync/routes';
 
 export const serverModules: ServerModule[] = [
+  aiChatModule,
   appointmentsModule,
   authModule,
   callsModule,
   careLinksModule,
+  communityModule,
   drugsModule,
   healthModule,
   importsModule,
+  moderationModule,
   notificationsModule,
   passkeysModule,
   profileModule,
