@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 import type { Config } from '../config';
 
 export interface Email {
@@ -13,6 +14,17 @@ export interface Mailer {
 
 // Shorter than the app's 10 s request timeout, so that the user gets the specific error.
 const SMTP_TIMEOUT_MS = 7000;
+
+const retryableErrorSchema = z.union([
+  z.object({ syscall: z.literal('connect') }),
+  z.object({ code: z.enum(['EDNS', 'EAUTH']) }),
+  z.object({ responseCode: z.number().min(400).max(499) }),
+]);
+
+/** True when `sendEmail` certainly delivered nothing and can succeed later. A timeout can follow delivery. */
+export function isRetryableEmailError(error: unknown): boolean {
+  return retryableErrorSchema.safeParse(error).success;
+}
 
 export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'EMAIL_FROM'>): Mailer {
   const transport = createTransport({

@@ -8,6 +8,7 @@ import { drugsModule } from './drugs/routes';
 import { healthModule } from './health/routes';
 import { importsModule } from './imports/routes';
 import { moderationModule } from './moderation/routes';
+import { messagesModule } from './messages/routes';
 import { notificationsModule } from './notifications/routes';
 import { passkeysModule } from './passkeys/routes';
 import { profileModule } from './profile/routes';
@@ -25,6 +26,7 @@ export const serverModules: ServerModule[] = [
   healthModule,
   importsModule,
   moderationModule,
+  messagesModule,
   notificationsModule,
   passkeysModule,
   profileModule,

@@ -1,3 +1,4 @@
+import { and, eq, ne } from 'drizzle-orm';
 import type { Database } from '../../database/client';
 import { deviceTokens } from '../../database/schema/deviceTokens';
 import type { PushSender } from '../../integrations/pushSender';
@@ -12,6 +13,10 @@ export function createSocketPushSender(database: Database, realtime: Realtime): 
         .insert(deviceTokens)
         .values({ token, platform, ...owner })
         .onDuplicateKeyUpdate({ set: { platform, ...owner } });
+      // A session is one installation, so it keeps one token.
+      await database
+        .delete(deviceTokens)
+        .where(and(eq(deviceTokens.sessionId, owner.sessionId), ne(deviceTokens.token, token)));
     },
     send(userId, payload) {
       realtime.emit(userId, pushEvent, payload);
