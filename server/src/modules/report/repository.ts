@@ -1,0 +1,128 @@
+import { and, count, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import type { TimeWindow } from '@domain/calendar';
+import type {
+  HistogramBin,
+  ReportEntry,
+  ReportMoodLog,
+  ReportReading,
+  ReportRecords,
+} from '@domain/report/input';
+import { getPeriodWindow, getPreviousPeriod, type ReportPeriod } from '@domain/report/period';
+import type { Database } from '../../database/client';
+import { consentedEntries, consentedMoodLogs } from '../../database/schema/consentViews';
+import { entries, moodLogs } from '../../database/schema/records';
+import { matchParties } from '../careLinks/clinicianAccess';
+import type { CareLinkParties } from '../careLinks/repository';
+
+/** A table or its consent view, with the filter that selects one patient's rows. */
+interface PatientRows<Table> {
+  table: Table;
+  patientFilter: SQL | undefined;
+}
+
+type EntryRows = PatientRows<typeof entries | typeof consentedEntries>;
+type MoodLogRows = PatientRows<typeof moodLogs | typeof consentedMoodLogs>;
+
+export interface RecordSources {
+  entries: EntryRows;
+  moodLogs: MoodLogRows;
+}
+
+export function getOwnSources(patientId: string): RecordSources {
+  return {
+    entries: { table: entries, patientFilter: eq(entries.patientId, patientId) },
+    moodLogs: { table: moodLogs, patientFilter: eq(moodLogs.patientId, patientId) },
+  };
+}
+
+export function getConsentedSources(parties: CareLinkParties): RecordSources {
+  return {
+    entries: { table: consentedEntries, patientFilter: matchParties(consentedEntries, parties) },
+    moodLogs: { table: consentedMoodLogs, patientFilter: matchParties(consentedMoodLogs, parties) },
+  };
+}
+
+function matchWindow(column: MySqlColumn, { startMs, endMs }: TimeWindow): SQL | undefined {
+  return and(gte(column, new Date(startMs)), lt(column, new Date(endMs)));
+}
+
+/** Saves parsing a Date for each row. Unlike unix_timestamp, it ignores the session's time zone. */
+function selectEpochMs(column: MySqlColumn): SQL<number> {
+  return sql`timestampdiff(microsecond, timestamp '1970-01-01 00:00:00', ${column}) div 1000`.mapWith(Number);
+}
+
+function listReadings(
+  database: Database,
+  { table, patientFilter }: EntryRows,
+  window: TimeWindow,
+): Promise<ReportReading[]> {
+  return database
+    .select({
+      occurredAtMs: selectEpochMs(table.occurredAt),
+      valueMgdl: table.value,
+      glucoseContext: table.glucoseContext,
+    })
+    .from(table)
+    .where(and(patientFilter, eq(table.type, 'glucose'), matchWindow(table.occurredAt, window)));
+}
+
+function getHistogram(
+  database: Database,
+  { table, patientFilter }: EntryRows,
+  window: TimeWindow,
+): Promise<HistogramBin[]> {
+  return database
+    .select({ valueMgdl: table.value, readingCount: count() })
+    .from(table)
+    .where(and(patientFilter, eq(table.type, 'glucose'), matchWindow(table.occurredAt, window)))
+    .groupBy(table.value);
+}
+
+function listOtherEntries(
+  database: Database,
+  { table, patientFilter }: EntryRows,
+  window: TimeWindow,
+): Promise<ReportEntry[]> {
+  const periodFilter = and(
+    inArray(table.type, ['carbs', 'insulin', 'activity', 'medication']),
+    matchWindow(table.occurredAt, window),
+  );
+  return database
+    .select({
+      occurredAtMs: selectEpochMs(table.occurredAt),
+      type: table.type,
+      value: table.value,
+      unit: table.unit,
+      insulinActionClass: table.insulinActionClass,
+      medicationName: table.medicationName,
+    })
+    .from(table)
+    .where(and(patientFilter, or(periodFilter, eq(table.type, 'a1c'))));
+}
+
+function listMoodLogs(
+  database: Database,
+  { table, patientFilter }: MoodLogRows,
+  window: TimeWindow,
+): Promise<ReportMoodLog[]> {
+  return database
+    .select({ occurredAtMs: selectEpochMs(table.occurredAt), score: table.score })
+    .from(table)
+    .where(and(patientFilter, matchWindow(table.occurredAt, window)));
+}
+
+export async function loadReportRecords(
+  database: Database,
+  sources: RecordSources,
+  period: ReportPeriod,
+): Promise<ReportRecords> {
+  const window = getPeriodWindow(period);
+  const [readings, previousHistogram, otherEntries, periodMoodLogs] = await Promise.all([
+    listReadings(database, sources.entries, window),
+    getHistogram(database, sources.entries, getPeriodWindow(getPreviousPeriod(period))),
+    listOtherEntries(database, sources.entries, window),
+    listMoodLogs(database, sources.moodLogs, window),
+  ]);
+  return { readings, previousHistogram, entries: otherEntries, moodLogs: periodMoodLogs };
+}
