@@ -3,6 +3,7 @@ import type { AppContext } from '../../src/context';
 import { users } from '../../src/database/schema/users';
 import { createSeedId, seedAccount } from './accounts';
 import { generateFingerStickDay, generateSensorDay } from './entryGenerators';
+import { seedMoodLogs } from './moodLogs';
 import { seedDailyRecords } from './records';
 import { FINGER_STICK_PATIENT, SENSOR_PATIENT, TEST_LOGINS } from './testLogins';
 
@@ -21,5 +22,6 @@ export async function seedDatabase(context: AppContext): Promise<boolean> {
   for (const account of TEST_LOGINS) await seedAccount(context, account);
   await seedDailyRecords(context, SENSOR_PATIENT, 'entries', HISTORY_DAY_COUNT, generateSensorDay);
   await seedDailyRecords(context, FINGER_STICK_PATIENT, 'entries', HISTORY_DAY_COUNT, generateFingerStickDay);
+  await seedMoodLogs(context, HISTORY_DAY_COUNT);
   return true;
 }

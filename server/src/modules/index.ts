@@ -12,6 +12,7 @@ import { messagesModule } from './messages/routes';
 import { notificationsModule } from './notifications/routes';
 import { passkeysModule } from './passkeys/routes';
 import { profileModule } from './profile/routes';
+import { reportModule } from './report/routes';
 import type { ServerModule } from './serverModule';
 import { syncModule } from './sync/routes';
 
@@ -30,5 +31,6 @@ export const serverModules: ServerModule[] = [
   notificationsModule,
   passkeysModule,
   profileModule,
+  reportModule,
   syncModule,
 ];
