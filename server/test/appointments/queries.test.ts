@@ -2,9 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '@domain/calendar';
 import { USER_ROLES } from '@domain/profile';
 import { appointmentPageSchema } from '../../src/modules/appointments/schemas';
-import { createAppointment, getAppointment, postCancellation } from '../factories/appointments';
+import {
+  createAppointment,
+  getAppointment,
+  parseResponse,
+  postCancellation,
+} from '../factories/appointments';
 import { createCareTeam, type TestUser } from '../factories/users';
-import { parseResponse, sendRequest } from '../support/requests';
+import { sendRequest } from '../support/requests';
 
 async function listAppointmentIds(user: TestUser, query: string) {
   const page = parseResponse(appointmentPageSchema, await sendRequest(user, 'get', `/appointments?${query}`));

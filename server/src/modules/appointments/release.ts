@@ -3,6 +3,7 @@ import { isAppointmentExpired, isClosedStatus } from '@domain/appointments';
 import type { UserRole } from '@domain/profile';
 import type { Transaction } from '../../database/client';
 import { appointments, type AppointmentRow } from '../../database/schema/appointments';
+import type { CareLinkRow } from '../careLinks/repository';
 import { haveBothJoined, lockCareLinks, updateAppointment } from './repository';
 
 /** An appointment that already took place or expired keeps that outcome; any other is cancelled. */
@@ -36,14 +37,20 @@ async function releaseAppointments(
  * Closes a care link's open appointments and reopens their slots. The caller must hold the link's row lock,
  * which excludes a concurrent booking. Pass the result to `publishAppointmentChanges` after the commit.
  */
-export function releaseCareLinkAppointments(
+export async function releaseCareLinkAppointments(
   transaction: Transaction,
-  { patientId, clinicianId }: { patientId: string; clinicianId: string },
-  removedBy: UserRole,
+  { patientId, clinicianId }: CareLinkRow,
+  removingUserId: string,
   now: Date,
 ): Promise<AppointmentRow[]> {
+  if (!clinicianId) return [];
   const condition = and(eq(appointments.patientId, patientId), eq(appointments.clinicianId, clinicianId));
-  return releaseAppointments(transaction, condition, removedBy, now);
+  return releaseAppointments(
+    transaction,
+    condition,
+    removingUserId === patientId ? 'patient' : 'clinician',
+    now,
+  );
 }
 
 /**

@@ -45,12 +45,8 @@ export async function findActiveAppointment(
 }
 
 /** Serializes a patient's bookings with each other, with link removal and with account deletion. */
-export function lockCareLinks(
-  transaction: Transaction,
-  role: UserRole,
-  userId: string,
-): Promise<(typeof careLinks.$inferSelect)[]> {
-  return transaction
+export async function lockCareLinks(transaction: Transaction, role: UserRole, userId: string): Promise<void> {
+  await transaction
     .select()
     .from(careLinks)
     .where(eq(careLinks[`${role}Id`], userId))

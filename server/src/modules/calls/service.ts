@@ -6,6 +6,7 @@ import {
   type AppointmentStatus,
 } from '@domain/appointments';
 import type { AppContext } from '../../context';
+import type { Transaction } from '../../database/client';
 import { callParticipants, type AppointmentRow } from '../../database/schema/appointments';
 import { ApiError } from '../../http/errors';
 import type { SocketUser } from '../../realtime/events';
@@ -18,6 +19,7 @@ import {
   requireOpenAppointment,
   updateAppointment,
 } from '../appointments/repository';
+import { requireActiveCareLink } from '../careLinks/repository';
 import { callReplacedEvent, type CallMedia } from './schemas';
 import {
   createCallRevision,
@@ -27,10 +29,16 @@ import {
   updateParticipant,
 } from './state';
 
-function requireJoinableAppointment(appointment: AppointmentRow, now: Date): void {
+async function requireJoinableAppointment(
+  transaction: Transaction,
+  appointment: AppointmentRow,
+  now: Date,
+): Promise<void> {
+  const { patientId, clinicianId, start } = appointment;
   requireOpenAppointment(appointment);
+  if (clinicianId) await requireActiveCareLink(transaction, { patientId, clinicianId });
   if (canJoinAppointment(appointment, now)) return;
-  const { opensAt, closesAt } = getJoinWindow(appointment.start);
+  const { opensAt, closesAt } = getJoinWindow(start);
   throw new ApiError(
     'outside_join_window',
     `The join window is ${opensAt.toISOString()} to ${closesAt.toISOString()}`,
@@ -47,7 +55,7 @@ export async function joinCall(
   const { snapshot, isFirstJoin, previousSocketId } = await context.database.transaction(
     async (transaction) => {
       const appointment = await lockOwnAppointment(transaction, callId, user.id);
-      requireJoinableAppointment(appointment, now);
+      await requireJoinableAppointment(transaction, appointment, now);
       const role = getPartyRole(appointment, user.id);
       const previousParticipants = await listConnectedParticipants(transaction, callId);
       const isPeerConnected = previousParticipants.some((participant) => participant.role !== role);
