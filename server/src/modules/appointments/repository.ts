@@ -6,6 +6,7 @@ import type { Transaction } from '../../database/client';
 import { appointments, type AppointmentRow } from '../../database/schema/appointments';
 import { careLinks } from '../../database/schema/careLinks';
 import { ApiError } from '../../http/errors';
+import { lockCareLink } from '../careLinks/repository';
 
 /** Takes no gap locks, and a read that follows a row lock sees what the lock's previous holder committed. */
 export const READ_COMMITTED: MySqlTransactionConfig = { isolationLevel: 'read committed' };
@@ -46,11 +47,12 @@ export async function findActiveAppointment(
 
 /** Serializes a patient's bookings with each other, with link removal and with account deletion. */
 export async function lockCareLinks(transaction: Transaction, role: UserRole, userId: string): Promise<void> {
-  await transaction
-    .select()
+  const links = await transaction
+    .select({ id: careLinks.id })
     .from(careLinks)
-    .where(eq(careLinks[`${role}Id`], userId))
-    .for('update');
+    .where(and(eq(careLinks[`${role}Id`], userId), inArray(careLinks.status, ['invited', 'active'])))
+    .orderBy(careLinks.id);
+  for (const { id } of links) await lockCareLink(transaction, id);
 }
 
 export async function lockAppointment(
