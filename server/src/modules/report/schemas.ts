@@ -11,7 +11,7 @@ import { isWithinRange } from '@domain/numbers';
 
 const END_DATE_LIMITS_MS = { min: EARLIEST_RECORD_TIME_MS, max: Date.UTC(2099, 11, 31) };
 
-const dayCountSchema = z.literal(REPORT_DAY_COUNTS);
+const dayCountSchema = z.union(REPORT_DAY_COUNTS.map((dayCount) => z.literal(dayCount)));
 
 export const reportQuerySchema = z.object({
   dayCount: z.preprocess(Number, dayCountSchema),
@@ -129,7 +129,9 @@ export const patientReportSchema = z
     findings: z.array(findingSchema),
     days: z.array(daySummarySchema),
     dailyAverages: dailyTotalsSchema,
-    moodCounts: z.array(z.object({ score: z.literal(MOOD_SCORES), count: z.int() })),
+    moodCounts: z.array(
+      z.object({ score: z.union(MOOD_SCORES.map((score) => z.literal(score))), count: z.int() }),
+    ),
     medications: z.array(medicationSummarySchema),
     latestLabA1c: z.object({ date: z.iso.date(), value: z.number(), unit: z.enum(ENTRY_UNITS) }).nullable(),
   })
