@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../src/context';
 import { users } from '../../src/database/schema/users';
 import { createSeedId, seedAccount } from './accounts';
+import { seedCareLinks } from './careLinks';
 import { generateFingerStickDay, generateSensorDay } from './entryGenerators';
 import { seedMoodLogs } from './moodLogs';
 import { seedDailyRecords } from './records';
@@ -20,6 +21,7 @@ export async function seedDatabase(context: AppContext): Promise<boolean> {
   if ((await database.$count(users, eq(users.id, MARKER_USER.id))) === 0) return false;
 
   for (const account of TEST_LOGINS) await seedAccount(context, account);
+  await seedCareLinks(context);
   await seedDailyRecords(context, SENSOR_PATIENT, 'entries', HISTORY_DAY_COUNT, generateSensorDay);
   await seedDailyRecords(context, FINGER_STICK_PATIENT, 'entries', HISTORY_DAY_COUNT, generateFingerStickDay);
   await seedMoodLogs(context, HISTORY_DAY_COUNT);

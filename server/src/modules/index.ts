@@ -11,6 +11,7 @@ import { moderationModule } from './moderation/routes';
 import { messagesModule } from './messages/routes';
 import { notificationsModule } from './notifications/routes';
 import { passkeysModule } from './passkeys/routes';
+import { patientsModule } from './patients/routes';
 import { profileModule } from './profile/routes';
 import { reportModule } from './report/routes';
 import type { ServerModule } from './serverModule';
@@ -30,6 +31,7 @@ export const serverModules: ServerModule[] = [
   messagesModule,
   notificationsModule,
   passkeysModule,
+  patientsModule,
   profileModule,
   reportModule,
   syncModule,

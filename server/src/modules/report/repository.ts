@@ -43,7 +43,7 @@ export function getConsentedSources(parties: CareLinkParties): RecordSources {
   };
 }
 
-function matchWindow(column: MySqlColumn, { startMs, endMs }: TimeWindow): SQL | undefined {
+export function matchWindow(column: MySqlColumn, { startMs, endMs }: TimeWindow): SQL | undefined {
   return and(gte(column, new Date(startMs)), lt(column, new Date(endMs)));
 }
 

@@ -22,16 +22,18 @@ export const reportQuerySchema = z.object({
     .meta({ description: "Defaults to today in the patient's time zone" }),
 });
 
+export const bandCountsSchema = z.object({
+  veryLow: z.int(),
+  low: z.int(),
+  inRange: z.int(),
+  high: z.int(),
+  veryHigh: z.int(),
+});
+
 const glucoseStatisticsSchema = z
   .object({
     readingCount: z.int(),
-    bandCounts: z.object({
-      veryLow: z.int(),
-      low: z.int(),
-      inRange: z.int(),
-      high: z.int(),
-      veryHigh: z.int(),
-    }),
+    bandCounts: bandCountsSchema,
     averageMgdl: z.number(),
     inRangePercent: z.number(),
     belowRangePercent: z.number(),
