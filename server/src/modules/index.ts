@@ -1,3 +1,4 @@
+import { accountModule } from './account/routes';
 import { aiChatModule } from './aiChat/routes';
 import { appointmentsModule } from './appointments/routes';
 import { authModule } from './auth/routes';
@@ -18,6 +19,7 @@ import type { ServerModule } from './serverModule';
 import { syncModule } from './sync/routes';
 
 export const serverModules: ServerModule[] = [
+  accountModule,
   aiChatModule,
   appointmentsModule,
   authModule,

@@ -28,7 +28,10 @@ export async function verifyAttestation(
   attestation: Attestation,
 ): Promise<{ challenge: string; credential: Credential } | null> {
   try {
-    if (hasCertificateChain(attestation)) return null;
+    if (hasCertificateChain(attestation)) {
+      logger.info('Passkey attestation has a certificate chain');
+      return null;
+    }
     const challenge = readChallenge(attestation);
     const { registrationInfo } = await verifyRegistrationResponse({
       response: { ...attestation, clientExtensionResults: {} },
