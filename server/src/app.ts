@@ -16,7 +16,7 @@ export interface App {
   close: () => Promise<void>;
 }
 
-const MAX_SOCKET_PAYLOAD_BYTES = 128 * 1024;
+export const MAX_SOCKET_PAYLOAD_BYTES = 128 * 1024;
 
 export async function createApp({ createPushSender, ...dependencies }: AppDependencies): Promise<App> {
   const { config, database, logger, getNow } = dependencies;

@@ -44,6 +44,8 @@ export interface PopulatedAccounts {
   otherPostId: string;
 }
 
+export const APPOINTMENT_OFFSET_MS = DAY_MS;
+
 export const PATIENT_TEXTS = {
   entryNote: 'Felt shaky',
   message: 'I was low overnight',
@@ -70,16 +72,14 @@ async function insertHealthRows(transaction: Transaction, { patient, resourceId:
   const bandCounts = countBands([], DEFAULT_TARGET_RANGE);
   const row = { id, patientId: patient.id, createdAt: now };
   const record = { ...row, revision: 0, occurredAt: now, updatedAt: now, clientUpdatedAt: now };
-  await transaction
-    .insert(entries)
-    .values({
-      ...record,
-      type: 'glucose',
-      value: 61,
-      unit: 'mgdl',
-      source: 'manual',
-      note: PATIENT_TEXTS.entryNote,
-    });
+  await transaction.insert(entries).values({
+    ...record,
+    type: 'glucose',
+    value: 61,
+    unit: 'mgdl',
+    source: 'manual',
+    note: PATIENT_TEXTS.entryNote,
+  });
   await transaction.insert(moodLogs).values({ ...record, score: 2, tags: ['tired'] });
   await transaction
     .insert(reminders)
@@ -109,7 +109,7 @@ async function insertCareTeamRows(
   { patient, clinician, resourceId: id }: PopulatedAccounts,
 ) {
   const now = context.getNow();
-  const start = new Date(now.getTime() + DAY_MS);
+  const start = new Date(now.getTime() + APPOINTMENT_OFFSET_MS);
   const row = { id, patientId: patient.id, clinicianId: clinician.id, createdAt: now };
   const slot = { ...row, start, end: new Date(start.getTime() + HOUR_MS) };
   const message = { threadId: id, sentAt: now };
@@ -122,16 +122,14 @@ async function insertCareTeamRows(
   await transaction
     .insert(appointments)
     .values({ ...slot, slotId: id, status: 'booked', reason: PATIENT_TEXTS.visitReason });
-  await transaction
-    .insert(callParticipants)
-    .values({
-      appointmentId: id,
-      role: 'patient',
-      socketId: id,
-      presence: 'left',
-      isMuted: false,
-      isCameraOff: false,
-    });
+  await transaction.insert(callParticipants).values({
+    appointmentId: id,
+    role: 'patient',
+    socketId: id,
+    presence: 'left',
+    isMuted: false,
+    isCameraOff: false,
+  });
   await transaction.insert(threads).values({ ...row, lastSequenceNumber: 2, lastMessageAt: now });
   await transaction.insert(messages).values([
     { ...message, id, sequenceNumber: 1, senderId: patient.id, text: PATIENT_TEXTS.message },
