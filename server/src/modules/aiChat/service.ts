@@ -58,8 +58,7 @@ async function callModel(
   );
 
   try {
-    const reply = (await aiModel.generateReply(conversation)).trim();
-    if (reply === '') throw new Error('generateReply returned no text');
+    const reply = await aiModel.generateReply(conversation);
     return reply.slice(0, MAX_AI_CHAT_MESSAGE_LENGTH);
   } catch (error) {
     logger.error({ error }, 'Chat model request failed');
