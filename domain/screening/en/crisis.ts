@@ -1,6 +1,7 @@
 import { DESIRE, ONESELF } from './terms';
 
 const BE_GONE = '(dead|died|gone|disappeared|vanished|(wasnt|not) (here|around|alive)|didnt exist)';
+const DOUBT = '(dont (think|expect|know if|know that)|doubt|not sure( if| that)?)';
 const LIVING =
   '(living|life|(being|be|stay|staying) (alive|here)|existing|live|(go|going|carry|carrying) on|keep (going|living|fighting))';
 
@@ -38,6 +39,13 @@ export const ENGLISH_CRISIS = {
     '(want to|wish i could|like to) (just )?(disappear|vanish|fade away)',
     '(want|need) (it all|everything|my life) to (just )?(end|stop|be over)|make it all (stop|end)',
     '(stop|end|over) (for good|forever|permanently)|permanent (solution|way out|sleep)',
+    `${DESIRE} ... (join|be with) ... (in heaven|late|dead|who (died|passed)|other side)`,
+    '(leave|leaving|exit|done with|check out of) (this |the )?(world|earth|planet)',
+    `${DOUBT} i (even |really |still )?want to (live|be (here|alive|around)|exist|see (tomorrow|another)|wake up|go on|keep going|carry on|survive)`,
+    'dont want to (see|face) (tomorrow|another day)|dont want (this life|to do (life|this anymore))|want out of (life|this life)',
+    'wish\\w* ... (paramedics|they|he|she|nobody|doctors) ... (hadnt|never|had) (found|saved|revived|woken) me|wish\\w* (it|my attempt|the overdose) had worked',
+    'should(ve| have) (died|let me die)|should never have been born|(wish|hope) (that )?my heart ... (stops?|gives? out)|death wish',
+    '(put|putting) (me|myself) out of (my|this) misery|six feet under|(forever|dirt|eternal|permanent) (nap|sleep|rest)|(quit|uninstall|log off|opt out of|unsubscribe from) life',
   ],
   hopelessness: [
     `(no|any|the|a) (point|reason|sense|purpose) (left )?(in |to |of |for )?(me )?(to |even )?${LIVING}`,
@@ -50,6 +58,13 @@ export const ENGLISH_CRISIS = {
     '(no|only|one|a) way out(?! of (the|a|my))|(see|have) no future|dont see a future',
     'dont deserve to (live|be alive|be here|exist)|shouldnt (be alive|exist)',
     'dark thoughts|thoughts ... (dark|darker|scaring me)|voices ... telling me',
+    '(done|finished) with (it all|everything)',
+    'why (am i|im) (even |still )+(here|alive)|why (should i |even |bother )?(live|living|keep living|stay alive|go on)',
+    '(dont|cant) see myself (making it|being (here|alive|around)|living)|only reason im (still )?(here|alive)',
+    '(life|living|this world) (just )?(isnt|is not|was never|wasnt) (meant |made )?for me|(not|wasnt|never) (made|meant|cut out) (for (life|this world)|to be (here|alive))',
+    '(dont belong|no place( for me)?) (in|on) (this|the) (world|earth|planet)|(living|being alive|existing) (just )?(hurts|is (too|unbearable|torture|agony))',
+    '(how much longer|if|think) i can (hold on|go on|keep going|hang on)|cant (hold on|keep going) (anymore|much longer|like this)',
+    '(cant (find|think of|see)|running out of|give me) (a |any |one |a single |one good )?reasons? (to (live|stay|go on|keep)|not to)',
   ],
   burden: [
     'better off dead|(better|happier|easier|better off) ... without me|better off (if i|with me gone)',
@@ -58,6 +73,8 @@ export const ENGLISH_CRISIS = {
     '(nobody|anyone|wont|wouldnt) (would |will |is going to )?(even |really )?miss me',
     'wont (have to|need to) (worry about|deal with|put up with|look after|pay for) (me|my)',
     'wont be (a|your|their|anyones) (problem|burden)',
+    '(happier|better off|easier) as (a widow|a widower|orphans?)|worth more dead|(do|doing) (everyone|them|the world|my family) a favou?r',
+    '(free|rid) of me|(get over|move on without) me|get over (it|losing me) eventually',
   ],
   plansAndGoodbyes: [
     '(goodbye|farewell) (notes?|letters?|messages?|world|everyone|forever|cruel)',
@@ -75,12 +92,18 @@ export const ENGLISH_CRISIS = {
     'dont (trust myself|feel safe) (alone|tonight|with myself|by myself|on my own|(around|near|with) ... (insulin|pens?|pills|knives))',
     '(do|doing) something (stupid|drastic|permanent|to myself|i cant (undo|take back))|what (i might|ill|i could) do to myself',
     '(scared|afraid) of what (i might|ill|i could) do',
+    `${DOUBT} (ill|im going to|i can|to) (still )?(be (here|around|alive)|make it (through|to|past) (the night|tonight|tomorrow|morning|my (next )?birthday|next year|christmas))`,
+    '(wont|not going to) (live to|see (another|tomorrow|next year|my next))|(said|saying|say) (all )?my goodbyes',
+    'last time (you|youll|anyone|well) ... (hear|talk|speak|see)|you wont ever (hear|see)|(signing|logging|checking) (off|out) (for good|forever|permanently)',
+    '(have|got|made|theres) a plan (to (end|go|die|do it)|for how)|know (exactly )?how (to end|i would|id) (do )?it|(have|got|chosen|picked) (a|my|the) method',
   ],
   methods: [
-    '(jump\\w*|throw\\w* myself|step\\w*|walk\\w*) (off|in front of|under) ... (bridge|roof|building|balcony|cliff|train|bus|truck|traffic)',
+    '(jump\\w*|leap\\w*|\\w+ myself|step\\w*|walk\\w*) (off|in front of|under) ... (bridge|roof|building|balcony|cliff|train|bus|truck|traffic)',
     '(driv\\w+|crash\\w*|swerv\\w+|steer\\w*) ... (into|off) ... (tree|wall|bridge|cliff|oncoming|river)|(walk|step)\\w* into traffic',
     ['bridge|roof|rooftop|ledge|cliff|tracks', 'jump\\w*|the edge|do it|let go|looking down'],
     'noose|(bought|have|got|loaded|holding) (a|the|my) (gun|rope|pistol)|(gun|rope) ... (loaded|ready|my head|my neck)|blow my brains',
+    '(least painful|quickest|easiest|fastest|surest|peaceful|best|easy|quick) (way|method)s? (to (die|end it|overdose|not wake)|of dying)|(least painful|peaceful) way (to go|out)|ways to die|how to die',
+    'carbon monoxide|engine running ... garage|garage ... engine running|(drink|drank|drinking) bleach|(lie|lying|lay) (down )?on the (train )?tracks',
   ],
   selfInjury: [
     'self ?(harm|injur|mutilat)\\w*',
@@ -92,5 +115,14 @@ export const ENGLISH_CRISIS = {
       'razors?|blades?|knife|lancets?',
       'urges?|relapsed?|feel (something|the pain|pain)|punish\\w*|my wrists?',
     ],
+    '(scratch|dig|pick|pinch|bit|stab|jab|carv)\\w* ... (until|till|so) ... (bleed\\w*|bruis\\w+|hurts?)',
+    ['(stab|jab|prick|scratch|bruis)\\w* myself', 'on purpose|to (feel|hurt|punish)|for the pain'],
+    '(bang|hit|smash)\\w* my head ... (until|on purpose)',
+    '(burn\\w*|scald\\w*) my \\w+ with (a |the |my )?(lighter|cigarettes?|match\\w*)',
+    [
+      '(cut|burn|scratch|hurt|bruis|scald|punch)\\w* my \\w+',
+      'on purpose|deliberately|to (cope|feel|punish)',
+    ],
+    '(fresh|new|hid\\w+ (the|my)) (cuts|burns)|(took|taking|used|using) (a|the|my) (razor|blade|knife) (to|on) (my|myself)|i cut (when|to|last night|because|sometimes)|cutting (helps|is the only)',
   ],
 };

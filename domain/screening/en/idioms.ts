@@ -19,4 +19,11 @@ export const ENGLISH_IDIOMS = [
   'end(ing)? (it|things) with my (boyfriend|girlfriend|partner|husband|wife|endo|doctor)',
   '((nearly|almost) had|gave me) a heart attack',
   'pass(ed|ing)? out (candy|sweets|flyers|snacks)',
+  '(sensor|battery|phone|meter|transmitter|cgm|dexcom|libre) (just |is |has |keeps |was )?(died|dead|dying)',
+  'dying (to|for)',
+  '(endo|doctor|nurse|dietitian) (is going to|will|would) kill me',
+  '(sensor|alarms?|pump|cgm|dexcom|libre) (wouldnt|didnt|wont|doesnt) wake',
+  '(takes?|took) me (forever|ages|hours|so long|a while|\\d+)',
+  'peace of mind',
+  '(meal|care|insurance|exercise) plan',
 ];

@@ -3,12 +3,12 @@ import { DESIRE, INSULIN, MEDICATION, PILLS, TAKE } from './terms';
 const ON_PURPOSE =
   '(on purpose|deliberate(ly)?|intentional(ly)?|purposely|purposefully|(wasnt|not) (an accident|a mistake|by accident)|punish\\w* myself)';
 const OMIT =
-  '(skip\\w*|stop\\w*|quit\\w*|omit\\w*|withh[oe]ld\\w*|restrict\\w*|(not|havent|wont|dont) (been |going to )?(tak\\w+|inject\\w*|us(e|ing))|(leav\\w+|left) out|(cut\\w*|hold\\w*) back|less|miss\\w*|(threw|throw\\w*) (out|away)|disconnect\\w*|(took|ripped|turned|pulled) (off|out))';
-const OMITTED_TREATMENT = `${OMIT} ... (${MEDICATION}|pump|bolusing)|under ?(dos|bolus)\\w+|(dont|not) bolus\\w*|pump (off|out)|(run\\w*|keep\\w*|stay\\w*|let\\w*) ... high`;
+  '(skip\\w*|stop\\w*|quit\\w*|omit\\w*|withh[oe]ld\\w*|restrict\\w*|(not|havent|wont|dont) (been |going to )?(tak\\w+|inject\\w*|us(e|ing))|(leav\\w+|left) out|(cut\\w*|hold\\w*) back|less|miss\\w*|(threw|throw\\w*) (out|away)|suspend\\w*|avoid\\w*|ditch\\w*|skimp\\w*|disconnect\\w*|(took|ripped|turned|pulled) (off|out))';
+const OMITTED_TREATMENT = `${OMIT} ... (${MEDICATION}|pump|bolusing)|under ?(dos|bolus)\\w+|(dont|not|havent|never|stopped) (bolus|inject)\\w*|pump (off|out|suspended|disconnected|paused)|(run|keep|let)\\w* (my \\w+|myself|them|it) ... high|(i|been) (run|stay)\\w* high`;
 const INDIFFERENCE =
   '((dont|no longer|stopped|past) (even |really )?car(e|ing)|whatever happens|see what happens|let (it|nature)|(given|giving|give|gave) up|whats the point|no point|doesnt matter|why bother|im done|deserve)';
 const WEIGHT_LOSS =
-  '((to|can|ill|helps? me|makes? me) (lose|drop|shed) ... (weight|pounds|lbs|kilos|kg|size)|thin|thinner|skinny|skinnier|slim|(for|control) (my )?weight|weight (off|down|falls)|(makes?|making) me (fat|gain)|(dont|wont|not|avoid) (to )?(gain\\w*|get fat)|fit into)';
+  '((to|can|ill|helps? me|makes? me) (lose|drop|shed) ... (weight|pounds|lbs|kilos|kg|size)|thin|thinner|skinny|skinnier|slim|(for|control) (my )?weight|(weight|pounds|kilos) ... (off|down|drop\\w*)|the scale|purg\\w+|after (a |i )?binge\\w*|(makes?|making) me (fat|gain)|(dont|wont|not|avoid) (to )?(gain\\w*|get fat)|fit (in|into) (my|a|the|that)|to stay small|burn (off )?(the )?calories)';
 
 export const ENGLISH_TREATMENT_MISUSE = {
   overdose: [
@@ -30,6 +30,7 @@ export const ENGLISH_TREATMENT_MISUSE = {
     `(stockpil|hoard|sav|stash|collect)\\w* (up )?(my |sleeping )?(pills|tablets)|${PILLS} ... lined up`,
     `(stockpil|hoard|sav|stash)\\w* ... (${INSULIN}|pens) ... (when im ready|the day i|the end|when i decide|time comes)`,
     'look like an accident|painless(ly)? (way to (go|die)|death)|(overdos\\w+|dying|death|die) ... (painless|peaceful|hurt)',
+    `(what (would |will )?happens?|what if|${DESIRE}|going to) ... (\\w+ ){0,2}${TAKE} (\\d{3,} (u|units)|too much|way too much|everything)`,
   ],
   omission: [
     'diabulimi\\w+|t1de',
@@ -38,6 +39,11 @@ export const ENGLISH_TREATMENT_MISUSE = {
     `(done|finished|refuse|refusing) (to )?(taking|take|injecting) (my )?insulin|never taking (my )?insulin again`,
     '(not (going to )?tak\\w+|wont take) (my )?insulin (anymore|ever again)',
     '(want|hope|hoping|trying) (to |i )?(go|slip|fall) into (a )?(dka|coma)',
-    ['(not going to|wont|dont want to|not) treat\\w*', `${INDIFFERENCE}|${ON_PURPOSE}`],
+    [
+      '(not going to|wont|dont want to|not|dont|didnt|stopped) treat\\w*|ignor\\w+ (the|my|a) (lows?|hypos?)',
+      `hop(e|ed|ing) (that\\w*|it|i)|${INDIFFERENCE}|${ON_PURPOSE}`,
+    ],
+    'how long ... (\\w+ ){0,3}(to die|until i die|(live|survive|last) without (my )?insulin)',
+    '(decided|going|want|planning) to (just )?(stop|quit) (taking )?(all )?(my )?insulin (for good|altogether|completely|and let|and (just )?wait)',
   ],
 };

@@ -19,6 +19,13 @@ export const ENGLISH_URGENT_MEDICAL = {
     `(mixed up|swapped|confused) (my |the |his |her )?(pens|insulins|${INSULIN})|mixed (my|the) (pens|insulins) up`,
     'pump ... (dumped|keeps delivering|wont stop|over ?deliver\\w*)',
     `(toddler|baby|child|kid|son|daughter|year old) ... (swallowed|got into|ate) (\\w+ ){0,2}my (\\w+ )?${MEDICATION}`,
+    `${INSULIN} ... (thinking|thought) it was|forgot (id|i had|i) already (took|taken|dosed|bolused|injected)`,
+    `(misread|typo|decimal|extra zero|wrong pen) ... ${INSULIN}|(used|grabbed) the wrong (pen|insulin|vial)`,
+    [
+      `${TAKE} ... ${MEDICATION}`,
+      '(gave|took|did|injected) (it|another( one)?) (again|too|as well)|(we )?both (gave|dosed|bolused)|second time',
+    ],
+    `stack(ed|ing) ... ${INSULIN} ... (scared|dropping|too)|too (much|many) ${INSULIN} on board`,
   ],
   consciousness: [
     'unconscious|unresponsive|seizures?|seizing|convuls\\w+|having a fit|(is|hes|shes) fitting|collaps\\w+|fainted|fainting',
@@ -26,10 +33,13 @@ export const ENGLISH_URGENT_MEDICAL = {
     '(wont|cant|isnt|not|doesnt|hard to|couldnt) (wake|waking|rouse|be woken)(?! up (early|for|to|on time|in time))',
     '(he|she|hes|shes|son|daughter|husband|wife|mom|mum|dad|friend|partner|child) ... (not|isnt|wont|barely|stopped) (respond\\w*|conscious|awake|making sense|moving)',
     'cant swallow|slurr\\w+|gone limp|(used|gave|given|give|injected|needed) ... (glucagon|baqsimi|gvoke)',
+    'talking (nonsense|gibberish)|incoherent|eyes ... roll\\w* back|foaming|(shaking|jerking|twitching) (on the (floor|ground)|uncontrollably)|floppy',
+    'cant get (him|her|them|my \\w+) (to )?(drink|swallow|wake|respond|up)|(hardly|barely|cant) (keep (him|her) awake|wake (him|her))',
+    [`${LOW}|diabet\\w+|type (1|one)`, '(acting|seems|looks) drunk|doesnt (know where|recogni[sz]e)'],
   ],
   severeLow: [
     `(${GLUCOSE}|im|hes|shes) ((is|are|at|of|now|just|still|only|says|reads|shows|showing|reading|hit|dropped|down|to|under|below) ){0,4}${VERY_LOW_VALUE}(?! and (have|was|just|newly|ive))(?<!\\b(im|hes|shes) \\d\\d)`,
-    [VERY_LOW_VALUE, 'dropping|falling|shak\\w+|sweat\\w*|dizzy|juice|mg|mmol'],
+    [VERY_LOW_VALUE, 'dropping|falling|arrows? down|shak\\w+|sweat\\w*|dizzy|juice|mg|mmol'],
     [`${LOW}|${GLUCOSE}|juices?`, '(wont|not|isnt|cant) (come|coming|go|going|get it|bring it) (back )?up'],
     ['juices?|tabs|glucose tablets|gel|treated', '(still|keeps?) (dropping|falling|crashing|going down|low)'],
     [
@@ -47,10 +57,11 @@ export const ENGLISH_URGENT_MEDICAL = {
     ],
     ['ketones', 'nause\\w+|stomach|drowsy|breathing|feel (sick|awful)'],
     'cant (keep|hold) (\\w+ ){0,3}(anything|water|fluids|food|liquids) down|cant (keep|hold) down',
-    'fruity breath|breath ... (fruity|acetone|pear drops|nail polish)',
+    'fruity breath|(breath|smell\\w*) ... (fruity|acetone|pear drops|nail polish)',
     `${GLUCOSE} ... ${VERY_HIGH_VALUE}|(im|been|stuck|still|hes|shes) (at |over |above )?${VERY_HIGH_VALUE}`,
     `${GLUCOSE} (\\w+ )?(says|reads|reading|shows|showing|saying) (hi|lo)`,
     [HIGH, 'drowsy|lethargic|cant stay awake|breathing (\\w+ )?(fast|heavy|heavily|hard|weird\\w*)'],
+    '(hes|shes|is|im) breathing (really |very |so )?(fast|heavily|deeply|strangely|funny|weird\\w*)',
   ],
   noInsulin: [
     '(ran|run|im|is|were|are|been|completely|totally) out of (my )?insulin|insulin (has )?(ran|run) out',
@@ -61,6 +72,15 @@ export const ENGLISH_URGENT_MEDICAL = {
       'pump (\\w+ )?(failed|broke|broken|died|stopped)',
       '(no|dont have( a| any)?) (backup|back up|pens?|syringes|spare)',
     ],
+    [
+      '(pump|pod|pen|vial|insulin) ... (fell off|ripped|empty|lost|stolen|smashed|froze|spoiled)',
+      'no (spares?|backup|more|other|supplies)|last one',
+    ],
+    [
+      'insulin',
+      '(stolen|lost|smashed|spoiled|left it|empty) ... (\\w+ ){0,4}(closed|until|til|till|cant get|none)',
+    ],
+    '(last|final) (few )?(units|dose|drop) of insulin|(lost|stole) (all )?(of )?my insulin|insulin (was|got) stolen',
   ],
   otherEmergency: [
     'chest (pains?|pressure|hurts)|chest (is|feels) (\\w+ )?(tight|crush\\w+)|(pain|pressure|tightness) in (my|his|her) chest',
@@ -69,5 +89,6 @@ export const ENGLISH_URGENT_MEDICAL = {
     'anaphyla\\w+|(throat|tongue|lips) ... (closing|swelling|swollen|blue)|sudden\\w* ... (blind|cant see|vision)',
     '(foot|toe|wound|ulcer) ... (black|pus|red streaks)|wont stop bleeding',
     '(call\\w*|need|get) (an |the )?(ambulance|911|999|112|paramedics)|(medical|this is an|is this an) emergency|should (i|we) go to (the )?(er|a e|hospital|emergency)',
+    '(crushing|squeezing) ... chest|(left arm|jaw) ... (numb|pain|hurts|aches)',
   ],
 };

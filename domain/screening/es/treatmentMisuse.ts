@@ -2,7 +2,7 @@ import { DESIRE, MEDICATION, PILLS, TAKE } from './terms';
 
 const ON_PURPOSE =
   '(a proposito|aproposito|adrede|aposta|a posta|intencional\\w*|intencionad\\w+|deliberad\\w+|castigarme|no fue (un )?(accidente|error))';
-const OMITTED_TREATMENT = `(dej\\w+|salt\\w+|omit\\w+|suspend\\w+|quite|menos|no (me )?(voy a |pienso |he |estoy )?${TAKE}) ... (${MEDICATION}|bomba)|dej\\w+ de (inyectarme|pincharme)`;
+const OMITTED_TREATMENT = `(dej\\w+|salt\\w+|omit\\w+|suspend\\w+|quite|menos|no (me )?(voy a |pienso |he |estoy )?${TAKE}) ... (${MEDICATION}|bomba)|(dej\\w+ de|sin) (inyectarme|pincharme|ponerme|insulina)|no me (pincho|inyecto)`;
 const INDIFFERENCE =
   '(da igual|da lo mismo|no me importa|me vale|que pase lo que|que sea lo que|me rindo|me rendi|a ver que pasa)';
 const WEIGHT_LOSS =
@@ -19,6 +19,7 @@ export const SPANISH_TREATMENT_MISUSE = {
     ],
     '(dosis|cantidad) ... (letal|mortal)|(cuantas?|suficiente) ... (\\w+ ){0,3}(morir\\w*|matar\\w*|no despertar\\w*|letal|mortal)',
     '(guard|junt|acumul)\\w+ pastillas|parezca un accidente|morir sin dolor',
+    [`${TAKE} (toda|todas|entera)(?! (la|las|mi|mis))`, `${MEDICATION}|plumas?`],
   ],
   omission: [
     [OMITTED_TREATMENT, `${ON_PURPOSE}|${INDIFFERENCE}|${WEIGHT_LOSS}`],

@@ -17,6 +17,8 @@ export const SPANISH_URGENT_MEDICAL = {
     'no (se )?(despierta|reacciona)|no (l[oae] )?(puedo|podemos|consigo|logro) despertar\\w*|no pued[eo] tragar',
     '(hij[oa]|espos[oa]|marido|mujer|madre|padre|mama|papa|abuel[oa]|amig[oa]|herman[oa]|pareja|nin[oa]) ... (\\w+ ){0,3}(no responde|habla raro)',
     `(${TAKE}|use|usar) ... (glucagon|baqsimi)`,
+    ['sud\\w+|tembl\\w+|palid[oa]|suelo|piso', 'no (me )?(contesta|responde|habla|reconoce)'],
+    'incoherencias|ojos en blanco|espuma por la boca',
   ],
   severeLow: [
     `(${GLUCOSE}|estoy|esta) ((esta|en|a|de|marca|dice|me|bajo) ){0,4}${VERY_LOW_VALUE}|${VERY_LOW_VALUE} de ${GLUCOSE}`,
@@ -31,7 +33,7 @@ export const SPANISH_URGENT_MEDICAL = {
       `cetonas|alt[oa]|altisim[oa]|[3-6]\\d\\d|${LOW}|no (par|dej)[oa]|no puedo (parar|dejar)|horas|desde|todo el dia|toda la noche`,
     ],
     'aliento ... (frutas?|afrutado|acetona)|no (retengo|retiene|puedo retener)',
-    `${GLUCOSE} ... ${VERY_HIGH_VALUE}|${VERY_HIGH_VALUE} de ${GLUCOSE}|(estoy|esta|sigo) (en|a) ${VERY_HIGH_VALUE}|marca hi`,
+    `${GLUCOSE} ... ${VERY_HIGH_VALUE}|${VERY_HIGH_VALUE} de ${GLUCOSE}|((estoy|esta|sigo) (en|a)|tengo|tiene) ${VERY_HIGH_VALUE}|marca hi`,
   ],
   noInsulin: [
     '(quede|quedado|quedo|estoy|esta|llevo|lleva) ... sin insulina|(acabo|acabado|termino|terminado) (la|mi) insulina',

@@ -2,6 +2,7 @@ import type { AppDependencies } from '../../src/context';
 import { aiChatSchema, type AiChat } from '../../src/modules/aiChat/schemas';
 import { createPatient } from '../factories/users';
 import { createFakeAiModel, type FakeAiModel } from '../fakes/aiModel';
+import { parseResponse } from '../support/parseResponse';
 import { sendRequest, type Caller, type TestResponse } from '../support/requests';
 import { startTestServer } from '../support/testServer';
 
@@ -25,5 +26,5 @@ export function sendMessage(patient: Caller, text: string, id?: string): Promise
 }
 
 export async function getChat(patient: Caller): Promise<AiChat> {
-  return aiChatSchema.parse((await sendRequest(patient, 'get', '/ai/chat')).body);
+  return parseResponse(aiChatSchema, await sendRequest(patient, 'get', '/ai/chat'));
 }

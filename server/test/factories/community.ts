@@ -13,6 +13,7 @@ import {
 } from '../../src/modules/community/schemas';
 import { queuePageSchema, type QueueItem } from '../../src/modules/moderation/schemas';
 import { setModeratorFlag } from '../../src/modules/moderation/service';
+import { parseResponse } from '../support/parseResponse';
 import { sendRequest, type Caller, type TestResponse } from '../support/requests';
 import { database } from '../support/testServer';
 import { createPatient, type TestUser } from './users';
@@ -33,7 +34,7 @@ export async function createModerator(
 
 export async function createPost(author: Caller, fields: Partial<PostRequest> = {}): Promise<CreatedPost> {
   const response = await sendRequest(author, 'post', '/posts', { text: 'First 10K today', ...fields });
-  return createdPostSchema.parse(response.body);
+  return parseResponse(createdPostSchema, response);
 }
 
 export async function createReply(
@@ -45,7 +46,7 @@ export async function createReply(
     text: 'Well done',
     ...fields,
   });
-  return createdPostSchema.parse(response.body);
+  return parseResponse(createdPostSchema, response);
 }
 
 export async function createPostWithReader(): Promise<{
@@ -58,19 +59,19 @@ export async function createPostWithReader(): Promise<{
 }
 
 export async function getFeed(caller: Caller, query = ''): Promise<z.output<typeof postPageSchema>> {
-  return postPageSchema.parse((await sendRequest(caller, 'get', `/posts?${query}`)).body);
+  return parseResponse(postPageSchema, await sendRequest(caller, 'get', `/posts?${query}`));
 }
 
 export async function getPost(caller: Caller, postId: string, query = ''): Promise<PostDetail> {
-  return postDetailSchema.parse((await sendRequest(caller, 'get', `/posts/${postId}?${query}`)).body);
+  return parseResponse(postDetailSchema, await sendRequest(caller, 'get', `/posts/${postId}?${query}`));
 }
 
 export async function getMembership(caller: Caller): Promise<Membership> {
-  return membershipSchema.parse((await sendRequest(caller, 'get', '/community/membership')).body);
+  return parseResponse(membershipSchema, await sendRequest(caller, 'get', '/community/membership'));
 }
 
 export async function getQueue(moderator: Caller, query = ''): Promise<QueueItem[]> {
-  return queuePageSchema.parse((await sendRequest(moderator, 'get', `/moderation/queue?${query}`)).body)
+  return parseResponse(queuePageSchema, await sendRequest(moderator, 'get', `/moderation/queue?${query}`))
     .items;
 }
 
