@@ -3,6 +3,7 @@ import type { AppContext } from '../../src/context';
 import { users } from '../../src/database/schema/users';
 import { createSeedId, seedAccount } from './accounts';
 import { seedCareLinks } from './careLinks';
+import { seedCommunity } from './community';
 import { generateFingerStickDay, generateSensorDay } from './entryGenerators';
 import { seedMoodLogs } from './moodLogs';
 import { seedDailyRecords } from './records';
@@ -25,5 +26,6 @@ export async function seedDatabase(context: AppContext): Promise<boolean> {
   await seedDailyRecords(context, SENSOR_PATIENT, 'entries', HISTORY_DAY_COUNT, generateSensorDay);
   await seedDailyRecords(context, FINGER_STICK_PATIENT, 'entries', HISTORY_DAY_COUNT, generateFingerStickDay);
   await seedMoodLogs(context, HISTORY_DAY_COUNT);
+  await seedCommunity(context);
   return true;
 }
