@@ -1,0 +1,17 @@
+import { hasTag, rewriteTokens, type Match, type Token, type TokenReader } from '../tokens';
+
+/** Recognizers often omit the question mark of "is 6 units enough". */
+function matchQuestionOpening(getToken: TokenReader): Match | null {
+  const previous = getToken(-1);
+  const isSentenceStart = !previous || hasTag(previous, 'sentenceEnd', 'questionMark');
+  // Elsewhere "am" is a meridiem: "at 7 am I was 102".
+  const isAuxiliary = hasTag(getToken(0), 'auxiliary') || getToken(0)?.text === 'am';
+  return isSentenceStart && isAuxiliary ? { length: 1, term: { tag: 'hypothetical' } } : null;
+}
+
+/** Runs after `mergeNumbers`, because a filler separates two numbers: "at 7 it was 95" does not hold 795. */
+export function removeFillers(tokens: Token[]): Token[] {
+  return rewriteTokens(tokens, matchQuestionOpening).filter(
+    (token) => !hasTag(token, 'filler', 'auxiliary', 'article', 'spokenZero'),
+  );
+}
