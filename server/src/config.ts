@@ -34,6 +34,7 @@ const configSchema = z.object({
   HOURLY_SIGN_IN_LIMIT_PER_EMAIL: positiveIntegerSchema.default(8),
   HOURLY_SIGN_IN_LIMIT_PER_IP: positiveIntegerSchema.default(1000),
   HOURLY_AI_CHAT_LIMIT_PER_USER: positiveIntegerSchema.default(60),
+  HOURLY_TRANSCRIPTION_LIMIT_PER_USER: positiveIntegerSchema.default(120),
   HOURLY_POST_LIMIT_PER_USER: positiveIntegerSchema.default(20),
   HOURLY_REPLY_LIMIT_PER_USER: positiveIntegerSchema.default(60),
   HOURLY_POST_REPORT_LIMIT_PER_USER: positiveIntegerSchema.default(30),

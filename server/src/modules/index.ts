@@ -17,6 +17,7 @@ import { profileModule } from './profile/routes';
 import { reportModule } from './report/routes';
 import type { ServerModule } from './serverModule';
 import { syncModule } from './sync/routes';
+import { voiceModule } from './voice/routes';
 
 export const serverModules: ServerModule[] = [
   accountModule,
@@ -37,4 +38,5 @@ export const serverModules: ServerModule[] = [
   profileModule,
   reportModule,
   syncModule,
+  voiceModule,
 ];
