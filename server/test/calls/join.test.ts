@@ -9,7 +9,7 @@ import {
 } from '../factories/appointments';
 import { createActiveCall, joinCall, waitForCallState } from '../factories/calls';
 import { connectSocket, emitEvent, waitForEvent } from '../support/sockets';
-import { clock } from '../support/testServer';
+import { clock, startTestServer } from '../support/testServer';
 
 const SUCCESS = { data: null };
 const OUTSIDE_JOIN_WINDOW = { error: { code: 'outside_join_window' } };
@@ -130,6 +130,15 @@ describe('reconnection', () => {
     const [peerState] = await Promise.all([waitForCallState(sockets.clinician), joinCall(patient, callId)]);
 
     expect([null, negotiationId]).not.toContain(peerState.negotiationId);
+  });
+
+  it('resumes the call on another server instance', async () => {
+    const { patient, callId } = await createActiveCall();
+    const { serverUrl } = await startTestServer();
+
+    const { state } = await joinCall({ ...patient, serverUrl }, callId);
+
+    expect(state).toMatchObject({ revision: 3, peer: { presence: 'connected' } });
   });
 
   it('keeps startedAt on a rejoin', async () => {

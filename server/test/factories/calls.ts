@@ -24,16 +24,13 @@ export async function joinCall(
 }
 
 /** Creates an appointment that starts now and that both parties have joined. */
-export async function createActiveCall(serverUrls: { patient?: string; clinician?: string } = {}) {
+export async function createActiveCall() {
   const careTeam = await createBookedCareTeam(0);
   const { callId } = careTeam.appointment;
-  const { socket: patientSocket } = await joinCall(
-    { ...careTeam.patient, serverUrl: serverUrls.patient },
-    callId,
-  );
+  const { socket: patientSocket } = await joinCall(careTeam.patient, callId);
   const [{ negotiationId }, { socket: clinicianSocket }] = await Promise.all([
     waitForCallState(patientSocket),
-    joinCall({ ...careTeam.clinician, serverUrl: serverUrls.clinician }, callId),
+    joinCall(careTeam.clinician, callId),
   ]);
   return {
     ...careTeam,
