@@ -17,7 +17,7 @@ import { createActiveCall } from '../factories/calls';
 import { createCareTeam, type TestUser } from '../factories/users';
 import { sendRequest } from '../support/requests';
 import { waitForEvent } from '../support/sockets';
-import { clock, context, database } from '../support/testServer';
+import { context, database } from '../support/testServer';
 
 function removeCareLink(user: TestUser, careLink: { id: string }) {
   return sendRequest(user, 'delete', `/care-links/${careLink.id}`);
