@@ -61,5 +61,7 @@ export class StartupError extends Error {}
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const result = configSchema.safeParse(environment);
   if (!result.success) throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  if (result.data.TURN_URLS.length > 0 && !result.data.TURN_SECRET)
+    throw new StartupError('Invalid configuration: TURN_URLS requires TURN_SECRET');
   return result.data;
 }

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import type { AppContext } from '../../src/context';
 import { users } from '../../src/database/schema/users';
 import { createSeedId, seedAccount } from './accounts';
+import { seedAppointments } from './appointments';
 import { seedCareLinks } from './careLinks';
 import { seedCommunity } from './community';
 import { generateFingerStickDay, generateSensorDay } from './entryGenerators';
@@ -27,5 +28,6 @@ export async function seedDatabase(context: AppContext): Promise<boolean> {
   await seedDailyRecords(context, FINGER_STICK_PATIENT, 'entries', HISTORY_DAY_COUNT, generateFingerStickDay);
   await seedMoodLogs(context, HISTORY_DAY_COUNT);
   await seedCommunity(context);
+  await seedAppointments(context);
   return true;
 }
