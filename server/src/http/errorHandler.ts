@@ -22,6 +22,9 @@ export function resolveApiError(error: unknown, logger: Logger): ApiError {
   if (clientErrorStatus === 413)
     return new ApiError('payload_too_large', 'Request body exceeds the size limit');
   if (clientErrorStatus) return new ApiError('invalid_request', 'Request URL or body is malformed');
+  // An account deletion can remove a row between a request's check and its insert.
+  if (getDatabaseErrorCode(error) === 'ER_NO_REFERENCED_ROW_2')
+    return new ApiError('not_found', 'A resource that the request refers to was deleted');
 
   logger.error({ error }, 'Unhandled error');
   return CONNECTION_ERROR_CODES.includes(getDatabaseErrorCode(error) ?? '')

@@ -1,31 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { AUTO_HIDE_REPORT_COUNT } from '@domain/community';
 import { posts } from '../../src/database/schema/community';
+import { createPost, createReply, createReports, getPost, sendReport } from '../factories/community';
 import { createPatient } from '../factories/users';
 import { sendRequest } from '../support/requests';
 import { database } from '../support/testServer';
 import { deleteAccount } from './requests';
 
-async function createPostId(): Promise<string> {
-  const id = randomUUID();
-  await sendRequest(await createPatient(), 'post', '/posts', { id, text: 'A post' });
-  return id;
-}
-
 it("subtracts a deleted member's reply and reaction from a post's counts", async () => {
-  const postId = await createPostId();
+  const { id: postId } = await createPost(await createPatient());
   const [deletedMember, otherMember] = [await createPatient(), await createPatient()];
   for (const member of [deletedMember, otherMember]) {
-    await sendRequest(member, 'post', `/posts/${postId}/replies`, { text: 'A reply' });
+    await createReply(member, postId);
     await sendRequest(member, 'put', `/posts/${postId}/reactions/hug`);
   }
 
   await deleteAccount(deletedMember);
 
-  const response = await sendRequest(otherMember, 'get', `/posts/${postId}`);
-  expect(response.body).toMatchObject({ post: { replyCount: 1, reactionCounts: { hug: 1 } } });
+  const { replyCount, reactions } = await getPost(otherMember, postId);
+  expect(replyCount).toBe(1);
+  expect(reactions).toContainEqual({ kind: 'hug', count: 1, isSelected: true });
 });
 
 it.each([
@@ -45,11 +40,10 @@ it.each([
     expected: { status: 'hidden', isQueued: true },
   },
 ])('$title', async ({ reportCount, expected }) => {
-  const postId = await createPostId();
+  const { id: postId } = await createPost(await createPatient());
   const deletedReporter = await createPatient();
-  const otherReporters = await Promise.all(Array.from({ length: reportCount - 1 }, () => createPatient()));
-  for (const reporter of [deletedReporter, ...otherReporters])
-    await sendRequest(reporter, 'post', `/posts/${postId}/reports`, {});
+  await sendReport(deletedReporter, postId);
+  await createReports(postId, reportCount - 1);
 
   await deleteAccount(deletedReporter);
 

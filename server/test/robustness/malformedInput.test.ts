@@ -76,8 +76,10 @@ async function getResponseStatus(
   return response.status;
 }
 
+const readOnlyScenario = await createScenario();
+
 it.each(documentedOperations)('$method $path answers every input without a 5xx', async (operation) => {
-  const { callers, existingIds } = await createScenario();
+  const { callers, existingIds } = operation.method === 'GET' ? readOnlyScenario : await createScenario();
   const requestArbitrary = createRequestArbitrary(operation, existingIds);
 
   for (const role of ROLES) {

@@ -29,6 +29,7 @@ const jsonSchemaSchema = z.object({
 export type JsonSchema = z.output<typeof jsonSchemaSchema>;
 
 const operationSchema = z.object({
+  description: z.string().regex(/^Access: \w+\.$/),
   parameters: z
     .array(
       z.object({

@@ -4,7 +4,13 @@ import type { UserRole } from '@domain/profile';
 import type { Transaction } from '../../database/client';
 import { appointments, type AppointmentRow } from '../../database/schema/appointments';
 import type { CareLinkRow } from '../careLinks/repository';
-import { haveBothJoined, lockCareLinks, updateAppointment } from './repository';
+import {
+  haveBothJoined,
+  isOpenAppointment,
+  lockAppointment,
+  lockCareLinks,
+  updateAppointment,
+} from './repository';
 
 /** An appointment that already took place or expired keeps that outcome; any other is cancelled. */
 function getReleaseOutcome(
@@ -23,10 +29,15 @@ async function releaseAppointments(
   releasedBy: UserRole,
   now: Date,
 ): Promise<AppointmentRow[]> {
-  // A status condition in SQL could select the status index, which would lock other users' rows.
-  const rows = await transaction.select().from(appointments).where(condition).for('update');
+  const rows = await transaction
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(and(condition, isOpenAppointment));
   const releasedAppointments: AppointmentRow[] = [];
-  for (const appointment of rows.filter(({ status }) => !isClosedStatus(status))) {
+  for (const { id } of rows) {
+    // Locks by primary key, because locking through a secondary index can deadlock with a cancellation.
+    const appointment = await lockAppointment(transaction, id);
+    if (!appointment || isClosedStatus(appointment.status)) continue;
     const changes = { ...getReleaseOutcome(appointment, releasedBy, now), closedAt: now };
     releasedAppointments.push(await updateAppointment(transaction, appointment, changes));
   }

@@ -46,6 +46,8 @@ export async function ensureMember(database: Database, userId: string): Promise<
       .from(communityMembers)
       .where(eq(communityMembers.userId, userId));
     if (member) return member;
+    // Throws for a deleted user, whose foreign key error `ignore` would hide.
+    await getUser(database, userId);
     // Inserts nothing when the alias is taken or a concurrent request created the member.
     await database
       .insert(communityMembers)
