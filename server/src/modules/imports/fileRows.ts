@@ -43,9 +43,13 @@ export function recognizeFile(text: string): RecognizedFile {
     }
   }
   const formatNames = Object.values(IMPORT_FORMAT_NAMES).join(', ');
-  throw new ApiError('unknown_format', `file has no header row of a supported CSV export: ${formatNames}`, {
-    supportedFormats: IMPORT_FORMATS,
-  });
+  throw new ApiError(
+    'unknown_format',
+    `file has no header row with the columns, in their original order, of a supported export: ${formatNames}`,
+    {
+      supportedFormats: IMPORT_FORMATS,
+    },
+  );
 }
 
 function parseDataRow({ header, parseRow }: RecognizedFile, { line, cells, isMalformed }: CsvRow): FileRow {

@@ -22,6 +22,7 @@ const COLUMN = {
   utcOffset: 25,
 };
 
+const A1C_UNIT_SUFFIXES = { percent: /%$/, mmolmol: /mmol\/mol$/i };
 const UTC_OFFSET_PATTERN = /^(GMT|UTC)([+-]\d\d:\d\d)?$/;
 
 const TAG_PATTERNS: Record<GlucoseContext, RegExp> = {
@@ -58,7 +59,7 @@ export function createMySugrParser(header: string[]): RowParser | null {
       ...readAmount('activity', cells[COLUMN.activityMinutes], {
         note: joinTexts(cells[COLUMN.activityDescription]),
       }),
-      ...readAmount('a1c', cells[COLUMN.a1c], { unit: a1cUnit }),
+      ...readAmount('a1c', cells[COLUMN.a1c]?.replace(A1C_UNIT_SUFFIXES[a1cUnit], ''), { unit: a1cUnit }),
     ];
     // The medication cell is free text without a dose unit.
     if (cells[COLUMN.medication]) drafts.push({ type: 'medication', value: 'missing_amount' });
