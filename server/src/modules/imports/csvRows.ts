@@ -14,7 +14,9 @@ export interface CsvRow {
 }
 
 /** In UTF-16 code units. It is also the maximum row length. */
-const CHUNK_LENGTH = 32 * 1024;
+const CHUNK_LENGTH = 16 * 1024;
+/** Bounds the time for a file of very short lines. A sensor export of the maximum size has half as many. */
+const MAX_LINE_COUNT = 1_000_000;
 
 /** `\n` covers CRLF and the CRCRLF of some Clarity files, because cells are trimmed. */
 export const CSV_DIALECTS: CsvDialect[] = (['\n', '\r'] as const).flatMap((newline) =>
@@ -37,6 +39,8 @@ export function* readRowChunks(text: string, dialect: CsvDialect): Generator<Csv
   let offset = 0;
   let line = 1;
   while (offset < text.length) {
+    if (line > MAX_LINE_COUNT)
+      throw new ApiError('payload_too_large', `file exceeds ${MAX_LINE_COUNT} lines`);
     const chunk = text.slice(offset, offset + CHUNK_LENGTH);
     const results: Papa.ParseStepResult<string[]>[] = [];
     Papa.parse<string[]>(chunk, { ...dialect, step: (result) => results.push(result) });

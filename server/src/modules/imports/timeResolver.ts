@@ -1,4 +1,4 @@
-import { DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS, resolveLocalTime } from '@domain/calendar';
+import { HOUR_MS, resolveWallClockTime } from '@domain/calendar';
 import type { RowContent } from './formats/types';
 import type { FileTimestamp } from './timestamps';
 
@@ -15,16 +15,14 @@ export function createTimeResolver(timeZone: string): TimeResolver {
 
   return ({ wallClockMs, utcOffsetMs }, sensor) => {
     if (utcOffsetMs !== null) return wallClockMs - utcOffsetMs;
-    const date = getLocalDate(wallClockMs, 'UTC');
-    const minuteOfDay = (wallClockMs % DAY_MS) / MINUTE_MS;
-    const firstInstantMs = resolveLocalTime(date, minuteOfDay, timeZone);
+    const firstInstantMs = resolveWallClockTime(wallClockMs, timeZone);
     if (!sensor) return firstInstantMs;
 
     const isLaterInstant =
       sensor.uptimeMs === null
         ? previousReadingMs >= firstInstantMs
         : transmitterStartMs + sensor.uptimeMs > firstInstantMs + HOUR_MS / 2;
-    const timeMs = isLaterInstant ? resolveLocalTime(date, minuteOfDay, timeZone, 'last') : firstInstantMs;
+    const timeMs = isLaterInstant ? resolveWallClockTime(wallClockMs, timeZone, 'last') : firstInstantMs;
     // Rows sorted by local time alternate between the two instants, so an equal time restarts the sequence.
     if (previousReadingMs !== firstInstantMs) previousReadingMs = timeMs;
     if (sensor.uptimeMs !== null) transmitterStartMs = timeMs - sensor.uptimeMs;
