@@ -70,22 +70,30 @@ export function listLocalDates(endDate: LocalDate, dayCount: number): LocalDate[
 }
 
 /**
- * Returns the instant at which the wall clock in `timeZone` shows `minuteOfDay` on `date`.
+ * Returns the instant at which the wall clock in `timeZone` shows `wallClockMs`, a date and time encoded as UTC.
  * `occurrence` selects between the two instants of a repeated hour. A skipped time moves forward by the gap.
  */
-export function resolveLocalTime(
-  date: LocalDate,
-  minuteOfDay: number,
+export function resolveWallClockTime(
+  wallClockMs: number,
   timeZone: string,
   occurrence: 'first' | 'last' = 'first',
 ): number {
-  const wallClockMs = Date.parse(date) + Math.round(minuteOfDay * MINUTE_MS);
   const beforeTransitionMs = wallClockMs - getUtcOffsetMs(wallClockMs - DAY_MS, timeZone);
   const afterTransitionMs = wallClockMs - getUtcOffsetMs(wallClockMs + DAY_MS, timeZone);
   const matches = [beforeTransitionMs, afterTransitionMs].filter(
     (timeMs) => timeMs + getUtcOffsetMs(timeMs, timeZone) === wallClockMs,
   );
   return matches.at(occurrence === 'first' ? 0 : -1) ?? beforeTransitionMs;
+}
+
+/** Returns the instant at which the wall clock in `timeZone` shows `minuteOfDay` on `date`. */
+export function resolveLocalTime(
+  date: LocalDate,
+  minuteOfDay: number,
+  timeZone: string,
+  occurrence: 'first' | 'last' = 'first',
+): number {
+  return resolveWallClockTime(Date.parse(date) + Math.round(minuteOfDay * MINUTE_MS), timeZone, occurrence);
 }
 
 /** The window that covers the calendar days from `startDate` through `endDate`. */
