@@ -1,11 +1,13 @@
 import { MAX_TRANSCRIPT_LENGTH } from './limits';
+import { markBareReadings } from './stages/bareReadings';
 import { selectFactualClauses, splitClauses, type Clause } from './stages/clauses';
+import { listClauseTimes } from './stages/clauseTimes';
 import { mergeClockTimes } from './stages/clockTimes';
 import { applyCorrections } from './stages/corrections';
 import { applyCues } from './stages/cues';
 import { mergeDurations } from './stages/durations';
 import { removeFillers } from './stages/fillers';
-import { listClauseTimes, listMentions, mergeMentions } from './stages/mentions';
+import { listMentions, mergeMentions } from './stages/mentions';
 import { mergeNumbers } from './stages/numbers';
 import { mergeQuantities } from './stages/quantities';
 import { mergeRanges } from './stages/ranges';
@@ -17,7 +19,7 @@ import type { ParseOptions, VoiceDraft } from './types';
 
 const UNIT_BY_TYPE = { carbs: 'g', insulin: 'units', activity: 'min' } as const;
 
-function readFactualClauses(transcript: string, { language, profileUnit }: ParseOptions): Clause[] {
+function readClauses(transcript: string, { language, profileUnit }: ParseOptions): Clause[] {
   // Truncating instead could cut a number or drop its correction.
   if (transcript.length > MAX_TRANSCRIPT_LENGTH) return [];
   const stages: ((tokens: Token[]) => Token[])[] = [
@@ -35,7 +37,7 @@ function readFactualClauses(transcript: string, { language, profileUnit }: Parse
     (input, runStage) => runStage(input),
     tokenizeTranscript(transcript, language),
   );
-  return selectFactualClauses(splitClauses(tokens));
+  return splitClauses(tokens);
 }
 
 function formatTime({
@@ -47,7 +49,8 @@ function formatTime({
 
 /** Returns the entries that `transcript` reports, in spoken order. */
 export function parseTranscript(transcript: string, options: ParseOptions): VoiceDraft[] {
-  const mentions = mergeMentions(listMentions(readFactualClauses(transcript, options), options.profileUnit));
+  const clauses = markBareReadings(readClauses(transcript, options), options.profileUnit);
+  const mentions = mergeMentions(listMentions(selectFactualClauses(clauses)));
   const drafts: VoiceDraft[] = [];
   let previousTimeMs = options.nowMs;
   for (const { type, value, attributes, time, isAssertion, span } of mentions) {
@@ -81,7 +84,7 @@ export function parseFollowUpAnswer(
   options: ParseOptions,
 ): VoiceDraft | null {
   // Recognizers write an unsure answer as a question: "Forty?"
-  const clauses = readFactualClauses(answer.replace(/[¿?]/g, ''), options);
+  const clauses = selectFactualClauses(readClauses(answer.replace(/[¿?]/g, ''), options));
   const candidates = clauses.flatMap((clause) =>
     clause
       .filter((token, index) =>

@@ -28,10 +28,12 @@ export type Tag =
   | 'context'
   | 'otherSubject' // A measurement that is not an entry: "weight".
   | 'comparator' // Makes the next number a bound or a difference: "over".
+  | 'addition' // Repeats the previous entry type: "2 more".
   | 'negation'
   | 'hypothetical' // Opens a plan, a condition or a question.
   | 'nonPast' // Marks a plan or a habit, unless the clause has a past verb: "tomorrow".
-  | 'nonEntry' // Marks a clause about supplies or settings: "refill".
+  | 'nonEntry' // Opens a clause about supplies or settings: "refill".
+  | 'nonEntrySuffix' // Marks such a clause after its number: "30 units left".
   | 'correction'
   | 'retraction'
   | 'hesitation'
@@ -66,6 +68,8 @@ export interface Term {
   value?: number;
   /** The number that a speech recognizer may have written as this word: 4 for "for". */
   homophoneValue?: number;
+  /** Set on the number in "another 15" and "2 more". */
+  isAddition?: boolean;
   attributes?: DraftAttributes;
   /** On a number, its reading as a clock time, if it has one. */
   time?: SpokenTime;

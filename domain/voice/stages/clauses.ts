@@ -1,4 +1,5 @@
 import { containsTag, hasTag, isSeparator, type Token } from '../tokens';
+import { canCombineTimes } from './clockTimes';
 
 /** The tokens of one statement, ending with its separators, if it has any. */
 export type Clause = Token[];
@@ -7,10 +8,13 @@ function hasValue(clause: Clause): boolean {
   return containsTag(clause, 'quantity', 'number');
 }
 
+/** "took" and "me puse" suggest a dose, and are past verbs whatever their object is. */
+export function isDoseHint(token: Token): boolean {
+  return token.tag === 'hint' && token.entryType === 'insulin';
+}
+
 function hasPastVerb(clause: Clause): boolean {
-  return clause.some(
-    (token) => hasTag(token, 'verb', 'pastVerb') || (token.tag === 'hint' && token.entryType === 'insulin'),
-  );
+  return containsTag(clause, 'verb', 'pastVerb') || clause.some(isDoseHint);
 }
 
 /** Recognizers often omit punctuation, so a second verb, value or time also starts a clause. */
@@ -23,16 +27,17 @@ function startsClause(clause: Clause, token: Token, next: Token | undefined): bo
   const namesNextValue = next?.tag === 'quantity' && next.entryType === token.entryType;
   switch (token.tag) {
     case 'negation':
+    case 'nonEntry':
     case 'hypothetical':
       return hasValue(clause) || (hasObject && hasPastVerb(clause));
     case 'verb':
     case 'pastVerb':
     case 'presentVerb':
     case 'hint':
+      // "down to" introduces no reading in "walked down to the store".
+      if (token.entryType === 'glucose' && next?.entryType !== 'glucose') return hasValue(clause);
       return (
-        hasValue(clause) ||
-        containsTag(clause, 'meal', 'nonEntry') ||
-        (hasObject && previous?.entryType !== 'glucose')
+        hasValue(clause) || containsTag(clause, 'meal') || (hasObject && previous?.entryType !== 'glucose')
       );
     case 'noun':
       if (!namesNextValue || hasTag(previous, 'for')) return false;
@@ -41,23 +46,17 @@ function startsClause(clause: Clause, token: Token, next: Token | undefined): bo
         (token.entryType === 'glucose' && (hasObject || hasTag(previous, 'unknown', 'meal', 'presentVerb')))
       );
     case 'quantity':
-      return containsTag(clause, 'quantity') && !hasTag(previous, 'for', 'in');
+      return (
+        containsTag(clause, 'quantity') && (!hasTag(previous, 'for', 'in') || hasTag(next, 'nonEntrySuffix'))
+      );
     case 'time':
       return (
-        hasValue(clause) && clause.some((earlier) => earlier.tag === 'time' && haveSameField(earlier, token))
+        hasValue(clause) &&
+        clause.some((earlier) => earlier.tag === 'time' && !canCombineTimes(earlier.time, token.time))
       );
     default:
       return false;
   }
-}
-
-/** "yesterday" and "at 5" describe one time; "at 5" and "at 7" describe two. */
-function haveSameField(first: Token, second: Token): boolean {
-  const [firstFields, secondFields] = [Object.keys(first.time ?? {}), Object.keys(second.time ?? {})];
-  return (
-    [...firstFields, ...secondFields].includes('minutesAgo') ||
-    firstFields.some((field) => secondFields.includes(field))
-  );
 }
 
 function isModifierOnly(clause: Clause): boolean {
@@ -95,9 +94,16 @@ export function splitClauses(tokens: Token[]): Clause[] {
 
 type Modality = 'factual' | 'negated' | 'hypothetical';
 
+/** True when the clause's own words show that it happened. A reading cannot be planned. */
 export function isAssertion(clause: Clause): boolean {
   return (
-    hasPastVerb(clause) || clause.some((token) => token.tag === 'command' || token.entryType === 'glucose')
+    hasPastVerb(clause) ||
+    clause.some(
+      (token) =>
+        token.tag === 'command' ||
+        (token.tag === 'quantity' && token.entryType === 'glucose') ||
+        token.time?.minutesAgo !== undefined,
+    )
   );
 }
 
@@ -105,7 +111,7 @@ export function isAssertion(clause: Clause): boolean {
 function getOwnModality(clause: Clause): Modality | null {
   const isQuestion = containsTag(clause, 'questionMark') && !containsTag(clause, 'command');
   if (isQuestion || containsTag(clause, 'hypothetical')) return 'hypothetical';
-  if (containsTag(clause, 'negation', 'nonEntry', 'retraction')) return 'negated';
+  if (containsTag(clause, 'negation', 'nonEntry', 'nonEntrySuffix', 'retraction')) return 'negated';
   if (isAssertion(clause)) return 'factual';
   const hasDelay = clause.some(
     (token, index) =>

@@ -26,9 +26,13 @@ function subtractMinutes(clockMinute: number, minuteCount: number): number {
   return difference < HOUR_MINUTES ? difference + NOON_MINUTE : difference;
 }
 
-/** Reads "half past seven" and "at ten to eight". */
+/** Reads "half past seven", "at half seven" and "at ten to eight". */
 function readMinutesThenHour(getToken: TokenReader): ParsedNumber | null {
   const minuteCount = getMinuteCount(getToken(0));
+  const nextClockMinute = getToken(1)?.time?.clockMinute;
+  if (getToken(0)?.text === 'half' && hasTag(getToken(-1), 'at') && nextClockMinute)
+    return { value: nextClockMinute + HOUR_MINUTES / 2, endOffset: 2 };
+
   const clockMinute = getToken(2)?.time?.clockMinute;
   if (minuteCount === null || clockMinute === undefined || hasNonGlucoseSuffix(getToken, 3)) return null;
   if (hasTag(getToken(1), 'past')) return { value: clockMinute + minuteCount, endOffset: 3 };
@@ -80,13 +84,21 @@ function matchClockTime(getToken: TokenReader): Match | null {
   return { length: clock.endOffset, term: { tag: 'time', time: { clockMinute: clock.value } } };
 }
 
+/** "yesterday" and "at 5" describe one time. "at 5" and "at 7", or "at 5" and "an hour later", describe two. */
+export function canCombineTimes(first: SpokenTime = {}, second: SpokenTime = {}): boolean {
+  const isRelative = [first, second].some((time) => 'minutesAgo' in time || 'minutesAfterPrevious' in time);
+  return !isRelative && Object.keys(first).every((field) => !(field in second));
+}
+
 /** Joins the parts of "yesterday at 7 pm". */
 function matchTimePhrase(getToken: TokenReader): Match | null {
   let time: SpokenTime = {};
   let length = 0;
   let offset = skipTags(getToken, 0, 'at', 'isAt');
   while (hasTag(getToken(offset), 'time') || (length > 0 && hasTag(getToken(offset), 'clockSuffix'))) {
-    time = { ...time, ...getToken(offset)?.time };
+    const part = getToken(offset)?.time ?? {};
+    if (length > 0 && !canCombineTimes(time, part)) break;
+    time = { ...time, ...part };
     length = offset + 1;
     offset = skipTags(getToken, length, 'at');
   }

@@ -110,7 +110,14 @@ function matchCuedNumber(getToken: TokenReader, profileUnit: GlucoseUnit): Match
   if (token.value === undefined || hasTag(getToken(-1), 'comparator') || found?.cue.tag === 'otherSubject')
     return { length: 1, term: { tag: 'otherQuantity' } };
 
-  if (!found || !belongsToCue({ ...found, value: token.value, next }, profileUnit)) return null;
+  if (!found) return null;
+  // In "took six uh eight units", the second number replaces the first.
+  const isRestated =
+    found.cue.tag !== 'quantity' && next?.tag === 'quantity' && next.entryType === found.cue.entryType;
+  if (isRestated) return { length: 1, term: { tag: 'otherQuantity' } };
+
+  const repeatsQuantity = token.isAddition && found.cue.tag === 'quantity' && !hasTag(next, 'unknown');
+  if (!repeatsQuantity && !belongsToCue({ ...found, value: token.value, next }, profileUnit)) return null;
   const attributes = found.cue.tag === 'quantity' ? found.cue.attributes : undefined;
   return { length: 1, term: { ...token, tag: 'quantity', entryType: found.cue.entryType, attributes } };
 }

@@ -9,9 +9,16 @@ function matchQuestionOpening(getToken: TokenReader): Match | null {
   return isSentenceStart && isAuxiliary ? { length: 1, term: { tag: 'hypothetical' } } : null;
 }
 
+function matchAddition(getToken: TokenReader): Match | null {
+  const token = getToken(0);
+  const isAddition = hasTag(getToken(-1), 'addition') || hasTag(getToken(1), 'addition');
+  return token?.tag === 'number' && isAddition ? { length: 1, term: { ...token, isAddition } } : null;
+}
+
 /** Runs after `mergeNumbers`, because a filler separates two numbers: "at 7 it was 95" does not hold 795. */
 export function removeFillers(tokens: Token[]): Token[] {
-  return rewriteTokens(tokens, matchQuestionOpening).filter(
-    (token) => !hasTag(token, 'filler', 'auxiliary', 'article', 'spokenZero'),
-  );
+  return rewriteTokens(
+    tokens,
+    (getToken) => matchQuestionOpening(getToken) ?? matchAddition(getToken),
+  ).filter((token) => !hasTag(token, 'filler', 'auxiliary', 'article', 'spokenZero', 'addition'));
 }

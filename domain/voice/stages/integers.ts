@@ -1,5 +1,8 @@
 import { hasTag, skipTags, type Token, type TokenReader } from '../tokens';
 
+/** From this value, the first word of "sugar seven forty five carbs" is a complete reading. */
+const MIN_TYPICAL_READING_MMOLL = 4;
+
 export interface ParsedNumber {
   value: number;
   /** The offset of the first token after the number. */
@@ -9,6 +12,10 @@ export interface ParsedNumber {
 export function getSingleDigit(token: Token | undefined): number | null {
   if (token?.value === undefined || !hasTag(token, 'digits', 'numberWord', 'spokenZero')) return null;
   return Number.isInteger(token.value) && token.value < 10 ? token.value : null;
+}
+
+function roundDownToTens(value: number): number {
+  return value - (value % 10);
 }
 
 /** Reads digits, one number word, "forty five" or "cuarenta y cinco". */
@@ -36,28 +43,27 @@ function readRoundHundreds(getToken: TokenReader): ParsedNumber | null {
   return hasTag(getToken(0), 'numberWord') && count.value >= 100 ? count : null;
 }
 
+/** True when the number at offset 0 follows words such as "my sugar was". */
+export function followsGlucoseCue(getToken: TokenReader): boolean {
+  let offset = -1;
+  while (hasTag(getToken(offset), 'filler', 'auxiliary', 'article', 'isAt', 'in', 'of')) offset -= 1;
+  return getToken(offset)?.entryType === 'glucose' && !hasTag(getToken(offset), 'unit');
+}
+
 function readHundreds(getToken: TokenReader): ParsedNumber | null {
   const hundreds = readRoundHundreds(getToken);
   if (!hundreds) return null;
-  const remainderOffset = hundreds.endOffset + (getToken(hundreds.endOffset)?.text === 'and' ? 1 : 0);
+  const hasConjunction = getToken(hundreds.endOffset)?.text === 'and';
+  const remainderOffset = hundreds.endOffset + (hasConjunction ? 1 : 0);
   const remainder = readSimpleNumber(getToken, remainderOffset);
   if (!remainder || remainder.value >= 100) return hundreds;
+  if (!followsGlucoseCue(getToken) || !hasNonGlucoseSuffix(getToken, remainder.endOffset))
+    return { value: hundreds.value + remainder.value, endOffset: remainder.endOffset };
 
-  // "two hundred and four units" is a reading and a dose, because no dose is that large.
-  const next = getToken(skipTags(getToken, remainder.endOffset, 'of'));
-  if (
-    next?.entryType === 'insulin' &&
-    hasTag(next, 'unit', 'noun') &&
-    getToken(-1)?.entryType !== 'insulin'
-  ) {
-    if (remainderOffset > hundreds.endOffset) return hundreds;
-    if (hasTag(getToken(remainderOffset + 1), 'and'))
-      return {
-        value: hundreds.value + remainder.value - (remainder.value % 10),
-        endOffset: remainderOffset + 1,
-      };
-  }
-  return { value: hundreds.value + remainder.value, endOffset: remainder.endOffset };
+  // A second quantity follows the reading: "sugar two hundred and four units", "sugar two hundred twenty four units".
+  const isCompound = remainder.endOffset > remainderOffset + 1;
+  if (hasConjunction || !isCompound) return hundreds;
+  return { value: hundreds.value + roundDownToTens(remainder.value), endOffset: remainderOffset + 1 };
 }
 
 /** Reads "one oh five" and "1 4 2". */
@@ -89,12 +95,19 @@ function readImpliedHundreds(getToken: TokenReader): ParsedNumber | null {
   const canBeHour = hasTag(getToken(-1), 'at') || hasTag(getToken(remainder.endOffset), 'clockSuffix');
   if (!hasTwoDigits || !Number.isInteger(first.value) || first.value > (canBeHour ? 12 : 9)) return null;
 
+  const number = { value: first.value * 100 + remainder.value, endOffset: remainder.endOffset };
+  if (!hasNonGlucoseSuffix(getToken, number.endOffset)) return number;
+
+  // "sugar one forty four units" is 140 and 4.
+  const isCompound = remainder.endOffset > 2;
+  if (followsGlucoseCue(getToken) && isCompound && first.value < MIN_TYPICAL_READING_MMOLL)
+    return { value: roundDownToTens(number.value), endOffset: 2 };
+
   // "two 20 minute walks" and "at nine forty carbs" hold two numbers each, but "one twenty carbs" holds one.
-  const next = getToken(remainder.endOffset);
+  const next = getToken(number.endOffset);
   const isCarbAmount =
     first.value === 1 && !canBeHour && (hasTag(next, 'grams') || next?.entryType === 'carbs');
-  if (hasNonGlucoseSuffix(getToken, remainder.endOffset) && !isCarbAmount) return null;
-  return { value: first.value * 100 + remainder.value, endOffset: remainder.endOffset };
+  return isCarbAmount ? number : null;
 }
 
 /** Reads the part of a number that precedes a spoken decimal point or fraction. */

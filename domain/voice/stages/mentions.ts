@@ -1,4 +1,3 @@
-import type { GlucoseUnit } from '../../glucose';
 import {
   containsTag,
   hasTag,
@@ -8,8 +7,8 @@ import {
   type Token,
 } from '../tokens';
 import { VOICE_ENTRY_TYPES, type TextSpan, type VoiceEntryType } from '../types';
-import { isAssertion, type Clause } from './clauses';
-import { isTypicalReading } from './cues';
+import { isAssertion, isDoseHint, type Clause } from './clauses';
+import { listClauseTimes } from './clauseTimes';
 
 /** One clause's report of an entry. Several mentions can describe the same entry. */
 export interface Mention {
@@ -37,27 +36,13 @@ function hasActivityCue(clause: Clause, previousClause: Clause): boolean {
   return isDurationOnly && !isMealOffset && findCue(previousClause, 'activity') !== undefined;
 }
 
-/** A number that stands alone in its clause is a reading: "142", "7.2 before lunch". */
-function findBareReading(clause: Clause, allTokens: Token[], profileUnit: GlucoseUnit): Token | undefined {
-  const number = clause.find((token) => token.tag === 'number');
-  if (number?.value === undefined || hasTag(clause[clause.indexOf(number) - 1], 'for', 'of', 'verb', 'noun'))
-    return undefined;
-  if (containsTag(clause, 'unknown', 'food', 'otherSubject', 'pastVerb', 'presentVerb')) return undefined;
-  const hasOtherTopic = allTokens.some(
-    (token) => hasTag(token, 'unknown', 'food') || (token.entryType ?? 'glucose') !== 'glucose',
-  );
-  // In "had a sandwich, about 45", the number is as likely to be its carbs.
-  const previousTopic = allTokens
-    .filter((token) => token.start < number.start && (token.entryType ?? hasTag(token, 'food', 'meal')))
-    .at(-1);
-  if (
-    previousTopic &&
-    previousTopic.tag !== 'quantity' &&
-    previousTopic.entryType !== 'glucose' &&
-    !containsTag(clause, 'time', 'context')
-  )
-    return undefined;
-  return !hasOtherTopic || isTypicalReading(number.value, profileUnit) ? number : undefined;
+/** Returns the food or meal in "had pizza", "took some juice" and "pizza for lunch". */
+function findConsumedFood(clause: Clause): Token | undefined {
+  if (containsTag(clause, 'noun', 'verb')) return undefined;
+  if (containsTag(clause, 'pastVerb', 'presentVerb', 'command'))
+    return clause.find((token) => hasTag(token, 'food', 'meal'));
+  const isConsumed = clause.some((token) => token.tag === 'meal' || isDoseHint(token));
+  return isConsumed ? clause.find((token) => token.tag === 'food') : undefined;
 }
 
 /** Returns the word that reports an entry of `type` without its value: "went for a walk". */
@@ -65,18 +50,18 @@ function findValuelessReport(clause: Clause, type: VoiceEntryType): Token | unde
   const cue =
     findCue(clause, type) ?? clause.find((token) => token.tag === 'unit' && token.entryType === type);
   if (cue?.tag === 'verb') return cue;
+  // In "6 units for the pizza", the noun only describes the other entry.
   if (clause.some((token) => token.tag === 'quantity' && token.entryType !== 'activity')) return undefined;
   if (cue) return hasAnyVerb(clause) || !containsTag(clause, 'unknown') ? cue : undefined;
-  const isConsumed =
-    type === 'carbs' &&
-    containsTag(clause, 'pastVerb', 'presentVerb', 'command') &&
-    !containsTag(clause, 'noun', 'verb');
-  if (isConsumed) return clause.find((token) => hasTag(token, 'food', 'meal'));
-  const isFoodReport =
-    type === 'carbs' &&
-    (containsTag(clause, 'meal') ||
-      (clause[0]?.entryType === 'insulin' && clause[0].tag === 'hint' && !containsTag(clause, 'noun')));
-  return isFoodReport ? clause.find((token) => token.tag === 'food') : undefined;
+  return type === 'carbs' ? findConsumedFood(clause) : undefined;
+}
+
+function listSourceTokens(clause: Clause, previousClause: Clause, type: VoiceEntryType): Token[] {
+  if (type === 'activity' && !hasActivityCue(clause, previousClause)) return [];
+  const quantities = clause.filter((token) => token.tag === 'quantity' && token.entryType === type);
+  if (quantities.length > 0) return quantities;
+  const report = findValuelessReport(clause, type);
+  return report ? [report] : [];
 }
 
 function createMention(
@@ -98,39 +83,31 @@ function createMention(
   };
 }
 
-/** A time that opens a clause also applies to later clauses: "at noon I ate 45 carbs and took 6 units". */
-export function listClauseTimes(clauses: Clause[]): (SpokenTime | null)[] {
-  let sharedTime: SpokenTime | null = null;
-  let previousDay: SpokenTime = {};
-  return clauses.map((clause) => {
-    const timeTokens = clause.filter((token) => token.tag === 'time');
-    if (timeTokens.length === 0) return sharedTime;
-    const time = timeTokens.reduce((merged, token) => ({ ...merged, ...token.time }), previousDay);
-    const isLeading =
-      clause.find((token) => hasTag(token, 'time', 'quantity', 'number', 'verb'))?.tag === 'time';
-    sharedTime = isLeading ? time : null;
-    previousDay = { daysAgo: time.daysAgo, weekday: time.weekday };
-    return time;
-  });
+/** Skips a clause that only adds a count, as "18 holes" does in "played golf, 18 holes, four hours". */
+function findPreviousStatement(clauses: Clause[], index: number): Clause {
+  const isCountOnly = (clause: Clause): boolean =>
+    hasTag(clause[0], 'number', 'otherQuantity') && !containsTag(clause, 'noun');
+  return (
+    clauses
+      .slice(0, index)
+      .filter((clause) => !isCountOnly(clause))
+      .at(-1) ?? []
+  );
 }
 
 /** Lists what each clause reports, in spoken order. */
-export function listMentions(clauses: Clause[], profileUnit: GlucoseUnit): Mention[] {
+export function listMentions(clauses: Clause[]): Mention[] {
   const times = listClauseTimes(clauses);
-  const allTokens = clauses.flat();
-  return clauses.flatMap((clause, index) => {
-    const listSources = (type: VoiceEntryType): Token[] => {
-      if (type === 'activity' && !hasActivityCue(clause, clauses[index - 1] ?? [])) return [];
-      const quantities = clause.filter((token) => token.tag === 'quantity' && token.entryType === type);
-      if (quantities.length > 0) return quantities;
-      const reading = type === 'glucose' ? findBareReading(clause, allTokens, profileUnit) : undefined;
-      const source = reading ?? findValuelessReport(clause, type);
-      return source ? [source] : [];
-    };
-    return VOICE_ENTRY_TYPES.flatMap((type) => listSources(type).map((source) => ({ source, type })))
+  return clauses.flatMap((clause, index) =>
+    VOICE_ENTRY_TYPES.flatMap((type) =>
+      listSourceTokens(clause, findPreviousStatement(clauses, index), type).map((source) => ({
+        source,
+        type,
+      })),
+    )
       .sort((first, second) => clause.indexOf(first.source) - clause.indexOf(second.source))
-      .map(({ source, type }) => createMention(clause, source, type, times[index] ?? null));
-  });
+      .map(({ source, type }) => createMention(clause, source, type, times[index] ?? null)),
+  );
 }
 
 function describesSameEntry(first: Mention, second: Mention): boolean {

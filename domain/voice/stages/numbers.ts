@@ -10,6 +10,7 @@ import {
 } from '../tokens';
 import { HOUR_MINUTES } from '../vocabulary/definitions';
 import {
+  followsGlucoseCue,
   getSingleDigit,
   hasNonGlucoseSuffix,
   readLeadingNumber,
@@ -26,10 +27,6 @@ function parseDigits(token: Token): Token {
     return token;
   // Recognizers write "one twenty" as "1:20", so a colon does not rule out a value.
   return { ...token, value: parseDecimal(token.text.replace(/:(?=\d\d$)/, '')) ?? undefined };
-}
-
-function followsGlucoseCue(getToken: TokenReader): boolean {
-  return [getToken(-1), getToken(-2)].some((token) => token?.entryType === 'glucose');
 }
 
 /** Reads "point two", "point seven five" and "coma veinticinco". */

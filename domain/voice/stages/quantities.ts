@@ -76,6 +76,11 @@ function isCarbNoun(token: Token | undefined): boolean {
   return token?.tag === 'noun' && token.entryType === 'carbs';
 }
 
+/** No table lists every food, so an unknown word counts unless its suffix marks a verb or an adverb. */
+function canBeFood(token: Token | undefined): boolean {
+  return token?.tag === 'food' || (token?.tag === 'unknown' && !/(ing|ly|mente)$/.test(token.text));
+}
+
 function matchGrams(getToken: TokenReader): Match {
   const nounOffset = skipTags(getToken, 2, 'of');
   const noun = isNextLabel(getToken, nounOffset) ? undefined : getToken(nounOffset);
@@ -92,10 +97,7 @@ function matchGrams(getToken: TokenReader): Match {
   if (isCarbNoun(previous)) return createQuantity(getToken, 2, 'carbs');
 
   const isLargeAmount = (getToken(0)?.value ?? 0) >= MIN_FOOD_WEIGHT_GRAMS;
-  const isFoodWeight =
-    nounOffset > 2 ||
-    hasTag(noun, 'food', 'unknown') ||
-    (isLargeAmount && hasTag(previous, 'food', 'unknown'));
+  const isFoodWeight = nounOffset > 2 || canBeFood(noun) || (isLargeAmount && canBeFood(previous));
   // A food's weight reports a meal like "ate" does, without giving its carbs.
   if (!isFoodWeight) return createQuantity(getToken, 2, 'carbs');
   return { length: nounOffset > 2 ? nounOffset + 1 : 2, term: { tag: 'verb', entryType: 'carbs' } };

@@ -33,7 +33,17 @@ function matchMissedDose(getToken: TokenReader): Match | null {
   return isMissedDose ? { length: doseOffset + 1, term: { tag: 'context' } } : null;
 }
 
+/** "my sugar is running high" reports no run. */
+function matchGlucoseTrend(getToken: TokenReader): Match | null {
+  const subject = getToken(0);
+  if (subject?.tag !== 'noun' || subject.entryType !== 'glucose') return null;
+  return getToken(1)?.attributes?.activityKind === 'run' ? { length: 2, term: subject } : null;
+}
+
 /** Replaces mentions that report nothing ("before lunch", "after my run", "no insulin") with `context` tokens. */
 export function mergeReferences(tokens: Token[]): Token[] {
-  return rewriteTokens(tokens, (getToken) => matchMissedDose(getToken) ?? matchReference(getToken));
+  return rewriteTokens(
+    tokens,
+    (getToken) => matchMissedDose(getToken) ?? matchGlucoseTrend(getToken) ?? matchReference(getToken),
+  );
 }

@@ -48,7 +48,8 @@ function defineInsulin({ name, brandName, aliases, rxcui }: Insulin): Definition
 export const COMMON_VOCABULARY: Definition[] = [
   ...INSULINS.flatMap(defineInsulin),
   // Each of these names several products, so it has no rxcui.
-  ...['Humulin', 'Novolin', '70/30', '75/25'].map((name) => defineInsulinName(name, null)),
+  ...['Humulin', 'Novolin'].map((name) => defineInsulinName(name, null)),
+  [{ tag: 'noun', entryType: 'insulin', attributes: { insulinName: '70/30', rxcui: null } }, '70/30'],
   [{ tag: 'unit', entryType: 'glucose', attributes: { unit: 'mgdl' } }, 'mg/dl|mgdl'],
   [{ tag: 'unit', entryType: 'glucose', attributes: { unit: 'mmoll' } }, 'mmol/l|mmol|mmoll|mmols'],
   [{ tag: 'unit', entryType: 'insulin' }, 'u|iu|ui'],

@@ -12,7 +12,8 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
     { tag: 'hint', entryType: 'glucose' },
     `i'm|i am|i was|i'm at|i am at|i was at|sitting at|reading|readings|level|levels|my number|sugars|
     meter|glucometer|sensor|cgm|dexcom|libre|checked|rechecked|tested|retested|measured|scanned|woke up|
-    low|high|running low|running high|ran low|ran high|running at|down to|up to|back to|dropped to|
+    low|high|running low|running high|ran low|ran high|running at|running a little|running a bit|
+    down to|up to|back to|dropped to|
     fell to|crashed to|rose to|spiked to|jumped to|climbed to|peaked|to correct|corrected a`,
   ],
   [
@@ -41,8 +42,10 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
     `apple|apples|bagel|banana|bananas|bar|bars|beans|beer|berries|biscuit|biscuits|bread|burger|burrito|
     cake|candy|cereal|chips|chocolate|coke|cookie|cookies|crackers|crisps|curry|donut|eggs|fries|fruit|
     granola|grapes|ice cream|jelly beans|juice|latte|milk|muffin|noodles|oatmeal|oats|orange|pancakes|
-    pasta|pie|pizza|popcorn|porridge|potato|potatoes|rice|salad|sandwich|smoothie|soda|soup|spaghetti|
-    sushi|sweets|taco|tacos|toast|tortilla|waffles|wrap|yogurt|yoghurt|with sugar|
+    pasta|pie|pizza|popcorn|porridge|potato|potatoes|pudding|jelly|stuffing|
+    rice|salad|sandwich|smoothie|soda|soup|spaghetti|
+    sushi|sweets|taco|tacos|toast|tortilla|waffles|wrap|yogurt|yoghurt|coffee with sugar|tea with sugar|
+    chicken|fish|steak|cheese|nuts|lasagna|ramen|takeout|takeaway|leftovers|croissant|brownie|
     glucose tab|glucose tabs|glucose tablet|glucose tablets|glucose gel|sugar cubes`,
   ],
 
@@ -52,7 +55,10 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
     short acting|long acting`,
   ],
   [{ tag: 'verb', entryType: 'insulin' }, 'bolused|bolussed|prebolused|pre bolused|injected|dosed'],
-  [{ tag: 'hint', entryType: 'insulin' }, 'took|taken|gave|corrected with|covered with|covered it with'],
+  [
+    { tag: 'hint', entryType: 'insulin' },
+    'took|taken|gave|dose of|corrected with|covered with|covered it with',
+  ],
   [{ tag: 'unit', entryType: 'insulin' }, 'unit|units|unites|you knits|you nits|eunuchs|unix'],
 
   defineActivity('verb', 'walk', 'walked|hiked|strolled'),
@@ -78,13 +84,15 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
   ),
   [
     { tag: 'verb', entryType: 'activity' },
-    'exercised|worked out|trained|danced|rowed|skied|skated|stretched|gardened|mowed',
+    `exercised|worked out|trained|danced|rowed|skied|skated|surfed|kayaked|stretched|gardened|mowed|raked|
+    shoveled|shovelled|vacuumed|cleaned the house`,
   ],
   [
     { tag: 'noun', entryType: 'activity' },
     `activity|exercise|exercising|workout|work out|working out|training|gym|cardio|aerobics|hiit|pilates|
     zumba|dance|dancing|rowing|treadmill|elliptical|climbing|skiing|skating|stretching|tai chi|
-    gardening|yard work|mowing`,
+    gardening|yard work|mowing|shoveling|housework|surfing|kayaking|snowboarding|jump rope|push ups|
+    pushups|sit ups|squats`,
   ],
 
   defineContext('fasting', 'fasting|fasted|on waking|empty stomach'),
@@ -111,9 +119,12 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
   ],
   [
     { tag: 'nonEntry' },
-    `units left|insulin left|remaining|on board|iob|ran out|run out|running out|low on|ran into|ran late|
-    running late|errands|buy|bought|order|ordered|refill|refilled|prescription|prescribed|pick up|
-    picked up|expired|expires|fridge|primed|wasted|target|goal|average|averaged|ratio|basal rate|
-    units per hour|units an hour|unit per|units per|for every|watched|watching`,
+    `ran out|run out|running out|low on|ran into|ran late|running late|buy|bought|order|refill|refilled|
+    prescription|prescribed|pick up|picked up|primed|wasted|target|goal|ratio|basal rate|watched|watching|
+    last time|used to`,
+  ],
+  [
+    { tag: 'nonEntrySuffix' },
+    'left|remaining|on board|iob|expired|expires|fridge|errands|average|averaged|per hour|per day|for every',
   ],
 ];

@@ -18,10 +18,12 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
   ...defineNumberWords(0, 1, 'zero|nought one two three four five six seven eight nine ten eleven twelve'),
   ...defineNumberWords(13, 1, 'thirteen fourteen fifteen sixteen seventeen eighteen nineteen'),
   ...defineNumberWords(20, 10, 'twenty thirty forty|fourty fifty sixty seventy eighty ninety'),
+  [{ tag: 'numberWord', value: 6 }, 'half a dozen|half dozen'],
+  [{ tag: 'multiplier', value: 12 }, 'dozen'],
   [{ tag: 'multiplier', value: 100 }, 'hundred'],
   [{ tag: 'multiplier', value: 1000 }, 'thousand'],
   [{ tag: 'fraction', value: 0.25 }, 'quarter'],
-  [{ tag: 'fraction', value: 0.5 }, 'half|one half'],
+  [{ tag: 'fraction', value: 0.5 }, 'half'],
   [{ tag: 'fraction', value: 0.75 }, 'three quarters'],
   [{ tag: 'spokenZero', value: 0 }, 'oh|o'],
   [{ tag: 'point' }, 'point|dot'],
@@ -73,6 +75,7 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
   ],
   [{ tag: 'and' }, 'and|then|plus|also|after that|afterwards|followed by'],
   [{ tag: 'or' }, 'or'],
+  [{ tag: 'addition' }, 'another|more|extra'],
   [{ tag: 'sentenceEnd' }, 'but|so|because|although|though|however'],
 
   [{ tag: 'pastVerb' }, 'had|had to|did|done|went|been|got|drank|played|rode|spent|finished|treated|grabbed'],
@@ -80,7 +83,7 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
     { tag: 'presentVerb' },
     'take|taking|eat|eating|having|drink|drinking|inject|injecting|bolusing|give|giving|do|doing|go',
   ],
-  [{ tag: 'auxiliary' }, 'is|are|does'],
+  [{ tag: 'auxiliary' }, 'is|are|does|was i|was it|was my'],
   [
     { tag: 'command' },
     `log|add|record|enter|note|put down|can you log|can you add|can you record|could you log|could you add|
@@ -96,16 +99,16 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
   [
     { tag: 'hypothetical' },
     `going to|going for|going on|gonna|about to|heading|off to|will|i'll|we'll|let's|let me|plan|planned|
-    planning|intend|want|wanted|wanna|need|needs|have to|got to|gotta|must|supposed to|meant to|trying to|
+    planning|intend|want|wanted|wanna|need|needs|have to|gotta|must|supposed to|meant to|trying to|
     thinking of|thinking about|thought about|considering|hope|hoping|wish|might|may|should|shall|would|
     could|remind|reminder|set an alarm|told me to|said to|says to|wants me to|recommended|suggested|
     suggests|if|whether|wonder|what|what's|how|why|when do|when did|when was|can i|can you|do i|did i|
-    was i|have i|was it|was my|is it|is that|do you`,
+    have i|do you`,
   ],
   [
     { tag: 'nonPast' },
     `tomorrow|soon|shortly|next|in a bit|in a while|in a few minutes|usually|normally|always|every|daily|
-    increased|decreased|raised|lowered|reduced|changed|adjusted|switched`,
+    increased|decreased|raised|lowered|reduced|changed|adjusted|switched|i take|i inject`,
   ],
   [
     { tag: 'correction' },
@@ -119,11 +122,11 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
   [{ tag: 'hesitation' }, 'um|umm|uh|uhh|uhm|er|erm|ah|hmm|mm'],
   [
     { tag: 'filler' },
-    `i|i've|we|me|my|myself|the|it|it's|that|that's|this|which|was|were|has|have|on|as|some|another|more|
-    extra|just|only|about|roughly|approximately|almost|nearly|exactly|like|maybe|probably|ish|or so|
+    `i|i've|we|me|my|myself|the|it|it's|that|that's|this|which|was|were|has|have|on|as|some|
+    just|only|about|roughly|approximately|almost|nearly|exactly|like|maybe|probably|ish|or so|
     i think|i guess|you know|let's see|let me see|let's say|i'd say|i would say|okay|ok|well|yeah|yes|hey|
     hi|alright|right|please|thanks|thank you|already|again|still|back|total|net|usual|regular|whole|good|
     quick|brisk|fast acting|says|said|shows|showed|showing|reads|read|came in at|came out|steady|
-    type 1|type 2|type one|type two`,
+    type 1|type 2|type one|type two|would be|must have been|my left|i left|left arm|left thigh|left side`,
   ],
 ];

@@ -34,7 +34,8 @@ export const SPANISH_ENTRY_VOCABULARY: Definition[] = [
     { tag: 'food' },
     `arepa|arroz|avena|bocadillo|caramelos|cereal|cereales|cerveza|chocolate|ensalada|frijoles|fruta|
     galleta|galletas|helado|jugo|leche|manzana|naranja|pan|papas|pasta|pastel|patatas|pizza|plátano|
-    refresco|sándwich|sopa|tacos|tortilla|tortillas|tostada|tostadas|yogur|zumo|con azúcar|
+    refresco|sándwich|sopa|tacos|tortilla|tortillas|tostada|tostadas|yogur|zumo|café con azúcar|
+    pollo|huevos|lentejas|paella|empanada|
     pastillas de glucosa|tabletas de glucosa`,
   ],
 
@@ -89,7 +90,7 @@ export const SPANISH_ENTRY_VOCABULARY: Definition[] = [
   ],
   [
     { tag: 'nonEntry' },
-    `queda|quedan|quedé sin|se me acabó|se acabó|comprar|compré|receta|recetó|recoger|recogí|caducó|
-    nevera|purgué|objetivo|meta|promedio|ratio|insulina activa|por hora|por cada|vi`,
+    'queda|quedan|quedé sin|se me acabó|se acabó|comprar|compré|receta|recetó|recoger|recogí|purgué|objetivo|meta|ratio|vi',
   ],
+  [{ tag: 'nonEntrySuffix' }, 'caducó|nevera|promedio|activa|activas|por hora|por cada'],
 ];

@@ -69,6 +69,7 @@ export const SPANISH_GRAMMAR_VOCABULARY: Definition[] = [
   ],
   [{ tag: 'and' }, 'y|e|luego|también|además'],
   [{ tag: 'or' }, 'o'],
+  [{ tag: 'addition' }, 'otras|otros|más'],
   [{ tag: 'sentenceEnd' }, 'pero|sino|así que|entonces|porque|aunque'],
 
   [
@@ -106,8 +107,8 @@ export const SPANISH_GRAMMAR_VOCABULARY: Definition[] = [
   [{ tag: 'hesitation' }, 'eh|em|mm|este|ah'],
   [
     { tag: 'filler' },
-    `yo|me|mi|mis|se|he|ha|el|la|los|las|lo|le|al|que|eso|está|era|eran|fue|fueron|unos|unas|otras|otros|
-    más|solo|como|casi|aproximadamente|más o menos|alrededor de|creo que|pues|bueno|vale|a ver|hola|sí,|
+    `yo|me|mi|mis|se|he|ha|el|la|los|las|lo|le|al|que|eso|está|era|eran|fue|fueron|unos|unas|
+    solo|como|casi|aproximadamente|más o menos|alrededor de|creo que|pues|bueno|vale|a ver|hola|sí,|
     por favor|gracias|ya|recién|justo|total|dice|tipo 1|tipo 2|tipo uno|tipo dos`,
   ],
 ];
