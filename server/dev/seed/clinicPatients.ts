@@ -41,7 +41,7 @@ export const SHARING_PATIENTS: ClinicPatient[] = [
   {
     account: definePatient('Marcus Webb', 'type1'),
     getValuesMgdl: (_daysAgo, dayOfMonth) =>
-      dayOfMonth % 4 === 0 ? [92, 63, 150, 124] : [98, 112, 178, 136],
+      dayOfMonth % 3 === 0 ? [92, 63, 150, 124] : [98, 112, 178, 136],
   },
   { account: definePatient('Lee Chen', 'type2'), getValuesMgdl: () => [152, 176, 264, 218] },
   { account: definePatient('Rosa Alvarez', 'type2'), getValuesMgdl: () => [134, 148, 214, 182] },

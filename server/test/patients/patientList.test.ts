@@ -8,7 +8,7 @@ import { refreshGlucoseSummaries } from '../../src/modules/patients/glucoseSumma
 import { getItems, putReportConsent } from '../factories/careLinks';
 import { buildDeletion, buildEntry, postSync, type RecordJson } from '../factories/records';
 import { createCareLink, createCareTeam, createPatient, type TestUser } from '../factories/users';
-import { sendRequest } from '../support/requests';
+import { createRequest, sendRequest } from '../support/requests';
 import { clock, context, database } from '../support/testServer';
 
 function buildReadings(readingCount: number, value: number, occurredAt = clock.getTimestamp()) {
@@ -125,6 +125,15 @@ describe('a cached summary', () => {
     await postSync(patient, { entries: [buildEntry()] });
 
     expect(await listPatients(clinician)).toMatchObject([{ glucose: { bandCounts: { inRange: 2 } } }]);
+  });
+
+  it('includes a newly imported reading', async () => {
+    const { patient, clinician } = await createListedPatient([buildEntry()]);
+    const csv = 'occurredAt,type,value,unit,id\n2027-01-08T10:00:00Z,glucose,200,mg/dL,\n';
+
+    await createRequest(patient, 'post', '/imports').attach('file', Buffer.from(csv), 'logbook.csv');
+
+    expect(await listPatients(clinician)).toMatchObject([{ glucose: { bandCounts: { high: 1 } } }]);
   });
 
   it('excludes a deleted reading', async () => {
