@@ -18,7 +18,8 @@ export function hasAmbiguousSeparator(text: string): boolean {
 
 export function roundToDecimals(value: number, decimalCount: number): number {
   const factor = 10 ** decimalCount;
-  return Math.round(value * factor) / factor;
+  // The epsilon makes an exact half round up: 1.005 * 100 is 100.49999999999999 in floating point.
+  return Math.round(value * factor * (1 + Number.EPSILON)) / factor;
 }
 
 /** Both bounds are inclusive. */
