@@ -92,6 +92,18 @@ describe.each([0, HOUR_MS, -HOUR_MS])('with a client clock skew of %i ms', (skew
     expect(result.entries).toMatchObject([{ value: 200 }]);
   });
 
+  it('keeps a later edit when a request that lost against it is retried', async () => {
+    const patient = await createPatient();
+    const { entry, request } = buildSkewedRequest();
+    await postSync(patient, { entries: [{ ...entry, value: 200, updatedAt: clock.getTimestamp() }] });
+    await postSync(patient, request);
+    clock.advance(MINUTE_MS);
+
+    const result = await postSync(patient, request);
+
+    expect(result.entries).toMatchObject([{ value: 200 }]);
+  });
+
   it('keeps a deletion made between a request and its delayed retry', async () => {
     const patient = await createPatient();
     const { entry, request } = buildSkewedRequest();

@@ -1,7 +1,13 @@
-import type { Collection } from './collections';
-import { changeHeaderSchema } from './recordSchemas';
+import {
+  entryCollection,
+  moodLogCollection,
+  reminderCollection,
+  type Collection,
+  type FieldsOf,
+} from './collections';
+import { changeHeaderSchema, type Entry, type MoodLog, type Reminder } from './recordSchemas';
 import type { StoredVersion } from './repository';
-import type { SyncResult } from './schemas';
+import type { SyncRequest, SyncResult } from './schemas';
 
 /** A valid uploaded record. `fields` is null for a deletion. */
 export interface Change<Fields> extends StoredVersion {
@@ -9,7 +15,18 @@ export interface Change<Fields> extends StoredVersion {
   fields: Fields | null;
 }
 
-export interface RequestClock {
+interface ParsedChanges<Fields> {
+  changes: Change<Fields>[];
+  rejectedRecords: SyncResult['rejectedRecords'];
+}
+
+export interface Upload {
+  entries: ParsedChanges<FieldsOf<Entry>>;
+  moodLogs: ParsedChanges<FieldsOf<MoodLog>>;
+  reminders: ParsedChanges<FieldsOf<Reminder>>;
+}
+
+interface RequestClock {
   now: Date;
   /** Server time minus client time. */
   offsetMs: number;
@@ -21,11 +38,11 @@ function convertToServerTime(clientTime: Date, { now, offsetMs }: RequestClock):
 }
 
 /** Validates each record on its own. Of several valid records with one ID, the latest is kept. */
-export function parseChanges<Fields extends object>(
+function parseChanges<Fields extends object>(
   collection: Collection<Fields>,
   records: { id: string }[],
   clock: RequestClock,
-): { changes: Change<Fields>[]; rejectedRecords: SyncResult['rejectedRecords'] } {
+): ParsedChanges<Fields> {
   const changesById = new Map<string, Change<Fields>>();
   const rejectedRecords: SyncResult['rejectedRecords'] = [];
   for (const record of records) {
@@ -50,4 +67,13 @@ export function parseChanges<Fields extends object>(
     }
   }
   return { changes: [...changesById.values()], rejectedRecords };
+}
+
+export function parseUpload(request: SyncRequest, now: Date): Upload {
+  const clock = { now, offsetMs: now.getTime() - (request.clientTime ?? now).getTime() };
+  return {
+    entries: parseChanges(entryCollection, request.entries, clock),
+    moodLogs: parseChanges(moodLogCollection, request.moodLogs, clock),
+    reminders: parseChanges(reminderCollection, request.reminders, clock),
+  };
 }

@@ -29,7 +29,7 @@ export interface Collection<Fields extends object> {
   selectRows: (executor: QueryExecutor, range: RevisionRange) => Promise<(Fields & VersionColumns)[]>;
 }
 
-type FieldsOf<SyncedRecord> = Omit<SyncedRecord, 'id' | 'updatedAt'>;
+export type FieldsOf<SyncedRecord> = Omit<SyncedRecord, 'id' | 'updatedAt'>;
 
 export function isPlausibleTime(occurredAt: Date, now: Date): boolean {
   const timeMs = occurredAt.getTime();

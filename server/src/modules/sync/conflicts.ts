@@ -17,7 +17,7 @@ function shouldReplace(change: Change<unknown>, stored: StoredVersion): boolean 
 }
 
 /**
- * Returns the changes that win against `storedVersions`, and records the versions that they supersede.
+ * Returns the changes that win against `storedVersions`, and records each losing version as superseded.
  * Clock correction includes network latency, so timestamps alone cannot tell a slow retry from a new edit.
  */
 export async function resolveConflicts<Fields>(
@@ -32,7 +32,7 @@ export async function resolveConflicts<Fields>(
   );
 
   const acceptedChanges: Change<Fields>[] = [];
-  const replacedVersions: StoredVersion[] = [];
+  const losingVersions: StoredVersion[] = [];
   for (const change of changes) {
     const stored = storedById.get(change.id);
     if (!stored) {
@@ -42,9 +42,11 @@ export async function resolveConflicts<Fields>(
       const updatedAt =
         isNewVersion && change.updatedAt > stored.updatedAt ? change.updatedAt : stored.updatedAt;
       acceptedChanges.push({ ...change, updatedAt });
-      if (isNewVersion) replacedVersions.push(stored);
+      if (isNewVersion) losingVersions.push(stored);
+    } else {
+      losingVersions.push(change);
     }
   }
-  await insertSupersededVersions(transaction, patientId, replacedVersions);
+  await insertSupersededVersions(transaction, patientId, losingVersions);
   return acceptedChanges;
 }

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { CollectionName } from '@domain/sync';
 import { bulkUpsertRows } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
@@ -27,15 +27,29 @@ export interface RevisionRange {
   throughRevision: number;
 }
 
+function requireSyncRevision([profile]: { syncRevision: number }[]): number {
+  if (!profile) throw new ApiError('account_deleted', 'The account was deleted');
+  return profile.syncRevision;
+}
+
+/** Returns the latest committed revision, without waiting for a write in progress. */
+export async function getSyncRevision(executor: QueryExecutor, patientId: string): Promise<number> {
+  return requireSyncRevision(
+    await executor
+      .select({ syncRevision: patientProfiles.syncRevision })
+      .from(patientProfiles)
+      .where(eq(patientProfiles.userId, patientId)),
+  );
+}
+
 /** Serializes the patient's writes until the transaction ends, so that revisions commit in ascending order. */
 export async function lockSyncRevision(transaction: Transaction, patientId: string): Promise<number> {
-  const [profile] = await transaction
+  const rows = await transaction
     .select({ syncRevision: patientProfiles.syncRevision })
     .from(patientProfiles)
     .where(eq(patientProfiles.userId, patientId))
     .for('update');
-  if (!profile) throw new ApiError('account_deleted', 'The account was deleted');
-  return profile.syncRevision;
+  return requireSyncRevision(rows);
 }
 
 export async function saveSyncRevision(
@@ -65,7 +79,8 @@ function matchRecords(
   patientId: string,
   ids: string[],
 ): SQL | undefined {
-  return and(eq(table.patientId, patientId), inArray(table.id, ids));
+  // mysql2 expands the array parameter, which is faster than the SQL node for each ID that inArray builds.
+  return and(eq(table.patientId, patientId), sql`${table.id} in (${sql.param(ids)})`);
 }
 
 function matchTombstones(collection: CollectionName, patientId: string, ids: string[]): SQL | undefined {

@@ -1,11 +1,13 @@
+import { COLLECTION_NAMES } from '@domain/sync';
 import type { AppContext } from '../../context';
-import type { QueryExecutor, Transaction } from '../../database/client';
-import { parseChanges, type Change } from './changes';
+import type { Database, QueryExecutor, Transaction } from '../../database/client';
+import { parseUpload, type Change, type Upload } from './changes';
 import { entryCollection, moodLogCollection, reminderCollection, type Collection } from './collections';
 import { resolveConflicts } from './conflicts';
 import type { Tombstone } from './recordSchemas';
 import {
   deleteTombstones,
+  getSyncRevision,
   lockSyncRevision,
   replaceWithTombstones,
   saveSyncRevision,
@@ -26,6 +28,12 @@ interface WriteScope {
   transaction: Transaction;
   patientId: string;
   allocateRevision: () => number;
+}
+
+interface UploadResult {
+  previousRevision: number;
+  latestRevision: number;
+  writtenRecords: RecordsByCollection;
 }
 
 function createTombstone({ id, updatedAt }: VersionColumns): Tombstone {
@@ -85,33 +93,36 @@ async function readPage(executor: QueryExecutor, range: RevisionRange): Promise<
   return { entries, moodLogs, reminders };
 }
 
+async function storeUpload(database: Database, patientId: string, upload: Upload): Promise<UploadResult> {
+  // A download takes no lock, so it does not wait for a long import.
+  if (COLLECTION_NAMES.every((name) => upload[name].changes.length === 0)) {
+    const revision = await getSyncRevision(database, patientId);
+    const writtenRecords = { entries: [], moodLogs: [], reminders: [] };
+    return { previousRevision: revision, latestRevision: revision, writtenRecords };
+  }
+  return database.transaction(async (transaction) => {
+    const previousRevision = await lockSyncRevision(transaction, patientId);
+    let latestRevision = previousRevision;
+    const scope: WriteScope = { transaction, patientId, allocateRevision: () => (latestRevision += 1) };
+    const writtenRecords = {
+      entries: await writeChanges(scope, entryCollection, upload.entries.changes),
+      moodLogs: await writeChanges(scope, moodLogCollection, upload.moodLogs.changes),
+      reminders: await writeChanges(scope, reminderCollection, upload.reminders.changes),
+    };
+    if (latestRevision > previousRevision) await saveSyncRevision(transaction, patientId, latestRevision);
+    return { previousRevision, latestRevision, writtenRecords };
+  });
+}
+
 /** Stores the uploaded records, then returns the records that changed after `request.cursor`. */
 export async function syncRecords(
   { database, getNow }: AppContext,
   patientId: string,
   request: SyncRequest,
 ): Promise<SyncResult> {
-  const now = getNow();
-  const clock = { now, offsetMs: now.getTime() - (request.clientTime ?? now).getTime() };
-  const entries = parseChanges(entryCollection, request.entries, clock);
-  const moodLogs = parseChanges(moodLogCollection, request.moodLogs, clock);
-  const reminders = parseChanges(reminderCollection, request.reminders, clock);
-  const rejectedRecords = [entries, moodLogs, reminders].flatMap((parsed) => parsed.rejectedRecords);
-
-  const { previousRevision, latestRevision, writtenRecords } = await database.transaction(
-    async (transaction) => {
-      const lockedRevision = await lockSyncRevision(transaction, patientId);
-      let revision = lockedRevision;
-      const scope: WriteScope = { transaction, patientId, allocateRevision: () => (revision += 1) };
-      const records: RecordsByCollection = {
-        entries: await writeChanges(scope, entryCollection, entries.changes),
-        moodLogs: await writeChanges(scope, moodLogCollection, moodLogs.changes),
-        reminders: await writeChanges(scope, reminderCollection, reminders.changes),
-      };
-      if (revision > lockedRevision) await saveSyncRevision(transaction, patientId, revision);
-      return { previousRevision: lockedRevision, latestRevision: revision, writtenRecords: records };
-    },
-  );
+  const upload = parseUpload(request, getNow());
+  const rejectedRecords = COLLECTION_NAMES.flatMap((name) => upload[name].rejectedRecords);
+  const { previousRevision, latestRevision, writtenRecords } = await storeUpload(database, patientId, upload);
 
   // A cursor ahead of the server means that the database was restored from a backup: send everything again.
   const afterRevision = request.cursor !== null && request.cursor <= previousRevision ? request.cursor : 0;
