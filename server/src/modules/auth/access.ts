@@ -1,6 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { UserRole } from '@domain/profile';
 import type { AppContext } from '../../context';
+import type { Database } from '../../database/client';
 import { sessions } from '../../database/schema/auth';
 import { users } from '../../database/schema/users';
 import { ApiError } from '../../http/errors';
@@ -16,16 +17,34 @@ export interface SessionUser {
   isModerator: boolean;
 }
 
+interface SessionQuery {
+  execute: (
+    claims: TokenClaims,
+  ) => Promise<{ role: UserRole | null; isModerator: boolean; expiresAt: Date | null }[]>;
+}
+
+const sessionQueriesByDatabase = new WeakMap<Database, SessionQuery>();
+
+/** Built once per database, because it runs for every request and socket event. */
+function getSessionQuery(database: Database): SessionQuery {
+  const cachedQuery = sessionQueriesByDatabase.get(database);
+  if (cachedQuery) return cachedQuery;
+  const query = database
+    .select({ role: users.role, isModerator: users.isModerator, expiresAt: sessions.expiresAt })
+    .from(users)
+    .leftJoin(sessions, and(eq(sessions.id, sql.placeholder('sessionId')), eq(sessions.userId, users.id)))
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare();
+  sessionQueriesByDatabase.set(database, query);
+  return query;
+}
+
 /** Reads the session on every request, so that sign-out and account deletion take effect immediately. */
 export async function authenticateSession(
   { database, getNow }: AppContext,
   { userId, sessionId }: TokenClaims,
 ): Promise<SessionUser> {
-  const [row] = await database
-    .select({ role: users.role, isModerator: users.isModerator, expiresAt: sessions.expiresAt })
-    .from(users)
-    .leftJoin(sessions, and(eq(sessions.id, sessionId), eq(sessions.userId, users.id)))
-    .where(eq(users.id, userId));
+  const [row] = await getSessionQuery(database).execute({ userId, sessionId });
   if (!row) throw new ApiError('account_deleted', 'The account was deleted');
   if (!row.expiresAt) throw new ApiError('session_revoked', 'The session was revoked');
   if (row.expiresAt <= getNow()) throw new ApiError('session_expired', 'The session expired');
