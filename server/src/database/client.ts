@@ -8,6 +8,13 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 export type QueryExecutor = Database | Transaction;
 
 const POOL_SIZE = 20;
+const CONNECTION_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'ETIMEDOUT',
+  'PROTOCOL_CONNECTION_LOST',
+  'ER_SERVER_SHUTDOWN',
+];
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -18,6 +25,13 @@ export function getDatabaseName(databaseUrl: string): string {
 export function getDatabaseErrorCode(error: unknown): string | null {
   if (!(error instanceof Error)) return null;
   return 'code' in error && typeof error.code === 'string' ? error.code : getDatabaseErrorCode(error.cause);
+}
+
+/** mysql2 sets `fatal` on an error that leaves no usable connection. Some of those have no code. */
+export function isConnectionError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  if ('fatal' in error && error.fatal === true) return true;
+  return CONNECTION_ERROR_CODES.includes(getDatabaseErrorCode(error) ?? '') || isConnectionError(error.cause);
 }
 
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
