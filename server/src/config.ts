@@ -59,7 +59,9 @@ export type Config = z.output<typeof configSchema>;
 export class StartupError extends Error {}
 
 export function parseConfig(environment: Record<string, string | undefined>): Config {
-  const result = configSchema.safeParse(environment);
+  // An empty variable counts as unset; otherwise `HOST=` would listen on every interface.
+  const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = configSchema.safeParse(Object.fromEntries(nonEmptyVariables));
   if (!result.success) throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   if (result.data.TURN_URLS.length > 0 && !result.data.TURN_SECRET)
     throw new StartupError('Invalid configuration: TURN_URLS requires TURN_SECRET');

@@ -6,6 +6,7 @@ import { seedAppointments } from './appointments';
 import { seedCareLinks } from './careLinks';
 import { seedCommunity } from './community';
 import { generateFingerStickDay, generateSensorDay } from './entryGenerators';
+import { seedMessages } from './messages';
 import { seedMoodLogs } from './moodLogs';
 import { seedDailyRecords } from './records';
 import { FINGER_STICK_PATIENT, SENSOR_PATIENT, TEST_LOGINS } from './testLogins';
@@ -29,5 +30,6 @@ export async function seedDatabase(context: AppContext): Promise<boolean> {
   await seedMoodLogs(context, HISTORY_DAY_COUNT);
   await seedCommunity(context);
   await seedAppointments(context);
+  await seedMessages(context);
   return true;
 }

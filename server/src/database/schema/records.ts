@@ -117,7 +117,7 @@ export const tombstones = mysqlTable(
   ],
 );
 
-/** Versions that were stored and then replaced. A client that sends one again is retrying a lost response. */
+/** Versions that lost against another one. A client that sends one again is retrying a lost response. */
 export const supersededVersions = mysqlTable(
   'superseded_versions',
   { ...recordKeyColumns, clientUpdatedAt: utcDateTime().notNull() },
