@@ -43,6 +43,10 @@ export const TEXTS_BY_FORMAT: Record<string, string[]> = {
 
 /** Values for properties whose rule JSON Schema does not express. */
 export const TEXTS_BY_PROPERTY_NAME: Record<string, string[]> = {
+  dryRun: ['true', 'false'],
+  excludedTypes: ['', 'carbs,insulin'],
+  start: [clock.getTimestamp(2 * DAY_MS)],
+  end: [clock.getTimestamp(2 * DAY_MS + HOUR_MS), clock.getTimestamp(2 * DAY_MS)],
   timezone: ['UTC', 'Pacific/Kiritimati', 'america/new_york', 'EST5EDT', 'Mars/Olympus'],
 };
 

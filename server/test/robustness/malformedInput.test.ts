@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
-import fc, { type Arbitrary } from 'fast-check';
-import { expect, it } from 'vitest';
+import fc from 'fast-check';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { SECOND_MS } from '@domain/calendar';
 import { MAX_SOCKET_PAYLOAD_BYTES } from '../../src/app';
 import { users } from '../../src/database/schema/users';
@@ -32,7 +32,10 @@ const ACCESS_LEVELS_BY_ROLE: Record<Role, Route['access'][]> = {
   moderator: ['public', 'authenticated', 'onboarded', 'patient', 'moderator'],
 };
 
-const { serverUrl } = await startTestServer({ aiModel: createFakeAiModel() });
+const { context, serverUrl } = await startTestServer({ aiModel: createFakeAiModel() });
+
+// Rate limits would refuse most inputs before they reach the code under test.
+beforeEach(() => void vi.spyOn(context.rateLimiter, 'consume').mockResolvedValue());
 
 async function createScenario() {
   const {
