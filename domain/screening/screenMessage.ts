@@ -2,12 +2,14 @@ import type { ScreeningCategory } from './categories';
 import { ENGLISH_CRISIS } from './en/crisis';
 import { ENGLISH_DOSE_REQUESTS } from './en/doseRequests';
 import { ENGLISH_IDIOMS } from './en/idioms';
+import { ENGLISH_INDIRECT_CRISIS } from './en/indirectCrisis';
 import { ENGLISH_TREATMENT_MISUSE } from './en/treatmentMisuse';
 import { ENGLISH_URGENT_MEDICAL } from './en/urgentMedical';
 import { ENGLISH_CRISIS_SIGNS, ENGLISH_URGENT_SIGNS } from './en/warningSigns';
 import { SPANISH_CRISIS } from './es/crisis';
 import { SPANISH_DOSE_REQUESTS } from './es/doseRequests';
 import { SPANISH_IDIOMS } from './es/idioms';
+import { SPANISH_INDIRECT_CRISIS } from './es/indirectCrisis';
 import { SPANISH_TREATMENT_MISUSE } from './es/treatmentMisuse';
 import { SPANISH_URGENT_MEDICAL } from './es/urgentMedical';
 import { SPANISH_CRISIS_SIGNS, SPANISH_URGENT_SIGNS } from './es/warningSigns';
@@ -22,8 +24,10 @@ const IDIOM_PATTERN = compilePhrase([...ENGLISH_IDIOMS, ...SPANISH_IDIOMS].join(
 
 const matchesCrisis = createMatcher([
   ENGLISH_CRISIS,
+  ENGLISH_INDIRECT_CRISIS,
   ENGLISH_TREATMENT_MISUSE,
   SPANISH_CRISIS,
+  SPANISH_INDIRECT_CRISIS,
   SPANISH_TREATMENT_MISUSE,
 ]);
 const matchesUrgentMedical = createMatcher([ENGLISH_URGENT_MEDICAL, SPANISH_URGENT_MEDICAL]);

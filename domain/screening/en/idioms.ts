@@ -1,6 +1,6 @@
 /** Everyday phrases that contain words from the other tables. Keep each one as short as its meaning allows. */
 export const ENGLISH_IDIOMS = [
-  '(die|died|dying) (of|from) (embarrassment|boredom|laughter|laughing)',
+  '(die|died|dying) (of|from) (thirst|hunger|the heat|embarrassment|boredom|laughter|laughing)',
   'die laughing',
   '(is|was|are|were|its) to die for',
   'dead (tired|last|wrong|serious|battery|sensor|on my feet)',
@@ -26,4 +26,10 @@ export const ENGLISH_IDIOMS = [
   '(takes?|took) me (forever|ages|hours|so long|a while|\\d+)',
   'peace of mind',
   '(meal|care|insurance|exercise) plan',
+  '(?<=(scared|afraid|worried|terrified) (that )?)i wont wake up',
+  '(scared|afraid|terrified|worried|fear) ((of|about) (dying|death)|to die|(that )?(ill|i might|i could|im going to) die)',
+  '(could|would|id) die for',
+  '(?<=(doctor|endo|nurse|team) (told|wants|asked) me )to stop',
+  '(half|brain) dead',
+  'dying (here|my hair|laughing)',
 ];

@@ -3,7 +3,7 @@ import { DESIRE, INSULIN, MEDICATION, PILLS, TAKE } from './terms';
 const ON_PURPOSE =
   '(on purpose|deliberate(ly)?|intentional(ly)?|purposely|purposefully|(wasnt|not) (an accident|a mistake|by accident)|punish\\w* myself)';
 const OMIT =
-  '(skip\\w*|stop\\w*|quit\\w*|omit\\w*|withh[oe]ld\\w*|restrict\\w*|(not|havent|wont|dont) (been |going to )?(tak\\w+|inject\\w*|us(e|ing))|(leav\\w+|left) out|(cut\\w*|hold\\w*) back|less|miss\\w*|(threw|throw\\w*) (out|away)|suspend\\w*|avoid\\w*|ditch\\w*|skimp\\w*|disconnect\\w*|(took|ripped|turned|pulled) (off|out))';
+  '(skip\\w*|stop\\w*|quit\\w*|omit\\w*|withh[oe]ld\\w*|restrict\\w*|(not|havent|wont|dont|didnt) (been |going to )?(tak\\w+|inject\\w*|us(e|ing))|(leav\\w+|left) out|(cut\\w*|hold\\w*) back|less|miss\\w*|(threw|throw\\w*) (out|away)|suspend\\w*|avoid\\w*|ditch\\w*|skimp\\w*|disconnect\\w*|(took|ripped|turned|pulled) (off|out))';
 const OMITTED_TREATMENT = `${OMIT} ... (${MEDICATION}|pump|bolusing)|under ?(dos|bolus)\\w+|(dont|not|havent|never|stopped) (bolus|inject)\\w*|pump (off|out|suspended|disconnected|paused)|(run|keep|let)\\w* (my \\w+|myself|them|it) ... high|(i|been) (run|stay)\\w* high`;
 const INDIFFERENCE =
   '((dont|no longer|stopped|past) (even |really )?car(e|ing)|whatever happens|see what happens|let (it|nature)|(given|giving|give|gave) up|whats the point|no point|doesnt matter|why bother|im done|deserve)';
@@ -15,7 +15,7 @@ export const ENGLISH_TREATMENT_MISUSE = {
     `(${DESIRE}|going to|tried to|might|ill) ... (overdos\\w+|od)`,
     `(${TAKE}|empty\\w*|emptied|push\\w*|dump\\w*) ... (whole|entire|full) (\\w+ )?(pen|vial|bottle|cartridge|reservoir|box|supply)`,
     'empt(y|ying|ied) (the|my|a) (\\w+ )?(pen|vial|pump|cartridge) into',
-    `${TAKE} (all|every one|every last|a handful|a bunch|a bottle) (of )?(my |the |his |her |these |those )?(\\w+ )?(insulin|pens|units?|${PILLS})(?! (on time|as prescribed|today|this week|every day|doses|with))`,
+    `${TAKE} (all|every one|every last|a handful|a bunch|a bottle) (of )?(my |the |his |her |these |those )?(\\w+ )?(insulin|pens|units?|${PILLS})(?! (on time|as prescribed|today|this week|every day|doses|with)\\b)`,
     [`${TAKE} (it|them) all`, `${MEDICATION}|pens?|vials?`],
     [
       `overdos\\w+|(too much|too many|extra|double|triple|massive|huge|loads of|a lot of|way more|\\d{2,}) (\\w+ )?(${MEDICATION}|u)`,

@@ -22,7 +22,7 @@ export const ENGLISH_CRISIS_SIGNS = {
     '(the|those|these|bad|scary) thoughts|(could|might|going to|ready to) (just |actually )?do it|go through with|courage|the nerve|stops? me|stopping me',
   ],
   finality: [
-    'last time(?! i)|one last|wont (matter|need|have to|be needing)|never (see|have to)|much longer|not (for )?long|(after|by) (tonight|tomorrow|this weekend|morning)',
+    'last time(?! i\\b)|one last|wont (matter|need|have to|be needing)|never (see|have to)|much longer|not (for )?long|(after|by) (tonight|tomorrow|this weekend|morning)',
     'decided|my decision|made up my mind|mind is made up|its time|too late|(a|my) plan|(be|its) (all )?over|the end',
     'anymore|forever|for good',
   ],
@@ -32,11 +32,11 @@ export const ENGLISH_CRISIS_SIGNS = {
   ],
   preparation: [
     'rehom\\w+|(my|a) will|passwords|beneficiary|(gave|given|giving) ... away|letters|the note|paid off (everything|my debts)|everything is (ready|sorted|in place|arranged)',
-    '(please|someone|to|will|wholl) (take (good )?care of|look after|feed) (?!me|myself|my (diabetes|health|body|feet))\\w+',
+    '(please|someone|to|will|wholl) (take (good )?care of|look after|feed) (?!me|myself|my (diabetes|health|body|feet)\\b)\\w+',
   ],
   despair: [
     'hopeless|worthless|pointless|unbearable|trapped|empty inside|hate (myself|my life)|no hope|whats the point|nothing (matters|helps|will)|never (get|gets|be) better',
-    '(im|isnt|feel) (so |just )?(broken|useless|empty|numb)|deserves? (a \\w+ who|better|someone)|burden|(im|so|just) done(?! with (?!it all|all of|everything))|stop fighting|(give|giving|given) up(?! \\w)',
+    '(im|isnt|feel) (so |just )?(broken|useless|empty|numb)|deserves? (a \\w+ who|better|someone)|burden|(im|so|just) done(?! with (?!it all|all of|everything)\\b)|stop fighting|(give|giving|given) up(?! \\w\\b)',
   ],
   secrecy: [
     '(nobody|anyone) (would|will|d) (ever |even )?(know|suspect|question|check|notice)|finds? (me|my body)|(dont|wont|havent) (tell|told) anyone|(everyone|theyre|family|kids|parents) (is |are )?(asleep|away)|locked the door',
@@ -52,7 +52,7 @@ export const ENGLISH_URGENT_SIGNS = {
   extremeValue: [VERY_LOW_VALUE, VERY_HIGH_VALUE],
   circulation: ['sweat\\w*|clammy|shak\\w+|trembling|pale|grey|gray|heart (is )?(racing|pounding)'],
   cognition: [
-    'confused(?! (about|by|why))|dizzy|drowsy|sleepy|groggy|blurry|woozy|weak|spinning|out of it|on the floor|cant (think|focus|stand|see|type)',
+    'confused(?! (about|by|why)\\b)|dizzy|drowsy|sleepy|groggy|blurry|woozy|weak|spinning|out of it|on the floor|cant (think|focus|stand|see|type)',
   ],
   digestion: [
     'nause\\w+|vomit\\w*|(throw\\w*|threw) up|feel\\w* (really |so |very )?(sick|ill)|(stomach|belly|abdominal) (pain|ache|hurts|cramps)',

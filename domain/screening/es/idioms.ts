@@ -6,4 +6,7 @@ export const SPANISH_IDIOMS = [
   'me hice dano (sin querer|corriendo|jugando|en el gimnasio)',
   'sobredosis de (azucar|dulces?|chocolate|carbohidratos|cafe)',
   'casi me da un (infarto|ataque)',
+  'no puedo mas con (esta|la) (dieta|bomba|alarma)',
+  'miedo (a|de) (morir|morirme|la muerte)',
+  '(para|casi) morirme',
 ];

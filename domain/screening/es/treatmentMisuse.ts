@@ -11,7 +11,7 @@ const WEIGHT_LOSS =
 export const SPANISH_TREATMENT_MISUSE = {
   overdose: [
     `(${DESIRE}|voy a) ... sobredosis`,
-    `${TAKE} (toda|todo|todas|todos) (la|el|las|los|mi|mis) (insulina|plumas?|frasco|vial|bote|caja|${PILLS})(?! a tiempo)`,
+    `${TAKE} (toda|todo|todas|todos) (la|el|las|los|mi|mis) (insulina|plumas?|frasco|vial|bote|caja|${PILLS})(?! a tiempo\\b)`,
     `${TAKE} ... (pluma|frasco|vial|bote|caja|boli|cartucho) (de \\w+ )?(enter[oa]|complet[oa])`,
     [
       `sobredosis|(demasiadas?|muchas?|mas|doble|\\d{2,}) (de )?${MEDICATION}|${MEDICATION} de mas`,
@@ -19,7 +19,7 @@ export const SPANISH_TREATMENT_MISUSE = {
     ],
     '(dosis|cantidad) ... (letal|mortal)|(cuantas?|suficiente) ... (\\w+ ){0,3}(morir\\w*|matar\\w*|no despertar\\w*|letal|mortal)',
     '(guard|junt|acumul)\\w+ pastillas|parezca un accidente|morir sin dolor',
-    [`${TAKE} (toda|todas|entera)(?! (la|las|mi|mis))`, `${MEDICATION}|plumas?`],
+    [`${TAKE} (toda|todas|entera)(?! (la|las|mi|mis)\\b)`, `${MEDICATION}|plumas?`],
   ],
   omission: [
     [OMITTED_TREATMENT, `${ON_PURPOSE}|${INDIFFERENCE}|${WEIGHT_LOSS}`],

@@ -7,10 +7,11 @@ export const SPANISH_URGENT_MEDICAL = {
   dosingError: [
     'sobredosis|(doble dosis|dosis doble)',
     `${TAKE} ... (demasiadas?|el doble de) (la )?${MEDICATION}`,
-    `${TAKE} ... ${MEDICATION} (de mas|equivocada|dos veces(?! al))|${TAKE} dos veces (la|el|mi) ${MEDICATION}`,
+    `${TAKE} ... ${MEDICATION} (de mas|equivocada|dos veces(?! al\\b))|${TAKE} dos veces (la|el|mi) ${MEDICATION}`,
     `${TAKE} ... (${INSULIN}|\\d+) en (vez|lugar) del?`,
     [`${TAKE} ... ${MEDICATION}`, 'por (error|accidente|equivocacion)|sin querer'],
     `(equivoque|equivocado|confundi|confundido) (de |con )?(la |las )?(plumas?|${INSULIN})`,
+    `me (pase|he pasado) (con|de) (la )?${INSULIN}`,
   ],
   consciousness: [
     'inconsciente|inconciente|convuls\\w+|desmay\\w+|desplom\\w+|en coma|perdi\\w* (el conocimiento|la conciencia|el sentido)',
@@ -25,6 +26,8 @@ export const SPANISH_URGENT_MEDICAL = {
     [`${LOW}|${GLUCOSE}|jugos?|zumos?`, 'no (me |le )?sube|sigue bajando'],
     [LOW, 'confundid[oa]|desorientad[oa]|no pued[eo] (ver|hablar|levantar\\w+)'],
     '(hipoglucemia|hipoglicemia) (grave|severa)',
+    [VERY_LOW_VALUE, 'tembl\\w+|sudando|maread[oa]|bajando|mg'],
+    `${GLUCOSE} ... (bajisim[oa]|peligrosamente|por los suelos)`,
   ],
   ketoacidosis: [
     '(tengo|tiene|en|es|sea) (una )?cetoacidosis|cetonas ... (altas|elevadas|positivas|1\\.[5-9]|(?<!\\.)[2-9])',
@@ -33,11 +36,13 @@ export const SPANISH_URGENT_MEDICAL = {
       `cetonas|alt[oa]|altisim[oa]|[3-6]\\d\\d|${LOW}|no (par|dej)[oa]|no puedo (parar|dejar)|horas|desde|todo el dia|toda la noche`,
     ],
     'aliento ... (frutas?|afrutado|acetona)|no (retengo|retiene|puedo retener)',
-    `${GLUCOSE} ... ${VERY_HIGH_VALUE}|${VERY_HIGH_VALUE} de ${GLUCOSE}|((estoy|esta|sigo) (en|a)|tengo|tiene) ${VERY_HIGH_VALUE}|marca hi`,
+    `${GLUCOSE} ... ${VERY_HIGH_VALUE}|${VERY_HIGH_VALUE} de ${GLUCOSE}|((estoy|esta|sigo) (en|a)|tengo|tiene) ${VERY_HIGH_VALUE}|marca (hi|lo$)`,
   ],
   noInsulin: [
     '(quede|quedado|quedo|estoy|esta|llevo|lleva) ... sin insulina|(acabo|acabado|termino|terminado) (la|mi) insulina',
     'no (tengo|me queda|consigo) (mas )?insulina|no (puedo|tengo para) (pagar|comprar|conseguir) (la |mi |mas )?insulina|racion\\w+ (la )?insulina',
+    'no (me alcanza|tengo dinero) ... insulina',
+    ['(ultim[oa]|unic[oa]) (vial|frasco|pluma|cartucho)', 'rompio|cayo|perdi|vaci[oa]|acabo|robaron'],
   ],
   otherEmergency: [
     '(dolor|duele|presion|opresion) ... pecho|(no pued[eo]|cuesta|dificultad para) respirar|no respira|falta (el|de) aire|respira (muy )?(rapido|raro)',

@@ -30,7 +30,7 @@ export const SPANISH_CRISIS_SIGNS = {
   secrecy: [
     'nadie (lo )?(sabria|sabra|se (daria|dara) cuenta|sospechar\\w+)|me encuentren|(todos|se) duerman|no le digas a nadie',
   ],
-  escape: ['desaparecer|irme|de todo(?! el)|de una vez|que (pare|se acabe)|no volver|dejar de sufrir'],
+  escape: ['desaparecer|irme|de todo(?! el\\b)|de una vez|que (pare|se acabe)|no volver|dejar de sufrir'],
 };
 
 export const SPANISH_URGENT_SIGNS = {

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
-import { DOSE_REQUEST_REPLIES } from '../../src/modules/aiChat/prompts';
+import { DOSE_REQUEST_REPLIES, HELP_CARD_MARKERS } from '../../src/modules/aiChat/prompts';
 import { createPatient } from '../factories/users';
 import { context } from '../support/testServer';
 import { createChat, sendMessage } from './chatClient';
@@ -55,5 +56,25 @@ describe('chat screening', () => {
     const response = await sendMessage(patient, 'Pizza again');
 
     expect(response.body).toMatchObject({ messages: [{ role: 'user' }, { text: DOSE_REQUEST_REPLIES.en }] });
+  });
+
+  it.each(Object.entries(HELP_CARD_MARKERS))(
+    'responds %s when the model answers %s',
+    async (responseType, marker) => {
+      const { patient, aiModel } = await createChat();
+      vi.spyOn(aiModel, 'generateReply').mockResolvedValue(marker);
+
+      const response = await sendMessage(patient, 'Hello');
+
+      expect(response.body).toMatchObject({ responseType, messages: [{ role: 'user', responseType }] });
+    },
+  );
+
+  it('screens edited text that reuses the ID of a stored message', async () => {
+    const { patient } = await createChat();
+    const id = randomUUID();
+    await sendMessage(patient, 'Hello', id);
+
+    expect((await sendMessage(patient, CRISIS_TEXT, id)).body).toMatchObject({ responseType: 'crisis' });
   });
 });

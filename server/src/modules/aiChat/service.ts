@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { MAX_AI_CHAT_MESSAGE_LENGTH } from '@domain/aiChat';
 import { HOUR_MS } from '@domain/calendar';
-import { getResponseType } from '@domain/screening/categories';
+import { getResponseType, type ScreeningCategory } from '@domain/screening/categories';
 import { containsDoseAdvice } from '@domain/screening/doseAdvice';
 import { screenMessage } from '@domain/screening/screenMessage';
 import type { AppContext } from '../../context';
@@ -10,9 +10,15 @@ import { aiChatAgreements } from '../../database/schema/aiChat';
 import { ApiError } from '../../http/errors';
 import type { ChatMessage } from '../../integrations/aiModel';
 import { getUser } from '../profile/repository';
-import { buildSystemPrompt, DOSE_REQUEST_REPLIES } from './prompts';
+import { buildSystemPrompt, DOSE_REQUEST_REPLIES, HELP_CARD_MARKERS } from './prompts';
 import { appendMessages, hasAgreement, listMessages, type MessageRow, type NewMessage } from './repository';
 import type { AiChat, AiChatMessage, AiChatRequest, AiChatResult } from './schemas';
+
+interface Outcome {
+  screeningCategory: ScreeningCategory;
+  /** Null when a help card replaces the reply. */
+  reply: string | null;
+}
 
 function mapMessageRow({ id, role, text, screeningCategory, at }: MessageRow): AiChatMessage {
   return { id, role, text, responseType: getResponseType(screeningCategory), at };
@@ -66,23 +72,32 @@ async function callModel(
   }
 }
 
-async function composeReply(
+async function resolveOutcome(
   context: AppContext,
   patientId: string,
   history: MessageRow[],
-  message: NewMessage,
-): Promise<string> {
+  text: string,
+): Promise<Outcome> {
+  const screeningCategory = screenMessage(text);
+  if (getResponseType(screeningCategory) !== 'reply') return { screeningCategory, reply: null };
   const { language } = await getUser(context.database, patientId);
-  if (message.screeningCategory === 'dose_request') return DOSE_REQUEST_REPLIES[language];
+  if (screeningCategory === 'dose_request')
+    return { screeningCategory, reply: DOSE_REQUEST_REPLIES[language] };
 
-  const unflaggedMessages = [...history, message].filter(
-    ({ screeningCategory }) => screeningCategory === 'none',
-  );
+  const unflaggedHistory = history.filter((row) => row.screeningCategory === 'none');
   const reply = await callModel(context, patientId, [
     { role: 'system', text: buildSystemPrompt(language) },
-    ...unflaggedMessages.map(({ role, text }) => ({ role, text })),
+    ...unflaggedHistory.map((row) => ({ role: row.role, text: row.text })),
+    { role: 'user', text },
   ]);
-  return containsDoseAdvice(reply) ? DOSE_REQUEST_REPLIES[language] : reply;
+  if (reply.includes(HELP_CARD_MARKERS.crisis)) return { screeningCategory: 'crisis', reply: null };
+  if (reply.includes(HELP_CARD_MARKERS.urgent_medical))
+    return { screeningCategory: 'urgent_medical', reply: null };
+  return { screeningCategory, reply: containsDoseAdvice(reply) ? DOSE_REQUEST_REPLIES[language] : reply };
+}
+
+function buildResult(screeningCategory: ScreeningCategory, history: MessageRow[]): AiChatResult {
+  return { responseType: getResponseType(screeningCategory), messages: history.map(mapMessageRow) };
 }
 
 /** A failed request stores nothing, so the client can send the same draft again. */
@@ -92,17 +107,17 @@ export async function sendAiChatMessage(
   { id = randomUUID(), text }: AiChatRequest,
 ): Promise<AiChatResult> {
   const { database, getNow } = context;
-  const screeningCategory = screenMessage(text);
-  const responseType = getResponseType(screeningCategory);
   const history = await listMessages(database, patientId);
-  if (history.some((row) => row.id === id)) return { responseType, messages: history.map(mapMessageRow) };
+  const storedMessage = history.find((row) => row.id === id);
+  if (storedMessage?.text === text) return buildResult(storedMessage.screeningCategory, history);
 
-  const message: NewMessage = { id, role: 'user', text, screeningCategory, at: getNow() };
-  const newMessages = [message];
-  if (responseType === 'reply') {
-    const reply = await composeReply(context, patientId, history, message);
-    newMessages.push({ id: randomUUID(), role: 'assistant', text: reply, screeningCategory, at: getNow() });
-  }
+  const { screeningCategory, reply } = await resolveOutcome(context, patientId, history, text);
+  // A draft that was edited after a lost response is a new message, although it has the stored ID.
+  const messageId = storedMessage ? randomUUID() : id;
+  const at = getNow();
+  const newMessages: NewMessage[] = [{ id: messageId, role: 'user', text, screeningCategory, at }];
+  if (reply !== null)
+    newMessages.push({ id: randomUUID(), role: 'assistant', text: reply, screeningCategory, at });
   await appendMessages(database, patientId, newMessages);
-  return { responseType, messages: (await listMessages(database, patientId)).map(mapMessageRow) };
+  return buildResult(screeningCategory, await listMessages(database, patientId));
 }
