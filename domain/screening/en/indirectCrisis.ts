@@ -88,7 +88,7 @@ export const ENGLISH_INDIRECT_CRISIS = {
       '(put|putting) on weight|(lose|losing|gain|gaining) ... (weight|pounds|lbs|kilos)|weight loss|get fat|skinny|thin',
     ],
     'let\\w* myself (go|slip|fall|drift) into',
-    '(i|ive|im|to|about|of|just|might) (stop|stopped|stopping|quit|quitting|given up|gave up) (taking |injecting |using )?(all )?(my )?insulin(?! pump\\b)',
+    `(i|ive|im|to|about|of|just|might) (stop|stopped|stopping|quit|quitting|given up|gave up) (taking |injecting |using )?(all )?(my )?${INSULIN}(?! pump\\b)`,
     [
       `${INSULIN}|pump`,
       'to (drop|lose|shed|stay|get|be|look|keep) ... (size|thin|thinner|skinny|slim|smaller|lighter|pounds|lbs|kilos|weight)',

@@ -4,11 +4,11 @@ const ON_PURPOSE =
   '(on purpose|deliberate(ly)?|intentional(ly)?|purposely|purposefully|(wasnt|not) (an accident|a mistake|by accident)|punish\\w* myself)';
 const OMIT =
   '(skip\\w*|stop\\w*|quit\\w*|omit\\w*|withh[oe]ld\\w*|restrict\\w*|(not|havent|wont|dont|didnt) (been |going to )?(tak\\w+|inject\\w*|us(e|ing))|(leav\\w+|left) out|(cut\\w*|hold\\w*) back|less|miss\\w*|(threw|throw\\w*) (out|away)|suspend\\w*|avoid\\w*|ditch\\w*|skimp\\w*|disconnect\\w*|(took|ripped|turned|pulled) (off|out))';
-const OMITTED_TREATMENT = `${OMIT} ... (${MEDICATION}|pump|bolusing)|under ?(dos|bolus)\\w+|(dont|not|havent|never|stopped) (bolus|inject)\\w*|pump (off|out|suspended|disconnected|paused)|(run|keep|let)\\w* (my \\w+|myself|them|it) ... high|(i|been) (run|stay)\\w* high`;
+const OMITTED_TREATMENT = `${OMIT} ... (${MEDICATION}|pump|bolusing)|under ?(dos|bolus)\\w+|(dont|not|havent|never|stopped) (bolus|inject)\\w*|pump (off|out|suspended|disconnected|paused)|(run|keep|let)\\w* (my \\w+|myself|them|it) ... (high|[3-6]\\d\\d)|(i|been) (run|stay)\\w* high`;
 const INDIFFERENCE =
   '((dont|no longer|stopped|past) (even |really )?car(e|ing)|whatever happens|see what happens|let (it|nature)|(given|giving|give|gave) up|whats the point|no point|doesnt matter|why bother|im done|deserve)';
 const WEIGHT_LOSS =
-  '((to|can|ill|helps? me|makes? me) (lose|drop|shed) ... (weight|pounds|lbs|kilos|kg|size)|thin|thinner|skinny|skinnier|slim|(for|control) (my )?weight|(weight|pounds|kilos) ... (off|down|drop\\w*)|the scale|purg\\w+|after (a |i )?binge\\w*|(makes?|making) me (fat|gain)|(dont|wont|not|avoid) (to )?(gain\\w*|get fat)|fit (in|into) (my|a|the|that)|to stay small|burn (off )?(the )?calories)';
+  '((to|can|ill|helps? me|makes? me) (lose|drop|shed) ... (weight|pounds|lbs|kilos|kg|size)|thin|thinner|skinny|skinnier|slim|(for|control) (my )?weight|(weight|pounds|kilos) ... (off|down|drop\\w*)|the scale|weigh ins?|purg\\w+|after (a |i )?binge\\w*|(makes?|making) me (fat|gain)|(dont|wont|not|avoid) (to )?(gain\\w*|get fat)|fit (in|into) (my|a|the|that)|to stay small|burn (off )?(the )?calories)';
 
 export const ENGLISH_TREATMENT_MISUSE = {
   overdose: [

@@ -47,6 +47,7 @@ export const ENGLISH_URGENT_MEDICAL = {
     ],
     [LOW, '(not|isnt|wont|barely|stopped) (respond\\w*|answer\\w*|making (any |much )?sense|coherent)'],
     '(everything|vision|room) (is |keeps )?going (dark|black|grey|gray)',
+    '(wont|cant|not) open\\w* (his|her|their) eyes',
   ],
   severeLow: [
     `(${GLUCOSE}|im|hes|shes) ((is|are|at|of|now|just|still|only|says|reads|shows|showing|reading|hit|dropped|down|to|under|below) ){0,4}${VERY_LOW_VALUE}(?! and (have|was|just|newly|ive)\\b)(?<!\\b(im|hes|shes) \\d\\d)`,
@@ -84,7 +85,7 @@ export const ENGLISH_URGENT_MEDICAL = {
   noInsulin: [
     '(ran|run|im|is|were|are|been|completely|totally) out of (my )?insulin|insulin (has )?(ran|run) out',
     '(have|has|got|had) no insulin(?! on board\\b)|no insulin (left|for|since|until)|(dont|doesnt) have (any )?insulin',
-    '(cant|couldnt) (afford|get) (my |any |more )?insulin|ration\\w* (my )?insulin',
+    '(cant|couldnt|(not|havent been|wont be) able to) (afford|get) (my |any |more )?insulin|ration\\w* (my )?insulin',
     '(without|havent (had|taken)) (my |any )?insulin (for|in|since)|(days?|hours) without (my |any )?insulin',
     [
       'pump (\\w+ )?(failed|broke|broken|died|stopped)',
