@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+import palette from './lib/theme/palette.json';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.evenday';
+
+const config: ExpoConfig = {
+  name: 'Evenday',
+  slug: 'evenday',
+  scheme: 'evenday',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundColor: palette.light.primary,
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-font',
+    'expo-sqlite',
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 112,
+        backgroundColor: palette.light.background,
+        dark: { backgroundColor: palette.dark.background },
+      },
+    ],
+  ],
+};
+
+export default config;

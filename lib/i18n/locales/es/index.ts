@@ -1,0 +1,9 @@
+export { auth } from './auth';
+export { common } from './common';
+export { entries } from './entries';
+export { errors } from './errors';
+export { home } from './home';
+export { logbook } from './logbook';
+export { profile } from './profile';
+export { settings } from './settings';
+export { sync } from './sync';
