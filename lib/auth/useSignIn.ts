@@ -1,0 +1,25 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { requestSignInCode, verifySignInCode } from '@/lib/api/generated';
+import { getData } from '@/lib/api/httpClient';
+import { useLanguage } from '@/lib/i18n/useLanguage';
+import { useRuntime } from '@/lib/runtime/appRuntime';
+
+export function useRequestCode(): UseMutationResult<unknown, Error, string> {
+  const language = useLanguage();
+  return useMutation({
+    mutationFn: (email) => requestSignInCode({ body: { email, language } }),
+    meta: { showsErrorInline: true },
+  });
+}
+
+export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
+  const { device, sessionManager } = useRuntime();
+  return useMutation({
+    async mutationFn(code) {
+      await sessionManager.signIn(
+        await getData(verifySignInCode({ body: { email, code, deviceName: device.deviceName } })),
+      );
+    },
+    meta: { showsErrorInline: true },
+  });
+}

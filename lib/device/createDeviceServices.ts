@@ -1,0 +1,27 @@
+import Constants from 'expo-constants';
+import { modelName } from 'expo-device';
+import { resolveApiUrl } from './apiUrl';
+import { datePicker } from './datePicker';
+import type { DeviceServices } from './deviceServices';
+import { keyValueStorage } from './keyValueStorage';
+import { setNativeAppearance } from './nativeAppearance';
+import { networkMonitor } from './networkMonitor';
+import { secureStorage } from './secureStorage';
+import { sqlite } from './sqlite';
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    apiUrl: resolveApiUrl({
+      configuredUrl: process.env.EXPO_PUBLIC_API_URL,
+      metroHost: Constants.expoConfig?.hostUri,
+      isDevelopmentBuild: __DEV__,
+    }),
+    deviceName: modelName,
+    datePicker,
+    keyValueStorage,
+    networkMonitor,
+    secureStorage,
+    setNativeAppearance,
+    sqlite,
+  };
+}

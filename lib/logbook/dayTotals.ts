@@ -1,0 +1,29 @@
+import type { TFunction } from 'i18next';
+import { UNITS_BY_ENTRY_TYPE } from '@/domain/entries';
+import { calculateSum } from '@/domain/numbers';
+import { calculateDisplayPercentages, countBands } from '@/domain/timeInRange';
+import type { Entry } from '@/lib/api/generated';
+import { formatEntryAmount } from '@/lib/entries/entryText';
+import type { PatientFormatter } from '@/lib/format/patientFormatter';
+import { listValues } from './logbookRows';
+
+const SUMMED_TYPES = ['carbs', 'insulin', 'activity'] as const;
+/** More totals than this do not fit beside the date. */
+const MAX_TOTAL_COUNT = 3;
+
+/** "83% in range · 112 g · 11 units". A type without entries is left out. */
+export function formatDayTotals(entries: Entry[], formatter: PatientFormatter, t: TFunction): string {
+  const totals: string[] = [];
+  const valuesMgdl = listValues(entries, 'glucose');
+  if (valuesMgdl.length > 0) {
+    const { inRange } = calculateDisplayPercentages(countBands(valuesMgdl, formatter.targetRange));
+    totals.push(t('logbook.percentInRange', { percent: formatter.formatPercent(inRange) }));
+  }
+  for (const type of SUMMED_TYPES) {
+    const values = listValues(entries, type);
+    const [unit] = UNITS_BY_ENTRY_TYPE[type];
+    if (values.length > 0)
+      totals.push(formatEntryAmount({ value: calculateSum(values), unit }, formatter, t));
+  }
+  return totals.slice(0, MAX_TOTAL_COUNT).join(' · ');
+}
