@@ -1,0 +1,19 @@
+import { SplashScreen } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { RootStack } from '@/components/navigation/RootStack';
+import { AppProviders } from '@/components/runtime/AppProviders';
+import { useStartup } from '@/lib/runtime/useStartup';
+
+export { RecoveryScreen as ErrorBoundary } from '@/components/runtime/RecoveryScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  const { isReady } = useStartup();
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  return <AppProviders>{isReady && <RootStack />}</AppProviders>;
+}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabNavigator } from '@/components/navigation/TabNavigator';
+
+export default function ClinicianTabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabNavigator
+      tabs={[
+        {
+          name: 'more',
+          title: t('common.more'),
+          icon: 'ellipsis-horizontal-outline',
+          activeIcon: 'ellipsis-horizontal',
+        },
+      ]}
+    />
+  );
+}

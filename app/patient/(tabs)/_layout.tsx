@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabNavigator } from '@/components/navigation/TabNavigator';
+
+export default function PatientTabsLayout(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabNavigator
+      tabs={[
+        { name: 'index', title: t('home.title'), icon: 'home-outline', activeIcon: 'home' },
+        { name: 'logbook', title: t('logbook.title'), icon: 'list-outline', activeIcon: 'list' },
+        {
+          name: 'more',
+          title: t('common.more'),
+          icon: 'ellipsis-horizontal-outline',
+          activeIcon: 'ellipsis-horizontal',
+        },
+      ]}
+    />
+  );
+}

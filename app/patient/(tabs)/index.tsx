@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { AgendaCard } from '@/components/home/AgendaCard';
+import { Greeting } from '@/components/home/Greeting';
+import { LogActions } from '@/components/home/LogActions';
+import { NoReadingsState } from '@/components/home/NoReadingsState';
+import { TimelineCard } from '@/components/home/TimelineCard';
+import { TodayCard } from '@/components/home/TodayCard';
+import { HistoryPendingState } from '@/components/sync/HistoryPendingState';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { CardSkeleton } from '@/components/ui/Skeleton';
+import { TabScreen } from '@/components/ui/TabScreen';
+import { useNow } from '@/lib/format/useNow';
+import { useHomeData } from '@/lib/home/useHomeData';
+import { useUser } from '@/lib/session/useSession';
+import { useRecordStore, useSyncState } from '@/lib/sync/useRecords';
+
+export default function HomeRoute(): ReactNode {
+  const nowMs = useNow();
+  const recordStore = useRecordStore();
+  const homeQuery = useHomeData(nowMs, useUser().timezone);
+  const hasCompletedSync = useSyncState((state) => state.hasCompletedSync);
+
+  return (
+    <TabScreen header={<Greeting nowMs={nowMs} />} onRefresh={recordStore.sync}>
+      <SyncBanner />
+      <QueryContent query={homeQuery} skeleton={<CardSkeleton />}>
+        {({ lastReading, lastDose, todayValuesMgdl, recentEntries }) => (
+          <>
+            {!lastReading && (hasCompletedSync ? <NoReadingsState /> : <HistoryPendingState />)}
+            {lastReading && (
+              <>
+                <TodayCard lastReading={lastReading} todayValuesMgdl={todayValuesMgdl} nowMs={nowMs} />
+                <LogActions />
+                <TimelineCard entries={recentEntries} nowMs={nowMs} />
+              </>
+            )}
+            <AgendaCard lastDose={lastDose} nowMs={nowMs} />
+          </>
+        )}
+      </QueryContent>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { EntryFormErrors, EntryFormValues } from '@/lib/entries/entryForm';
+
+export interface EntryFieldProps {
+  values: EntryFormValues;
+  errors: EntryFormErrors;
+  onChange: (changes: Partial<EntryFormValues>) => void;
+}

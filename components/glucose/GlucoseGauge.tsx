@@ -1,0 +1,62 @@
+import { scaleLinear } from 'd3-scale';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
+import { RADIUS } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+
+const getPositionPercent = scaleLinear([40, 300], [0, 100]).clamp(true);
+
+/** Shows where a reading lies relative to the target range. */
+export function GlucoseGauge({ valueMgdl }: { valueMgdl: number | null }): ReactNode {
+  const { colors } = useTheme();
+  const { targetRange, formatGlucose } = usePatientFormatter();
+  const lowPercent = getPositionPercent(targetRange.rangeLow);
+  const highPercent = getPositionPercent(targetRange.rangeHigh);
+  return (
+    <View aria-hidden style={styles.gauge}>
+      <View style={[styles.segment, { flex: lowPercent, backgroundColor: colors.low }]} />
+      <View style={[styles.segment, { flex: highPercent - lowPercent, backgroundColor: colors.inRange }]} />
+      <View style={[styles.segment, { flex: 100 - highPercent, backgroundColor: colors.high }]} />
+      {[targetRange.rangeLow, targetRange.rangeHigh].map((boundMgdl) => (
+        <ThemedText
+          key={boundMgdl}
+          variant="caption"
+          align="center"
+          maxScale={1.2}
+          style={[styles.label, { left: `${getPositionPercent(boundMgdl)}%` }]}
+        >
+          {formatGlucose(boundMgdl)}
+        </ThemedText>
+      ))}
+      {valueMgdl !== null && (
+        <View
+          style={[
+            styles.marker,
+            {
+              left: `${getPositionPercent(valueMgdl)}%`,
+              backgroundColor: colors.surface,
+              borderColor: colors.text,
+            },
+          ]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gauge: { flexDirection: 'row', gap: 2, height: 36, paddingTop: 5 },
+  segment: { height: 8, borderRadius: RADIUS.pill },
+  label: { position: 'absolute', top: 20, width: 56, marginLeft: -28 },
+  marker: {
+    position: 'absolute',
+    top: 0,
+    width: 18,
+    height: 18,
+    marginLeft: -9,
+    borderWidth: 3,
+    borderRadius: RADIUS.pill,
+  },
+});

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListItem } from '@/components/ui/ListItem';
+import { TabScreen } from '@/components/ui/TabScreen';
+
+/** The last tab of both roles. */
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t('common.more')}>
+      <ListCard>
+        <ListItem
+          icon="settings"
+          title={t('settings.title')}
+          subtitle={t('settings.subtitle')}
+          onPress={() => router.push('/settings')}
+        />
+      </ListCard>
+    </TabScreen>
+  );
+}

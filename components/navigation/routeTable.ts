@@ -1,0 +1,36 @@
+import type { SessionStage } from '@/lib/session/useSession';
+
+export interface RouteDefinition {
+  /** The session stages in which the route exists. In any other, it redirects to the index route. */
+  stages: SessionStage[];
+  /** `modal` slides up and has a close button. `headerless` draws its own header. */
+  kind?: 'modal' | 'headerless';
+}
+
+const PATIENT: SessionStage[] = ['patient'];
+const CLINICIAN: SessionStage[] = ['clinician'];
+const BOTH_ROLES: SessionStage[] = ['patient', 'clinician'];
+const EVERY_STAGE: SessionStage[] = ['signedOut', 'onboarding', ...BOTH_ROLES];
+
+/** Every screen of the root stack, by its path in app/. A test fails when one is missing. */
+export const ROUTE_TABLE: Record<string, RouteDefinition> = {
+  index: { stages: EVERY_STAGE, kind: 'headerless' },
+  '+not-found': { stages: EVERY_STAGE, kind: 'headerless' },
+
+  '(auth)/welcome': { stages: ['signedOut'], kind: 'headerless' },
+  '(auth)/code': { stages: ['signedOut'] },
+  'onboarding/index': { stages: ['onboarding'] },
+  'onboarding/patient': { stages: ['onboarding'] },
+  'onboarding/clinician': { stages: ['onboarding'] },
+
+  'patient/(tabs)': { stages: PATIENT, kind: 'headerless' },
+  'clinician/(tabs)': { stages: CLINICIAN, kind: 'headerless' },
+
+  'entries/new': { stages: PATIENT, kind: 'modal' },
+  'entries/[id]': { stages: PATIENT, kind: 'modal' },
+
+  'settings/index': { stages: BOTH_ROLES },
+  'settings/profile': { stages: BOTH_ROLES, kind: 'modal' },
+  'settings/glucose': { stages: PATIENT, kind: 'modal' },
+  'settings/care-plan': { stages: PATIENT, kind: 'modal' },
+};

@@ -1,0 +1,33 @@
+import { useEffect, type ReactNode } from 'react';
+import Toast from 'react-native-toast-message';
+import { useTimeZoneOffer } from '@/components/profile/useTimeZoneOffer';
+import { dismissAllSheets } from '@/lib/feedback/sheetQueue';
+import { useProfileRefresh } from '@/lib/profile/useProfile';
+import type { SessionStage } from '@/lib/session/useSession';
+
+function dismissOverlays(): void {
+  dismissAllSheets();
+  Toast.hide();
+}
+
+function SignedInEffects(): ReactNode {
+  useProfileRefresh();
+  // A sheet or toast must not outlive the session whose data it shows.
+  useEffect(() => dismissOverlays, []);
+  return null;
+}
+
+function PatientEffects(): ReactNode {
+  useTimeZoneOffer();
+  return null;
+}
+
+/** Runs the hooks that are active for a whole session, whichever screen is open. */
+export function SessionEffects({ stage }: { stage: SessionStage }): ReactNode {
+  return (
+    <>
+      {(stage === 'patient' || stage === 'clinician') && <SignedInEffects />}
+      {stage === 'patient' && <PatientEffects />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { CONTROL_HEIGHT, RADIUS, SPACING, TONES, type ColorName } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { layoutStyles } from './layoutStyles';
+import { PressableArea } from './PressableArea';
+import { ThemedText } from './ThemedText';
+
+export type ButtonVariant = 'primary' | 'tonal' | 'danger' | 'plain';
+
+export const BUTTON_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  tonal: TONES.primary,
+  danger: TONES.danger,
+  plain: { foreground: 'primary' },
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  size?: 'large' | 'small';
+  icon?: IconName;
+  /** Shows a spinner at the same width and ignores presses. */
+  isLoading?: boolean;
+  isDisabled?: boolean;
+  /** Shares the width of a `layoutStyles.wrappingRow` equally with its siblings. */
+  isInRow?: boolean;
+  accessibilityLabel?: string;
+}
+
+const MIN_ROW_WIDTH = 116;
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isLoading = false,
+  isDisabled,
+  isInRow,
+  accessibilityLabel = label,
+}: ButtonProps): ReactNode {
+  const { colors, textScale } = useTheme();
+  const { foreground, background } = BUTTON_COLORS[variant];
+  return (
+    <PressableArea
+      aria-label={accessibilityLabel}
+      aria-busy={isLoading}
+      disabled={isDisabled}
+      onPress={() => {
+        if (!isLoading) onPress();
+      }}
+      style={[
+        layoutStyles.centered,
+        styles.button,
+        styles[size],
+        background && { backgroundColor: colors[background] },
+        isInRow && { flexGrow: 1, flexShrink: 1, flexBasis: MIN_ROW_WIDTH * textScale },
+      ]}
+    >
+      <View style={[styles.content, isLoading && styles.hidden]}>
+        {icon && <Icon name={icon} color={foreground} size={size === 'large' ? 22 : 20} />}
+        <ThemedText weight="bold" color={foreground} align="center" style={layoutStyles.shrink}>
+          {label}
+        </ThemedText>
+      </View>
+      {isLoading && (
+        <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />
+      )}
+    </PressableArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    borderRadius: RADIUS.pill,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.sm,
+    maxWidth: '100%',
+  },
+  large: { minHeight: CONTROL_HEIGHT.primary },
+  small: { minHeight: CONTROL_HEIGHT.minimum },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
+  hidden: { opacity: 0 },
+});

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '@/lib/api/errors';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Illustration } from './Illustration';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={<Illustration icon="alert-circle-outline" tone="warning" />}
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error, t)}
+    >
+      <Button label={t('common.retry')} icon="refresh" variant="tonal" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+export function OfflineState(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      illustration={<Illustration icon="cloud-offline-outline" tone="neutral" />}
+      title={t('common.offline')}
+      message={t('common.offlineMessage')}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+import type { SelectionProps } from './ChipGroup';
+import { layoutStyles } from './layoutStyles';
+import { PressableArea } from './PressableArea';
+import { ThemedText } from './ThemedText';
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  getOptionLabel,
+  value,
+  onChange,
+}: SelectionProps<Value>): ReactNode {
+  const { colors, isDark } = useTheme();
+  const selectedStyle = [styles.selected, { backgroundColor: isDark ? colors.background : colors.surface }];
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
+    >
+      {options.map((option) => (
+        <PressableArea
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={styles.segment}
+        >
+          <View style={[layoutStyles.centered, styles.pill, option === value && selectedStyle]}>
+            <ThemedText
+              variant="caption"
+              weight="semibold"
+              color={option === value ? 'text' : 'textSecondary'}
+              maxScale={1.5}
+            >
+              {getOptionLabel(option)}
+            </ThemedText>
+          </View>
+        </PressableArea>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.card, paddingHorizontal: SPACING.xs },
+  segment: { flexGrow: 1, minHeight: CONTROL_HEIGHT.minimum, paddingVertical: SPACING.xs },
+  pill: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.pill },
+  selected: { boxShadow: '0 1px 4px rgba(18, 60, 52, 0.18)' },
+});

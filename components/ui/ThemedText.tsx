@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName, FontWeight, TextVariant } from '@/lib/theme/tokens';
+import { useTextStyle, useTheme } from '@/lib/theme/useTheme';
+
+interface ThemedTextProps extends TextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  /** Captions default to the secondary colour. */
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Limits text scaling where the space is fixed, such as inside a ring. */
+  maxScale?: number;
+}
+
+export function ThemedText({
+  variant = 'body',
+  weight,
+  color,
+  align,
+  maxScale,
+  style,
+  ...textProps
+}: ThemedTextProps): ReactNode {
+  const { colors } = useTheme();
+  const textStyle = useTextStyle(variant, weight, maxScale);
+  const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
+  return (
+    <Text
+      {...textProps}
+      allowFontScaling={false}
+      style={[textStyle, { color: colors[colorName], textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import type { ToastAction } from '@/lib/feedback/toasts';
+import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+import { Icon } from './Icon';
+import { layoutStyles } from './layoutStyles';
+import { PressableArea } from './PressableArea';
+import { ThemedText } from './ThemedText';
+
+type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
+
+/** Clears the tab bar and a footer button. */
+const BOTTOM_OFFSET = 84;
+
+function ToastContent({ type, text1, isVisible, hide, props: { action } }: ToastParams): ReactNode {
+  const { colors } = useTheme();
+  // The library keeps a hidden toast mounted, where screen readers would still find it.
+  if (!isVisible) return null;
+  return (
+    <View style={[layoutStyles.row, styles.toast, { backgroundColor: colors.text }]}>
+      <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="background" />
+      <ThemedText
+        variant="caption"
+        weight="semibold"
+        color="background"
+        maxScale={1.5}
+        style={styles.message}
+      >
+        {text1}
+      </ThemedText>
+      {action && (
+        <PressableArea
+          style={[layoutStyles.centered, styles.action]}
+          onPress={() => {
+            hide();
+            action.onPress();
+          }}
+        >
+          <ThemedText weight="bold" color="primaryContainer" maxScale={1.25}>
+            {action.label}
+          </ThemedText>
+        </PressableArea>
+      )}
+    </View>
+  );
+}
+
+const renderToast = (params: ToastParams): ReactNode => <ToastContent {...params} />;
+const TOAST_CONFIG = { success: renderToast, error: renderToast };
+
+export function ToastHost(): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      keyboardOffset={BOTTOM_OFFSET}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    minHeight: CONTROL_HEIGHT.primary,
+    marginHorizontal: SPACING.page,
+    paddingHorizontal: 16,
+    borderRadius: RADIUS.input,
+  },
+  message: { flex: 1, paddingVertical: SPACING.gap },
+  action: { minHeight: CONTROL_HEIGHT.minimum, minWidth: CONTROL_HEIGHT.minimum },
+});

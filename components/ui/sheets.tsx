@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { showSheet } from '@/lib/feedback/sheetQueue';
+import { i18n } from '@/lib/i18n/i18n';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { ListItem } from './ListItem';
+import { ThemedText } from './ThemedText';
+
+interface SheetHeaderProps {
+  title: string;
+  message?: string;
+}
+
+interface ConfirmationOptions extends SheetHeaderProps {
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Shown between the message and the buttons. */
+  details?: ReactNode;
+}
+
+interface SheetOption<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  isSelected?: boolean;
+  isDestructive?: boolean;
+}
+
+export function SheetHeader({ title, message }: SheetHeaderProps): ReactNode {
+  return (
+    <>
+      <ThemedText role="heading" variant="title">
+        {title}
+      </ThemedText>
+      {message !== undefined && <ThemedText color="textSecondary">{message}</ThemedText>}
+    </>
+  );
+}
+
+export async function requestConfirmation({
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  details,
+  ...headerProps
+}: ConfirmationOptions): Promise<boolean> {
+  const isConfirmed = await showSheet<boolean>((close) => (
+    <>
+      <SheetHeader {...headerProps} />
+      {details}
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => close(true)}
+      />
+      <Button label={cancelLabel ?? i18n.t('common.cancel')} variant="tonal" onPress={() => close(false)} />
+    </>
+  ));
+  return isConfirmed ?? false;
+}
+
+export function requestChoice<Value extends string | number>(
+  header: SheetHeaderProps,
+  options: SheetOption<Value>[],
+): Promise<Value | undefined> {
+  return showSheet<Value>((close) => (
+    <>
+      <SheetHeader {...header} />
+      <View>
+        {options.map(({ value, label, description, icon, isSelected, isDestructive }) => (
+          <ListItem
+            key={value}
+            role={isSelected === undefined ? 'button' : 'radio'}
+            aria-checked={isSelected}
+            title={label}
+            subtitle={description}
+            icon={icon}
+            {...(isDestructive && { color: 'lowText', titleColor: 'lowText' })}
+            trailing={isSelected ? <Icon name="checkmark-circle" /> : null}
+            onPress={() => close(value)}
+          />
+        ))}
+      </View>
+    </>
+  ));
+}
