@@ -1,0 +1,23 @@
+import { DEVELOPMENT_API_PORT } from '@/lib/device/apiUrl';
+import type { DeviceServices } from '@/lib/device/deviceServices';
+import { BrowserDatePicker } from './fakes/BrowserDatePicker';
+import { browserNetworkMonitor } from './fakes/browserNetworkMonitor';
+import { browserSqlite } from './fakes/browserSqlite';
+import { createBrowserStorage } from './fakes/browserStorage';
+import { API_URL_STORAGE_KEY, KEY_VALUE_STORAGE_PREFIX, SECURE_STORAGE_PREFIX } from './previewControls';
+
+export function createBrowserServices(): DeviceServices {
+  return {
+    apiUrl:
+      localStorage.getItem(API_URL_STORAGE_KEY) ?? `http://${location.hostname}:${DEVELOPMENT_API_PORT}`,
+    deviceName: 'Browser preview',
+    datePicker: { InlinePicker: BrowserDatePicker },
+    keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
+    networkMonitor: browserNetworkMonitor,
+    secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
+    },
+    sqlite: browserSqlite,
+  };
+}

@@ -1,0 +1,17 @@
+/* Keeps the app at a phone's width in a desktop window. */
+#root {
+  position: relative;
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: hidden;
+}
+
+body {
+  background: #51625d;
+}
+
+/* The app draws its own focus frame around inputs. */
+input,
+textarea {
+  outline: none;
+}
