@@ -1,5 +1,44 @@
+/** Packages that publish ES modules or Flow, which Jest has to transform. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@formatjs',
+  '@gorhom',
+  '@notifee',
+  '@shopify/flash-list',
+  'd3-',
+  'gifted-charts-core',
+  'internmap',
+  'standard-navigation',
+];
+
+function definePlatformProject(platform, testMatch) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/lib', '<rootDir>/test'],
+    testMatch,
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      'react-native-(reanimated|worklets)/plugin/',
+      '@react-native/babel-preset/',
+    ],
+  };
+}
+
+const SCREEN_TESTS = '<rootDir>/test/screens/**/*.spec.ts?(x)';
+
 module.exports = {
+  testTimeout: 120_000,
   projects: [
-    { displayName: 'domain', testMatch: ['<rootDir>/domain/**/*.spec.ts'], roots: ['<rootDir>/domain'] },
+    { displayName: 'domain', roots: ['<rootDir>/domain'], testMatch: ['<rootDir>/domain/**/*.spec.ts'] },
+    definePlatformProject('ios', [SCREEN_TESTS, '<rootDir>/lib/**/*.spec.ts?(x)']),
+    // Outside lib/device/, the code in lib/ does not depend on the platform, so its specs run once.
+    definePlatformProject('android', [SCREEN_TESTS, '<rootDir>/lib/device/**/*.spec.ts?(x)']),
   ],
 };

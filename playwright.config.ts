@@ -1,0 +1,32 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  ['chromium', 'chromium-browser', 'google-chrome']
+    .map((name) => which.sync(name, { nothrow: true }))
+    .find((path) => path !== null);
+if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+
+export default defineConfig({
+  globalSetup: './test/e2e/support/globalSetup.ts',
+  outputDir: 'test-results/playwright',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath, args: ['--disable-quic', '--use-fake-device-for-media-stream'] },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e', testMatch: '*.test.ts' },
+    { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.capture.ts', timeout: 300_000 },
+  ],
+});

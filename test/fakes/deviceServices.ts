@@ -1,0 +1,23 @@
+import { Platform } from 'react-native';
+import type { SqlJsStatic } from 'sql.js';
+import type { DeviceServices } from '@/lib/device/deviceServices';
+import { FakeInlinePicker, openFakeDialog } from './datePicker';
+import { createMemorySqlite } from './memorySqlite';
+import { createMemoryStorage } from './memoryStorage';
+import { fakeNetworkMonitor } from './networkMonitor';
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+export function createFakeDevice(sqlJs: SqlJsStatic) {
+  return {
+    apiUrl: 'https://api.evenday.test',
+    deviceName: 'Test phone',
+    datePicker:
+      Platform.OS === 'android' ? { openDialog: openFakeDialog } : { InlinePicker: FakeInlinePicker },
+    keyValueStorage: createMemoryStorage(),
+    networkMonitor: fakeNetworkMonitor,
+    secureStorage: createMemoryStorage(),
+    setNativeAppearance: jest.fn(),
+    sqlite: createMemorySqlite(sqlJs),
+  } satisfies DeviceServices;
+}

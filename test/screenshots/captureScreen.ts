@@ -1,0 +1,47 @@
+import { mkdir } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import type { Page } from '@playwright/test';
+import sharp from 'sharp';
+import { LARGER_TEXT_SCALE, type Settings } from '@/lib/settings/settingsStore';
+
+const PHONE_HEIGHT = 844;
+const SETTLE_DURATION_MS = 550;
+const DEFAULT_VARIANT = {
+  width: 390,
+  settings: { appearance: 'light', language: 'en', textScale: 1 },
+} as const;
+
+const VARIANTS: { width: number; settings: Settings }[] = [
+  DEFAULT_VARIANT,
+  { width: 390, settings: { appearance: 'dark', language: 'en', textScale: 1 } },
+  { width: 320, settings: { appearance: 'light', language: 'es', textScale: LARGER_TEXT_SCALE } },
+  { width: 390, settings: { appearance: 'light', language: 'en', textScale: 2 } },
+];
+
+async function applyVariant(
+  page: Page,
+  { width, settings }: (typeof VARIANTS)[number],
+  height: number,
+): Promise<void> {
+  await page.setViewportSize({ width, height });
+  await page.evaluate((changes) => window.updatePreviewSettings(changes), settings);
+  // Animations and measured layouts emit no event when they finish.
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+}
+
+/**
+ * Writes screenshots/<name>.png with the current screen four times: light, dark, Spanish with larger text at
+ * 320 points, and 200% text. A `height` above the phone's shows more of a scrolling screen.
+ */
+export async function captureScreen(page: Page, name: string, height = PHONE_HEIGHT): Promise<void> {
+  const images: Buffer[] = [];
+  for (const variant of VARIANTS) {
+    await applyVariant(page, variant, height);
+    images.push(await page.screenshot());
+  }
+  await applyVariant(page, DEFAULT_VARIANT, PHONE_HEIGHT);
+
+  const outputPath = `screenshots/${name}.png`;
+  await mkdir(dirname(outputPath), { recursive: true });
+  await sharp(images, { join: { across: images.length, shim: 8, background: 'gray' } }).toFile(outputPath);
+}
