@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { EARLIEST_RECORD_TIME_MS, ENTRY_UNITS, GLUCOSE_CONTEXTS } from '@domain/entries';
 import { GLUCOSE_UNITS } from '@domain/glucose';
-import { MOOD_SCORES } from '@domain/moods';
 import { DIABETES_TYPES } from '@domain/profile';
 import type { Report } from '@domain/report/buildReport';
 import { DAY_PARTS } from '@domain/report/findings/dayParts';
 import { MEALS } from '@domain/report/findings/meals';
 import { REPORT_DAY_COUNTS } from '@domain/report/period';
 import { isWithinRange } from '@domain/numbers';
+import { moodScoreSchema } from '../sync/recordSchemas';
 
 const END_DATE_LIMITS_MS = { min: EARLIEST_RECORD_TIME_MS, max: Date.UTC(2099, 11, 31) };
 
@@ -131,9 +131,7 @@ export const patientReportSchema = z
     findings: z.array(findingSchema),
     days: z.array(daySummarySchema),
     dailyAverages: dailyTotalsSchema,
-    moodCounts: z.array(
-      z.object({ score: z.union(MOOD_SCORES.map((score) => z.literal(score))), count: z.int() }),
-    ),
+    moodCounts: z.array(z.object({ score: moodScoreSchema, count: z.int() })),
     medications: z.array(medicationSummarySchema),
     latestLabA1c: z.object({ date: z.iso.date(), value: z.number(), unit: z.enum(ENTRY_UNITS) }).nullable(),
   })

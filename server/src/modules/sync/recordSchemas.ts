@@ -49,8 +49,11 @@ export const entryFieldsSchema = z.object({
   createdAt: timestampSchema.optional(),
 });
 
+// A union, because the OpenAPI generator keeps only the first value of a multi-value literal.
+export const moodScoreSchema = z.union(MOOD_SCORES.map((score) => z.literal(score)));
+
 export const moodLogFieldsSchema = z.object({
-  score: z.literal(MOOD_SCORES),
+  score: moodScoreSchema,
   tags: z.array(z.string().trim().min(1).max(MAX_MOOD_TAG_LENGTH)).max(MAX_MOOD_TAG_COUNT).default([]),
   note: noteSchema,
   occurredAt: timestampSchema,
@@ -89,7 +92,7 @@ export type Entry = z.output<typeof entrySchema>;
 export const moodLogSchema = z
   .object({
     ...versionFields,
-    score: z.literal(MOOD_SCORES),
+    score: moodScoreSchema,
     tags: z.array(z.string()),
     note: z.string().nullable(),
     occurredAt: z.date(),
