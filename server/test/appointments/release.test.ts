@@ -1,9 +1,6 @@
-import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '@domain/calendar';
-import { USER_ROLES, type UserRole } from '@domain/profile';
-import { users } from '../../src/database/schema/users';
-import { releaseUserAppointments } from '../../src/modules/appointments/release';
+import { USER_ROLES } from '@domain/profile';
 import {
   createAppointment,
   createBookedCareTeam,
@@ -17,17 +14,13 @@ import { createActiveCall } from '../factories/calls';
 import { createCareTeam, type TestUser } from '../factories/users';
 import { sendRequest } from '../support/requests';
 import { waitForEvent } from '../support/sockets';
-import { context, database } from '../support/testServer';
 
 function removeCareLink(user: TestUser, careLink: { id: string }) {
   return sendRequest(user, 'delete', `/care-links/${careLink.id}`);
 }
 
-function deleteAccount({ id }: TestUser, role: UserRole): Promise<void> {
-  return database.transaction(async (transaction) => {
-    await releaseUserAppointments(transaction, { id, role }, context.getNow());
-    await transaction.delete(users).where(eq(users.id, id));
-  });
+function deleteAccount(user: TestUser) {
+  return sendRequest(user, 'delete', '/me', { confirmation: 'DELETE' });
 }
 
 describe('care link removal', () => {
@@ -75,7 +68,7 @@ describe('account deletion', () => {
   it("cancels a deleted clinician's future appointment", async () => {
     const { patient, clinician, appointment } = await createBookedCareTeam();
 
-    await deleteAccount(clinician, 'clinician');
+    await deleteAccount(clinician);
 
     expect(await getAppointment(patient, appointment.id)).toMatchObject({
       status: 'cancelled',
@@ -87,7 +80,7 @@ describe('account deletion', () => {
     const { patient, clinician, appointment, sockets, callId } = await createActiveCall();
     await sockets.patient.emitWithAck('call:end', { callId });
 
-    await deleteAccount(clinician, 'clinician');
+    await deleteAccount(clinician);
 
     expect(await getAppointment(patient, appointment.id)).toMatchObject({
       status: 'completed',
@@ -99,7 +92,7 @@ describe('account deletion', () => {
   it("reopens a deleted patient's slot", async () => {
     const { patient, clinician } = await createBookedCareTeam();
 
-    await deleteAccount(patient, 'patient');
+    await deleteAccount(patient);
 
     expect(await listSlots(clinician)).toMatchObject([{ booked: false }]);
   });
