@@ -5,7 +5,7 @@ import { calculateDailyAverages, summarizeDay, type DailyTotals, type DaySummary
 import { listFindings, type Finding } from './findings/listFindings';
 import type { ReportInput } from './input';
 import { findLatestLabA1c, type LabResult } from './labResults';
-import { groupByLocalDay } from './localDays';
+import { groupByLocalDay, type LocalReading } from './localDays';
 import { summarizeMedications, type MedicationSummary } from './medications';
 import type { ReportPeriod } from './period';
 import {
@@ -43,7 +43,8 @@ export interface Report {
 export function buildReport(input: ReportInput): Report {
   const { period, targetRange } = input;
   const localDays = groupByLocalDay(input);
-  const readings = localDays.flatMap((day) => day.readings);
+  // concat copies whole arrays, which is much faster than flatMap for thousands of readings.
+  const readings = new Array<LocalReading>().concat(...localDays.map((day) => day.readings));
   const days = localDays.map(summarizeDay);
   const glucose = calculateGlucoseStatistics(buildHistogram(readings), targetRange);
   const previousGlucose = calculateGlucoseStatistics(input.previousHistogram, targetRange);

@@ -3,7 +3,7 @@ import { roundToDecimals } from '../numbers';
 import { MINUTES_PER_DAY, type LocalDay } from './localDays';
 import { calculatePercentile } from './statistics';
 
-export const PATTERN_INTERVAL_MINUTES = 30;
+const PATTERN_INTERVAL_MINUTES = 30;
 
 const MIN_INTERVAL_READING_COUNT = 10;
 const MIN_INTERVAL_DAY_COUNT = 3;

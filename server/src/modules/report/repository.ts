@@ -1,6 +1,7 @@
 import { and, count, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import type { TimeWindow } from '@domain/calendar';
+import type { GlucoseContext } from '@domain/entries';
 import type {
   HistogramBin,
   ReportEntry,
@@ -23,6 +24,8 @@ interface PatientRows<Table> {
 
 type EntryRows = PatientRows<typeof entries | typeof consentedEntries>;
 type MoodLogRows = PatientRows<typeof moodLogs | typeof consentedMoodLogs>;
+
+type ReadingTuple = [occurredAtMs: number, valueMgdl: number, glucoseContext: GlucoseContext | null];
 
 export interface RecordSources {
   entries: EntryRows;
@@ -47,24 +50,35 @@ export function matchWindow(column: MySqlColumn, { startMs, endMs }: TimeWindow)
   return and(gte(column, new Date(startMs)), lt(column, new Date(endMs)));
 }
 
-/** Saves parsing a Date for each row. Unlike unix_timestamp, it ignores the session's time zone. */
+/** Unlike unix_timestamp, this ignores the session's time zone. */
 function selectEpochMs(column: MySqlColumn): SQL<number> {
   return sql`timestampdiff(microsecond, timestamp '1970-01-01 00:00:00', ${column}) div 1000`.mapWith(Number);
 }
 
-function listReadings(
+const parseReadingTuples: (json: string) => ReadingTuple[] = JSON.parse;
+
+/**
+ * Selects one JSON array per day, because mapping one row per reading takes four times the CPU time in Node.
+ * Grouping by day keeps each array within MariaDB's group_concat_max_len. The cast makes MySQL return text too.
+ */
+async function listReadings(
   database: Database,
   { table, patientFilter }: EntryRows,
   window: TimeWindow,
 ): Promise<ReportReading[]> {
-  return database
-    .select({
-      occurredAtMs: selectEpochMs(table.occurredAt),
-      valueMgdl: table.value,
-      glucoseContext: table.glucoseContext,
-    })
+  const tuple = sql`json_array(${selectEpochMs(table.occurredAt)}, ${table.value}, ${table.glucoseContext})`;
+  const days = await database
+    .select({ tuples: sql`cast(json_arrayagg(${tuple}) as char)`.mapWith(parseReadingTuples) })
     .from(table)
-    .where(and(patientFilter, eq(table.type, 'glucose'), matchWindow(table.occurredAt, window)));
+    .where(and(patientFilter, eq(table.type, 'glucose'), matchWindow(table.occurredAt, window)))
+    .groupBy(sql`date(${table.occurredAt})`);
+
+  const readings: ReportReading[] = [];
+  for (const { tuples } of days) {
+    for (const [occurredAtMs, valueMgdl, glucoseContext] of tuples)
+      readings.push({ occurredAtMs, valueMgdl, glucoseContext });
+  }
+  return readings;
 }
 
 function getHistogram(
