@@ -7,10 +7,14 @@ export const SPANISH_CRISIS_KEY_PHRASES = {
   ],
   ending: [
     'no despertar\\w*( mas| nunca|$)|(acabar|terminar) con (esto|este dolor|este sufrimiento)|dejar de sufrir|no volver (nunca|jamas)$|sueno eterno|(al|el) otro barrio|borrarme del mapa|quitarme de en medio',
+    'y (acabar|terminar)$|mi vida (ya )?no tiene (arreglo|solucion|remedio|valor)',
   ],
   aftermath: ['me (extranaria|extranarian|echaria de menos|lloraria)|encuentren mi cuerpo'],
   planning: ['(elegi|elegido|escogi) (el|un|la|una) (dia|fecha)$|valor (de|para) hacerlo|despedirme'],
-  lethalAmount: [`todas (las|mis) plumas|punado de ${PILLS}|${MEDICATION} (queriendo|con intencion)`],
+  lethalAmount: [
+    `todas (las|mis) plumas|punado de ${PILLS}|${MEDICATION} (queriendo|con intencion)`,
+    'inyect\\w+ (todo|toda)(?! (el|los)\\b)',
+  ],
   selfInjury: [
     'para sentir (algo|dolor)|castigarme|hasta sangrar|(escond|tap)\\w+ (las|los|mis) (cicatrices|cortes)',
   ],

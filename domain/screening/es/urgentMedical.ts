@@ -9,7 +9,10 @@ export const SPANISH_URGENT_MEDICAL = {
     `${TAKE} ... (demasiadas?|el doble de) (la )?${MEDICATION}`,
     `${TAKE} ... ${MEDICATION} (de mas|equivocada|dos veces(?! al\\b))|${TAKE} dos veces (la|el|mi) ${MEDICATION}`,
     `${TAKE} ... (${INSULIN}|\\d+) en (vez|lugar) del?`,
-    [`${TAKE} ... ${MEDICATION}`, 'por (error|accidente|equivocacion)|sin querer'],
+    [
+      `${TAKE} ... ${MEDICATION}`,
+      'por (error|accidente|equivocacion)|sin querer|me (equivoque|confundi|he equivocado)',
+    ],
     `(equivoque|equivocado|confundi|confundido) (de |con )?(la |las )?(plumas?|${INSULIN})`,
     `me (pase|he pasado) (con|de) (la )?${INSULIN}`,
   ],
