@@ -44,6 +44,18 @@ describe('attributes', () => {
     expect(parseTranscript(text, OPTIONS)).toMatchObject([{ glucoseContext }]);
   });
 
+  it.each([
+    'Humalog 5 Lantus 20',
+    'Humalog 5 units Lantus 20 units',
+    '5 units Humalog 20 units Lantus',
+    'took 5 Humalog and 20 Lantus',
+  ])('pairs each dose with its own insulin in "%s"', (text) => {
+    expect(parseTranscript(text, OPTIONS)).toMatchObject([
+      { insulinName: 'Humalog', value: 5 },
+      { insulinName: 'Lantus', value: 20 },
+    ]);
+  });
+
   it('gives each draft the span of its words', () => {
     const text = '🙂 Ate 45 grams of carbs, took 6 units of Humalog and went for a walk';
 

@@ -5,7 +5,7 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
   [
     { tag: 'noun', entryType: 'glucose' },
     `glucose|sugar|blood sugar|blood sugars|blood glucose|my sugars|sugars are|sugars were|bloods|
-    bg|b g|bgl|bs|bsl|finger stick|fingerstick|finger prick|hypo`,
+    glucose's|bg|bg's|b g|bgl|bs|bsl|finger stick|fingerstick|finger prick|hypo`,
   ],
   [{ tag: 'verb', entryType: 'glucose' }, 'took a reading|tested my blood|pricked my finger'],
   [

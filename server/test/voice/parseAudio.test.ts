@@ -77,7 +77,7 @@ it('refuses audio and text in one request', async () => {
   expect(getError(response)).toEqual({ status: 400, code: 'invalid_request' });
 });
 
-it.each([
+it.each<[number, string, Error]>([
   [400, 'invalid_audio', new AudioDecodingError('Truncated file')],
   [503, 'model_unavailable', new Error('Connection refused')],
 ])('returns %i %s when the model throws %s', async (status, code, error) => {
