@@ -34,7 +34,7 @@ import {
 import { context, database } from '../support/testServer';
 import { createClinician, createPatient, type TestUser } from './users';
 
-export interface PopulatedAccounts {
+interface PopulatedAccounts {
   patient: TestUser;
   clinician: TestUser;
   /** Has invited, reported and blocked both of the others. */
