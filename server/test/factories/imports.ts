@@ -4,7 +4,7 @@ import { createRequest, type Caller, type TestResponse } from '../support/reques
 import { postSync, type RecordJson } from './records';
 
 /** The cells of a row by column index. Other cells are blank. */
-type SparseRow = Record<number, string>;
+type SparseRow = Record<number, string | undefined>;
 
 function buildCsv(columnCount: number, rows: SparseRow[]): string {
   const cellRows = rows.map((row) => Array.from({ length: columnCount }, (_, index) => row[index] ?? ''));

@@ -18,10 +18,14 @@ const CHUNK_LENGTH = 16 * 1024;
 /** Bounds the time for a file of very short lines. A sensor export of the maximum size has half as many. */
 const MAX_LINE_COUNT = 1_000_000;
 
-/** `\n` covers CRLF and the CRCRLF of some Clarity files, because cells are trimmed. */
-export const CSV_DIALECTS: CsvDialect[] = (['\n', '\r'] as const).flatMap((newline) =>
-  [',', ';', '\t', '|'].map((delimiter) => ({ delimiter, newline })),
-);
+const DELIMITERS = [',', ';', '\t', '|'];
+
+/** `\n` also covers CRLF and the CRCRLF of some Clarity files, because cells are trimmed. */
+export function listDialects(text: string): CsvDialect[] {
+  const firstLineBreak = /\r*\n|\r/.exec(text.slice(0, CHUNK_LENGTH))?.[0];
+  const newline = firstLineBreak === '\r' ? '\r' : '\n';
+  return DELIMITERS.map((delimiter) => ({ delimiter, newline }));
+}
 
 export function decodeText(bytes: Buffer): string {
   try {

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { IMPORT_FORMAT_NAMES, IMPORT_FORMATS, type DateOrder, type ImportFormat } from '@domain/imports';
 import { getLocalDate } from '@domain/calendar';
 import { ApiError } from '../../http/errors';
-import { CSV_DIALECTS, readRowChunks, type CsvDialect, type CsvRow } from './csvRows';
+import { listDialects, readRowChunks, type CsvDialect, type CsvRow } from './csvRows';
 import { createClarityParser } from './formats/clarity';
 import { createEvendayParser } from './formats/evenday';
 import { createLibreViewParser } from './formats/libreView';
@@ -32,10 +32,9 @@ interface FileRow {
 
 /** Searches the first chunk for a known header. Title rows would mislead a delimiter guess, so each is tried. */
 export function recognizeFile(text: string): RecognizedFile {
-  for (const dialect of CSV_DIALECTS) {
+  for (const dialect of listDialects(text)) {
     const [rows = []] = readRowChunks(text, dialect);
-    // A carriage return inside a header cell means that `dialect.newline` is not the file's.
-    for (const header of rows.filter(({ cells }) => !cells.some((cell) => cell.includes('\r')))) {
+    for (const header of rows) {
       for (const format of IMPORT_FORMATS) {
         const parseRow = PARSER_FACTORIES[format](header.cells);
         if (parseRow) return { text, format, dialect, header, parseRow };
