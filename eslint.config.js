@@ -29,7 +29,7 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     extends: [typescriptEslint.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
     settings: {

@@ -46,3 +46,9 @@ export async function pickDate(buttonName: string | RegExp, timestamp: string): 
   await pressButton(buttonName);
   if (Platform.OS === 'ios') await pressButton('Done');
 }
+
+export async function addReading(valueText: string): Promise<void> {
+  await pressButton('Add');
+  await enterText('Glucose reading', valueText);
+  await pressButton('Save');
+}
