@@ -1,9 +1,12 @@
 import { DEVELOPMENT_API_PORT } from '@/lib/device/apiUrl';
+import { camera } from '@/lib/device/camera';
 import type { DeviceServices } from '@/lib/device/deviceServices';
+import { browserCallAudio } from './fakes/browserCallAudio';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
 import { browserNetworkMonitor } from './fakes/browserNetworkMonitor';
 import { browserSqlite } from './fakes/browserSqlite';
 import { createBrowserStorage } from './fakes/browserStorage';
+import { browserWebRtc } from './fakes/browserWebRtc';
 import { API_URL_STORAGE_KEY, KEY_VALUE_STORAGE_PREFIX, SECURE_STORAGE_PREFIX } from './previewControls';
 
 export function createBrowserServices(): DeviceServices {
@@ -11,6 +14,8 @@ export function createBrowserServices(): DeviceServices {
     apiUrl:
       localStorage.getItem(API_URL_STORAGE_KEY) ?? `http://${location.hostname}:${DEVELOPMENT_API_PORT}`,
     deviceName: 'Browser preview',
+    callAudio: browserCallAudio,
+    camera,
     datePicker: { InlinePicker: BrowserDatePicker },
     keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
     networkMonitor: browserNetworkMonitor,
@@ -19,5 +24,6 @@ export function createBrowserServices(): DeviceServices {
       document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
     },
     sqlite: browserSqlite,
+    webRtc: browserWebRtc,
   };
 }

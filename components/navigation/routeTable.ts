@@ -29,6 +29,11 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
   'entries/new': { stages: PATIENT, kind: 'modal' },
   'entries/[id]': { stages: PATIENT, kind: 'modal' },
 
+  'appointments/book/[clinicianId]': { stages: PATIENT },
+  'appointments/[id]/index': { stages: BOTH_ROLES },
+  'appointments/[id]/call': { stages: BOTH_ROLES, kind: 'headerless' },
+  'slots/new': { stages: CLINICIAN, kind: 'modal' },
+
   'settings/index': { stages: BOTH_ROLES },
   'settings/profile': { stages: BOTH_ROLES, kind: 'modal' },
   'settings/glucose': { stages: PATIENT, kind: 'modal' },

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import Toast from 'react-native-toast-message';
 import { useTimeZoneOffer } from '@/components/profile/useTimeZoneOffer';
+import { useAppointmentUpdates } from '@/lib/appointments/useAppointmentUpdates';
 import { dismissAllSheets } from '@/lib/feedback/sheetQueue';
 import { useProfileRefresh } from '@/lib/profile/useProfile';
 import type { SessionStage } from '@/lib/session/useSession';
@@ -12,6 +13,7 @@ function dismissOverlays(): void {
 
 function SignedInEffects(): ReactNode {
   useProfileRefresh();
+  useAppointmentUpdates();
   // A sheet or toast must not outlive the session whose data it shows.
   useEffect(() => dismissOverlays, []);
   return null;

@@ -1,6 +1,8 @@
 import Constants from 'expo-constants';
 import { modelName } from 'expo-device';
 import { resolveApiUrl } from './apiUrl';
+import { callAudio } from './callAudio';
+import { camera } from './camera';
 import { datePicker } from './datePicker';
 import type { DeviceServices } from './deviceServices';
 import { keyValueStorage } from './keyValueStorage';
@@ -8,6 +10,7 @@ import { setNativeAppearance } from './nativeAppearance';
 import { networkMonitor } from './networkMonitor';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
+import { webRtc } from './webRtc';
 
 export function createDeviceServices(): DeviceServices {
   return {
@@ -17,11 +20,14 @@ export function createDeviceServices(): DeviceServices {
       isDevelopmentBuild: __DEV__,
     }),
     deviceName: modelName,
+    callAudio,
+    camera,
     datePicker,
     keyValueStorage,
     networkMonitor,
     secureStorage,
     setNativeAppearance,
     sqlite,
+    webRtc,
   };
 }

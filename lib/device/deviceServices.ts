@@ -1,18 +1,24 @@
+import type { CallAudioService } from './callAudio';
+import type { CameraService } from './camera';
 import type { DatePickerService } from './datePicker';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { AppearanceSetting } from './nativeAppearance';
 import type { NetworkMonitor } from './networkMonitor';
 import type { SecureStorage } from './secureStorage';
 import type { SqliteService } from './sqlite';
+import type { WebRtcService } from './webRtc';
 
 /** The native capabilities that an entry point passes to the app. */
 export interface DeviceServices {
   apiUrl: string;
   deviceName: string | null;
+  callAudio: CallAudioService;
+  camera: CameraService;
   datePicker: DatePickerService;
   keyValueStorage: KeyValueStorage;
   networkMonitor: NetworkMonitor;
   secureStorage: SecureStorage;
   setNativeAppearance: (appearance: AppearanceSetting) => void;
   sqlite: SqliteService;
+  webRtc: WebRtcService;
 }

@@ -5,6 +5,7 @@ import { FakeInlinePicker, openFakeDialog } from './datePicker';
 import { createMemorySqlite } from './memorySqlite';
 import { createMemoryStorage } from './memoryStorage';
 import { fakeNetworkMonitor } from './networkMonitor';
+import { createFakeCallAudio, createFakeCamera, createFakeWebRtc } from './webRtc';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
@@ -12,6 +13,8 @@ export function createFakeDevice(sqlJs: SqlJsStatic) {
   return {
     apiUrl: 'https://api.evenday.test',
     deviceName: 'Test phone',
+    callAudio: createFakeCallAudio(),
+    camera: createFakeCamera(),
     datePicker:
       Platform.OS === 'android' ? { openDialog: openFakeDialog } : { InlinePicker: FakeInlinePicker },
     keyValueStorage: createMemoryStorage(),
@@ -19,5 +22,6 @@ export function createFakeDevice(sqlJs: SqlJsStatic) {
     secureStorage: createMemoryStorage(),
     setNativeAppearance: jest.fn(),
     sqlite: createMemorySqlite(sqlJs),
+    webRtc: createFakeWebRtc(),
   } satisfies DeviceServices;
 }

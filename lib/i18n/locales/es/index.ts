@@ -1,4 +1,6 @@
+export { appointments } from './appointments';
 export { auth } from './auth';
+export { calls } from './calls';
 export { common } from './common';
 export { entries } from './entries';
 export { errors } from './errors';
@@ -6,4 +8,5 @@ export { home } from './home';
 export { logbook } from './logbook';
 export { profile } from './profile';
 export { settings } from './settings';
+export { slots } from './slots';
 export { sync } from './sync';

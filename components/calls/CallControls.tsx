@@ -1,0 +1,96 @@
+import { selectionAsync } from 'expo-haptics';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { PressableArea } from '@/components/ui/PressableArea';
+import { ThemedText } from '@/components/ui/ThemedText';
+import type { JoinSettings, MediaSettings } from '@/lib/calls/callSnapshot';
+import { RADIUS, type ColorName } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+
+const CONTROL_COLORS = {
+  normal: { foreground: 'text', background: 'divider' },
+  active: { foreground: 'background', background: 'text' },
+  danger: { foreground: 'text', background: 'veryLow' },
+} satisfies Record<string, { foreground: ColorName; background: ColorName }>;
+
+interface CallButtonProps {
+  icon: IconName;
+  label: string;
+  accessibilityLabel?: string;
+  variant?: keyof typeof CONTROL_COLORS;
+  isDisabled?: boolean;
+  onPress: () => void;
+}
+
+interface CallControlsProps extends PropsWithChildren {
+  settings: JoinSettings;
+  onChange: (changes: Partial<MediaSettings>) => void;
+}
+
+export function CallButton({
+  icon,
+  label,
+  accessibilityLabel = label,
+  variant = 'normal',
+  isDisabled,
+  onPress,
+}: CallButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = CONTROL_COLORS[variant];
+  function handlePress(): void {
+    void selectionAsync();
+    onPress();
+  }
+  return (
+    <PressableArea
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={handlePress}
+      style={styles.button}
+    >
+      <View style={[layoutStyles.centered, styles.disc, { backgroundColor: colors[background] }]}>
+        <Icon name={icon} color={foreground} size={28} />
+      </View>
+      <ThemedText variant="caption" align="center" maxScale={1.3}>
+        {label}
+      </ThemedText>
+    </PressableArea>
+  );
+}
+
+/** The microphone and camera switches. `children` are further `CallButton`s. */
+export function CallControls({
+  settings: { isMuted, isCameraOff, hasVideo },
+  onChange,
+  children,
+}: CallControlsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.controls}>
+      <CallButton
+        icon={isMuted ? 'mic-off' : 'mic'}
+        label={t(isMuted ? 'calls.unmute' : 'calls.mute')}
+        variant={isMuted ? 'active' : 'normal'}
+        onPress={() => onChange({ isMuted: !isMuted })}
+      />
+      <CallButton
+        icon={isCameraOff ? 'videocam-off' : 'videocam'}
+        label={t('calls.camera')}
+        accessibilityLabel={t(isCameraOff ? 'calls.turnCameraOn' : 'calls.turnCameraOff')}
+        variant={isCameraOff ? 'active' : 'normal'}
+        isDisabled={!hasVideo}
+        onPress={() => onChange({ isCameraOff: !isCameraOff })}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', justifyContent: 'center' },
+  button: { flexGrow: 1, maxWidth: 104, alignItems: 'center', gap: 6 },
+  disc: { width: 62, height: 62, borderRadius: RADIUS.pill },
+});
