@@ -3,6 +3,7 @@ import { camera } from '@/lib/device/camera';
 import type { DeviceServices } from '@/lib/device/deviceServices';
 import { browserCallAudio } from './fakes/browserCallAudio';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
+import { browserExportedFiles, pickBrowserDocument } from './fakes/browserFiles';
 import { browserNetworkMonitor } from './fakes/browserNetworkMonitor';
 import { browserSqlite } from './fakes/browserSqlite';
 import { createBrowserStorage } from './fakes/browserStorage';
@@ -17,8 +18,10 @@ export function createBrowserServices(): DeviceServices {
     callAudio: browserCallAudio,
     camera,
     datePicker: { InlinePicker: BrowserDatePicker },
+    exportedFiles: browserExportedFiles,
     keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
     networkMonitor: browserNetworkMonitor,
+    pickDocument: pickBrowserDocument,
     secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
     setNativeAppearance(appearance) {
       document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;

@@ -5,6 +5,8 @@ import { callAudio } from './callAudio';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
 import type { DeviceServices } from './deviceServices';
+import { pickDocument } from './documentPicker';
+import { exportedFiles } from './exportedFiles';
 import { keyValueStorage } from './keyValueStorage';
 import { setNativeAppearance } from './nativeAppearance';
 import { networkMonitor } from './networkMonitor';
@@ -23,8 +25,10 @@ export function createDeviceServices(): DeviceServices {
     callAudio,
     camera,
     datePicker,
+    exportedFiles,
     keyValueStorage,
     networkMonitor,
+    pickDocument,
     secureStorage,
     setNativeAppearance,
     sqlite,

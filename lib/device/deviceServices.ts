@@ -1,6 +1,8 @@
 import type { CallAudioService } from './callAudio';
 import type { CameraService } from './camera';
 import type { DatePickerService } from './datePicker';
+import type { PickDocument } from './documentPicker';
+import type { ExportedFiles } from './exportedFiles';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { AppearanceSetting } from './nativeAppearance';
 import type { NetworkMonitor } from './networkMonitor';
@@ -15,8 +17,10 @@ export interface DeviceServices {
   callAudio: CallAudioService;
   camera: CameraService;
   datePicker: DatePickerService;
+  exportedFiles: ExportedFiles;
   keyValueStorage: KeyValueStorage;
   networkMonitor: NetworkMonitor;
+  pickDocument: PickDocument;
   secureStorage: SecureStorage;
   setNativeAppearance: (appearance: AppearanceSetting) => void;
   sqlite: SqliteService;

@@ -27,6 +27,7 @@ export async function clearUserData(
   const retainedKey = reason === 'session_revoked' ? getUserStorageKey(user.id, QUEUE_STORAGE_NAME) : null;
   await Promise.all([
     removeStoredValues(device, user.id, retainedKey),
+    device.exportedFiles.deleteAllFiles(),
     user.role === 'patient' ? deleteRecordCache(device.sqlite, user.id) : null,
   ]);
 }

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import type { SqlJsStatic } from 'sql.js';
 import type { DeviceServices } from '@/lib/device/deviceServices';
 import { FakeInlinePicker, openFakeDialog } from './datePicker';
+import { createFakeDocumentPicker, createFakeExportedFiles } from './files';
 import { createMemorySqlite } from './memorySqlite';
 import { createMemoryStorage } from './memoryStorage';
 import { fakeNetworkMonitor } from './networkMonitor';
@@ -17,8 +18,10 @@ export function createFakeDevice(sqlJs: SqlJsStatic) {
     camera: createFakeCamera(),
     datePicker:
       Platform.OS === 'android' ? { openDialog: openFakeDialog } : { InlinePicker: FakeInlinePicker },
+    exportedFiles: createFakeExportedFiles(),
     keyValueStorage: createMemoryStorage(),
     networkMonitor: fakeNetworkMonitor,
+    pickDocument: createFakeDocumentPicker(),
     secureStorage: createMemoryStorage(),
     setNativeAppearance: jest.fn(),
     sqlite: createMemorySqlite(sqlJs),

@@ -1,0 +1,49 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { classifyGlucose } from '@/domain/glucose';
+import type { Report } from '@/domain/report/buildReport';
+import { GLUCOSE_UNIT_LABELS } from '@/lib/format/patientFormatter';
+import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
+import { buildGlucoseSeries } from '@/lib/report/dailySeries';
+import { DailyBarChart } from './DailyBarChart';
+import { ExplainedFigure } from './ExplainedFigure';
+import { LegendRow } from './LegendRow';
+
+export function DailyAverageCard({ report }: { report: Report }): ReactNode {
+  const { t } = useTranslation();
+  const { glucoseUnit, formatCount, formatGlucose } = usePatientFormatter();
+  const series = useMemo(() => buildGlucoseSeries(report), [report]);
+  return (
+    <Card
+      title={t('report.averageByDay')}
+      accessory={<ThemedText variant="caption">{GLUCOSE_UNIT_LABELS[glucoseUnit]}</ThemedText>}
+    >
+      <DailyBarChart title={t('report.averageByDay')} series={series} />
+      {report.contextAverages.length > 0 && (
+        <>
+          <Divider />
+          <ThemedText role="heading" weight="semibold">
+            {t('report.contexts.title')}
+          </ThemedText>
+          <ExplainedFigure title={t('report.contexts.title')} explanation={t('report.contexts.explanation')}>
+            {report.contextAverages.map(({ glucoseContext, readingCount, averageMgdl }) => (
+              <LegendRow
+                key={glucoseContext}
+                color={classifyGlucose(Math.round(averageMgdl), report.targetRange)}
+                label={t(`entries.contexts.${glucoseContext}`)}
+                detail={t('report.readingCount', {
+                  count: readingCount,
+                  formattedCount: formatCount(readingCount),
+                })}
+                value={formatGlucose(averageMgdl)}
+              />
+            ))}
+          </ExplainedFigure>
+        </>
+      )}
+    </Card>
+  );
+}
