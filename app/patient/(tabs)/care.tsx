@@ -1,0 +1,41 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TeamSection } from '@/components/careLinks/TeamSection';
+import { Button } from '@/components/ui/Button';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TabScreen } from '@/components/ui/TabScreen';
+
+const SECTIONS = ['team', 'messages', 'visits'] as const;
+
+export default function CareRoute(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((name) => name === params.section) ?? 'team';
+
+  return (
+    <TabScreen
+      layout="fixed"
+      title={t('careLinks.title')}
+      headerAction={
+        <Button
+          label={t('careLinks.invite')}
+          icon="person-add"
+          size="small"
+          onPress={() => router.push('/care-team/invite')}
+        />
+      }
+      header={
+        <SegmentedControl
+          label={t('careLinks.title')}
+          options={SECTIONS}
+          getOptionLabel={(option) => t(`careLinks.sections.${option}`)}
+          value={section}
+          onChange={(option) => router.setParams({ section: option })}
+        />
+      }
+    >
+      {section === 'team' && <TeamSection />}
+    </TabScreen>
+  );
+}

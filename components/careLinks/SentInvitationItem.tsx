@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
+import { ListItem } from '@/components/ui/ListItem';
+import { requestConfirmation } from '@/components/ui/sheets';
+import type { CareLink } from '@/lib/api/generated';
+import { useRemoveMember } from '@/lib/careLinks/useCareTeam';
+import { formatPastDate } from '@/lib/format/pastDate';
+import { useFormatter } from '@/lib/format/useFormatter';
+import { useNow } from '@/lib/format/useNow';
+
+export function SentInvitationItem({ careLink }: { careLink: CareLink }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const nowMs = useNow();
+  const withdrawal = useRemoveMember(careLink.id, t('careLinks.invitation.withdrawn'));
+
+  async function confirmWithdrawal(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('careLinks.invitation.pendingTitle'),
+      message: t('careLinks.invitation.pendingMessage', { email: careLink.inviteEmail }),
+      confirmLabel: t('careLinks.invitation.withdraw'),
+      cancelLabel: t('careLinks.invitation.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) withdrawal.mutate();
+  }
+
+  return (
+    <ListItem
+      icon="mail-outline"
+      color="textSecondary"
+      title={careLink.inviteEmail}
+      subtitle={t('careLinks.invitation.sentOn', {
+        date: formatPastDate(careLink.createdAt, nowMs, formatter, t),
+      })}
+      badge={<Badge label={t('careLinks.invitation.status')} />}
+      trailing={null}
+      isDisabled={withdrawal.isPending}
+      onPress={() => void confirmWithdrawal()}
+    />
+  );
+}
