@@ -6,7 +6,7 @@ const START_ROUTES: Record<SessionStage, Href> = {
   signedOut: '/welcome',
   onboarding: '/onboarding',
   patient: '/patient',
-  clinician: '/clinician/more',
+  clinician: '/clinician',
 };
 
 export default function IndexRoute(): ReactNode {

@@ -7,6 +7,7 @@ export default function ClinicianTabsLayout(): ReactNode {
   return (
     <TabNavigator
       tabs={[
+        { name: 'index', title: t('patients.title'), icon: 'people-outline', activeIcon: 'people' },
         { name: 'schedule', title: t('slots.schedule'), icon: 'calendar-outline', activeIcon: 'calendar' },
         {
           name: 'more',

@@ -9,6 +9,7 @@ export default function PatientTabsLayout(): ReactNode {
       tabs={[
         { name: 'index', title: t('home.title'), icon: 'home-outline', activeIcon: 'home' },
         { name: 'logbook', title: t('logbook.title'), icon: 'list-outline', activeIcon: 'list' },
+        { name: 'care', title: t('careLinks.title'), icon: 'people-outline', activeIcon: 'people' },
         {
           name: 'more',
           title: t('common.more'),

@@ -1,12 +1,16 @@
 export { appointments } from './appointments';
 export { auth } from './auth';
 export { calls } from './calls';
+export { careLinks } from './careLinks';
 export { common } from './common';
+export { conversation } from './conversation';
 export { dataExports } from './dataExports';
 export { entries } from './entries';
 export { errors } from './errors';
 export { home } from './home';
 export { logbook } from './logbook';
+export { messages } from './messages';
+export { patients } from './patients';
 export { profile } from './profile';
 export { report } from './report';
 export { settings } from './settings';

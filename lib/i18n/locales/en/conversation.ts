@@ -1,0 +1,11 @@
+export const conversation = {
+  inputLabel: 'Your message',
+  placeholder: 'Write a message',
+  send: 'Send',
+  sending: 'Sending',
+  you: 'You',
+  remaining_one: '{{count}} character left',
+  remaining_other: '{{count}} characters left',
+  tooLong_one: 'Too long by {{count}} character',
+  tooLong_other: 'Too long by {{count}} characters',
+};

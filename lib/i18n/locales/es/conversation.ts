@@ -1,0 +1,11 @@
+export const conversation = {
+  inputLabel: 'Tu mensaje',
+  placeholder: 'Escribe un mensaje',
+  send: 'Enviar',
+  sending: 'Enviando',
+  you: 'Tú',
+  remaining_one: 'Queda {{count}} carácter',
+  remaining_other: 'Quedan {{count}} caracteres',
+  tooLong_one: 'Sobra {{count}} carácter',
+  tooLong_other: 'Sobran {{count}} caracteres',
+};
