@@ -41,6 +41,8 @@ module.exports = defineConfig([
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      // react-native-svg deprecates x and y as transforms, which also marks the coordinates of Rect and Text.
+      '@typescript-eslint/no-deprecated': ['error', { allow: ['x', 'y'] }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
@@ -76,7 +78,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: TEST_FILES, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
+  {
+    files: TEST_FILES,
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
   { files: ['**/*.spec.{ts,tsx}'], rules: { 'import/no-restricted-paths': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   prettierConfig,

@@ -1,6 +1,5 @@
 import { renderRouter, screen } from 'expo-router/testing-library';
 import initSqlJs, { type SqlJsStatic } from 'sql.js';
-import type { User } from '@/lib/api/generated';
 import { dismissAllSheets } from '@/lib/feedback/sheetQueue';
 import { createAppRuntime, RuntimeContext, type AppRuntime } from '@/lib/runtime/appRuntime';
 import { createSessionStorage } from '@/lib/session/sessionStorage';
@@ -44,7 +43,7 @@ export async function launchApp(initialUrl = '/'): Promise<void> {
 }
 
 /** Starts the app at `initialUrl` with a stored session for `user`. */
-export async function renderApp(initialUrl = '/', user: User = buildPatient()): Promise<void> {
+export async function renderApp(initialUrl = '/', user = buildPatient()): Promise<void> {
   await createSessionStorage(device).writeSession({
     user,
     accessToken: 'access-1',
