@@ -4,6 +4,7 @@ export { calls } from './calls';
 export { careLinks } from './careLinks';
 export { common } from './common';
 export { conversation } from './conversation';
+export { crisisHelp } from './crisisHelp';
 export { dataExports } from './dataExports';
 export { entries } from './entries';
 export { errors } from './errors';
