@@ -80,7 +80,7 @@ export const careLinks = {
     removeMessage:
       'They lose access to your health data at once, and upcoming visits are cancelled. You can both still read your messages, but not send new ones.',
     removeConfirm: 'Remove',
-    removed: '{{name}} was removed from your team',
+    removed: 'Removed from your team',
     missingTitle: 'No longer on your team',
     missingMessage: "This person can't see any of your health data.",
     openTeam: 'Go to my care team',
@@ -102,5 +102,20 @@ export const careLinks = {
     description: 'Who opened your report or logbook',
     emptyTitle: 'Nobody has looked yet',
     emptyMessage: "When a team member opens your report or logbook, it's recorded here.",
+  },
+  received: {
+    title: 'Invitations',
+    invitedOn: 'Invited you {{date}}',
+    accept: 'Accept',
+    acceptPatient: 'Accept {{name}}',
+    decline: 'Decline',
+    declinePatient: 'Decline {{name}}',
+    declineTitle: 'Decline this invitation?',
+    declineMessage: 'To join their team later, {{name}} will need to invite you again.',
+    showMore: 'Show more invitations',
+    results: {
+      accept: 'You joined the care team of {{name}}',
+      decline: 'Invitation declined',
+    },
   },
 };

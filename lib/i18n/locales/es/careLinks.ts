@@ -81,7 +81,7 @@ export const careLinks = {
     removeMessage:
       'Perderá al instante el acceso a tus datos de salud y se cancelarán las próximas citas. La conversación se podrá leer, pero no continuar.',
     removeConfirm: 'Quitar',
-    removed: '{{name}} ya no está en tu equipo',
+    removed: 'Ya no está en tu equipo',
     missingTitle: 'Ya no está en tu equipo',
     missingMessage: 'Esta persona no puede ver ninguno de tus datos de salud.',
     openTeam: 'Ir a mi equipo',
@@ -103,5 +103,20 @@ export const careLinks = {
     description: 'Quién abrió tu informe o tu diario',
     emptyTitle: 'Nadie ha visto tus datos',
     emptyMessage: 'Cuando alguien de tu equipo abra tu informe o tu diario, quedará anotado aquí.',
+  },
+  received: {
+    title: 'Invitaciones',
+    invitedOn: 'Te invitó {{date}}',
+    accept: 'Aceptar',
+    acceptPatient: 'Aceptar a {{name}}',
+    decline: 'Rechazar',
+    declinePatient: 'Rechazar a {{name}}',
+    declineTitle: '¿Rechazar la invitación?',
+    declineMessage: 'Para que te unas a su equipo más adelante, {{name}} tendrá que volver a invitarte.',
+    showMore: 'Ver más invitaciones',
+    results: {
+      accept: 'Te has unido al equipo de {{name}}',
+      decline: 'Invitación rechazada',
+    },
   },
 };

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListItem } from '@/components/ui/ListItem';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+
+const STEPS = [
+  { name: 'reminder', icon: 'alarm', href: '/reminders' },
+  { name: 'careTeam', icon: 'people', href: '/care-team/invite' },
+  { name: 'import', icon: 'download', href: '/imports' },
+] as const;
+
+export function GetStartedSection(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('home.getStarted.title')} />
+      <ListCard>
+        {STEPS.map(({ name, icon, href }) => (
+          <ListItem
+            key={name}
+            icon={icon}
+            title={t(`home.getStarted.${name}.title`)}
+            subtitle={t(`home.getStarted.${name}.description`)}
+            onPress={() => router.push(href)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { useSocketStatus } from '@/lib/api/useSocket';
+
+/** Renders only while the socket is disconnected. */
+export function ConnectionBanner({ message }: { message?: string }): ReactNode {
+  const { t } = useTranslation();
+  if (useSocketStatus() !== 'disconnected') return null;
+  return (
+    <Banner tone="warning" icon="cloud-offline-outline" message={message ?? t('messages.disconnected')} />
+  );
+}

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Illustration } from '@/components/ui/Illustration';
+import { ScreenBody } from '@/components/ui/Screen';
+import type { PatientListItem } from '@/lib/api/generated';
+
+/** `patient` is undefined when the clinician has no active link to them. */
+export function AccessNotGrantedState({ patient }: { patient: PatientListItem | undefined }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenBody bottomInset={0}>
+      <EmptyState
+        illustration={<Illustration icon="lock-closed-outline" tone="neutral" />}
+        title={t('errors.access_not_granted')}
+        message={
+          patient
+            ? t('patients.notSharingMessage', { name: patient.displayName })
+            : t('patients.notLinkedMessage')
+        }
+      >
+        {patient ? (
+          <Button
+            label={t('patients.sendMessage')}
+            icon="chatbubble-outline"
+            variant="tonal"
+            onPress={() => router.push(`/messages/with/${patient.patientId}`)}
+          />
+        ) : (
+          <Button
+            label={t('patients.openList')}
+            variant="tonal"
+            onPress={() => router.dismissTo('/clinician')}
+          />
+        )}
+      </EmptyState>
+    </ScreenBody>
+  );
+}

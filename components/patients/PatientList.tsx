@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Illustration } from '@/components/ui/Illustration';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import type { PatientListItem } from '@/lib/api/generated';
+import { useNow } from '@/lib/format/useNow';
+import { buildPatientRows, searchPatients, type PatientRow } from '@/lib/patients/patientRows';
+import { useUser } from '@/lib/session/useSession';
+import { SPACING } from '@/lib/theme/tokens';
+import { PatientCard } from './PatientCard';
+
+interface PatientListProps {
+  patients: PatientListItem[];
+  searchText: string;
+  header: ReactElement | null;
+  onRefresh: () => Promise<unknown>;
+}
+
+function NoPatientsState({ isSearching }: { isSearching: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { email } = useUser();
+  return isSearching ? (
+    <EmptyState
+      illustration={<Illustration icon="search" tone="neutral" />}
+      title={t('patients.noMatchTitle')}
+      message={t('patients.noMatchMessage')}
+    />
+  ) : (
+    <EmptyState
+      illustration={<Illustration icon="people-outline" />}
+      title={t('patients.emptyTitle')}
+      message={t('patients.emptyMessage', { email })}
+    />
+  );
+}
+
+export function PatientList({ patients, searchText, header, onRefresh }: PatientListProps): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const refreshControl = useRefreshControl(onRefresh);
+  const rows = useMemo(() => buildPatientRows(searchPatients(patients, searchText)), [patients, searchText]);
+
+  function renderRow({ item: row }: { item: PatientRow }): ReactElement {
+    return (
+      <View style={styles.row}>
+        {row.kind === 'patient' ? (
+          <PatientCard patient={row.patient} nowMs={nowMs} />
+        ) : (
+          <SectionHeader title={t(`patients.groups.${row.key}`)} detail={String(row.patientCount)} />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      // A new search starts at the top of its results.
+      key={searchText}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={layoutStyles.listContent}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<NoPatientsState isSearching={patients.length > 0} />}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.gap },
+});
