@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SharingSection } from '@/components/careLinks/SharingSection';
 import { SignOutButton } from '@/components/session/SignOutButton';
 import { DiabetesSection } from '@/components/settings/DiabetesSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
@@ -15,6 +16,7 @@ export default function SettingsRoute(): ReactNode {
       <ProfileSection />
       {isPatient && <DiabetesSection />}
       <DisplaySection />
+      {isPatient && <SharingSection />}
       <SignOutButton />
     </Screen>
   );

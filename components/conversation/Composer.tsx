@@ -23,6 +23,8 @@ interface ComposerProps {
 }
 
 const COUNTER_THRESHOLD_CHARACTERS = 100;
+/** Leaves room for the last message above the keyboard of a small phone. */
+const MAX_INPUT_HEIGHT = 136;
 
 /** Pass it as the `footer` of a `Screen` with `layout="fixed"`, which keeps it above the keyboard. */
 export function Composer({
@@ -53,6 +55,7 @@ export function Composer({
             isLabelHidden
             placeholder={placeholder ?? t('conversation.placeholder')}
             multiline
+            maxHeight={MAX_INPUT_HEIGHT}
             value={value}
             onChangeText={onChangeText}
           />

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -21,6 +22,7 @@ const LABEL_STYLE = { marginHorizontal: -SPACING.sm, maxWidth: '150%' } as const
 const getTabColor = (isFocused: boolean): ColorName => (isFocused ? 'primary' : 'textSecondary');
 
 export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -48,6 +50,8 @@ export function TabNavigator({ tabs }: { tabs: TabDefinition[] }): ReactNode {
           options={{
             title,
             tabBarBadge: badgeCount > 0 ? badgeCount : undefined,
+            tabBarAccessibilityLabel:
+              badgeCount > 0 ? `${title}, ${t('messages.unreadCount', { count: badgeCount })}` : title,
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? activeIcon : icon} color={getTabColor(focused)} size={26} />
             ),

@@ -34,8 +34,16 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
   'appointments/[id]/call': { stages: BOTH_ROLES, kind: 'headerless' },
   'slots/new': { stages: CLINICIAN, kind: 'modal' },
 
+  'care-team/invite': { stages: PATIENT, kind: 'modal' },
+  'care-team/[id]': { stages: PATIENT },
+  'patients/[id]': { stages: CLINICIAN },
+  'messages/[id]': { stages: BOTH_ROLES },
+  'messages/with/[userId]': { stages: BOTH_ROLES },
+
   'settings/index': { stages: BOTH_ROLES },
   'settings/profile': { stages: BOTH_ROLES, kind: 'modal' },
   'settings/glucose': { stages: PATIENT, kind: 'modal' },
   'settings/care-plan': { stages: PATIENT, kind: 'modal' },
+  'settings/consent-log': { stages: PATIENT },
+  'settings/access-log': { stages: PATIENT },
 };

@@ -2,7 +2,9 @@ import { useEffect, type ReactNode } from 'react';
 import Toast from 'react-native-toast-message';
 import { useTimeZoneOffer } from '@/components/profile/useTimeZoneOffer';
 import { useAppointmentUpdates } from '@/lib/appointments/useAppointmentUpdates';
+import { useCareLinkUpdates } from '@/lib/careLinks/useCareLinkUpdates';
 import { dismissAllSheets } from '@/lib/feedback/sheetQueue';
+import { useMessageUpdates } from '@/lib/messages/useMessageUpdates';
 import { useProfileRefresh } from '@/lib/profile/useProfile';
 import type { SessionStage } from '@/lib/session/useSession';
 
@@ -13,6 +15,8 @@ function dismissOverlays(): void {
 
 function SignedInEffects(): ReactNode {
   useProfileRefresh();
+  useCareLinkUpdates();
+  useMessageUpdates();
   useAppointmentUpdates();
   // A sheet or toast must not outlive the session whose data it shows.
   useEffect(() => dismissOverlays, []);

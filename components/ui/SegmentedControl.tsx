@@ -3,17 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import type { SelectionProps } from './ChipGroup';
+import { CountBadge } from './CountBadge';
 import { layoutStyles } from './layoutStyles';
 import { PressableArea } from './PressableArea';
 import { ThemedText } from './ThemedText';
+
+interface SegmentedControlProps<Value> extends SelectionProps<Value> {
+  getOptionBadgeCount?: (option: Value) => number;
+}
 
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
   getOptionLabel,
+  getOptionBadgeCount,
   value,
   onChange,
-}: SelectionProps<Value>): ReactNode {
+}: SegmentedControlProps<Value>): ReactNode {
   const { colors, isDark } = useTheme();
   const selectedStyle = [styles.selected, { backgroundColor: isDark ? colors.background : colors.surface }];
   return (
@@ -39,6 +45,7 @@ export function SegmentedControl<Value extends string | number>({
             >
               {getOptionLabel(option)}
             </ThemedText>
+            {getOptionBadgeCount && <CountBadge count={getOptionBadgeCount(option)} />}
           </View>
         </PressableArea>
       ))}
@@ -49,6 +56,12 @@ export function SegmentedControl<Value extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.card, paddingHorizontal: SPACING.xs },
   segment: { flexGrow: 1, minHeight: CONTROL_HEIGHT.minimum, paddingVertical: SPACING.xs },
-  pill: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.pill },
+  pill: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.pill,
+  },
   selected: { boxShadow: '0 1px 4px rgba(18, 60, 52, 0.18)' },
 });

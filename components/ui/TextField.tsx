@@ -14,6 +14,8 @@ interface TextFieldProps extends FormFieldProps, Omit<TextInputProps, 'style' | 
   suffix?: string;
   /** The initial height of a multiline field. */
   lineCount?: number;
+  /** The height in points at which a multiline field starts to scroll. */
+  maxHeight?: number;
   ref?: Ref<TextInput>;
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   icon,
   suffix,
   lineCount = 1,
+  maxHeight = 260,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
@@ -58,7 +61,7 @@ export function TextField({
           style={[
             textStyle,
             fieldStyles.input,
-            { color: colors.text, minHeight: lineCount * lineHeight + 2 * VERTICAL_PADDING },
+            { color: colors.text, minHeight: lineCount * lineHeight + 2 * VERTICAL_PADDING, maxHeight },
           ]}
         />
         {suffix !== undefined && <ThemedText variant="caption">{suffix}</ThemedText>}
@@ -77,5 +80,5 @@ export const fieldStyles = StyleSheet.create({
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
-  input: { flex: 1, minWidth: 0, maxHeight: 260, paddingHorizontal: 0, paddingVertical: VERTICAL_PADDING },
+  input: { flex: 1, minWidth: 0, paddingHorizontal: 0, paddingVertical: VERTICAL_PADDING },
 });

@@ -7,7 +7,12 @@ import type {
   CallMedia,
   CallReference,
   CallState,
+  CareLink,
+  Message,
   PushPayload,
+  ReadMessagesRequest,
+  ReadReceipt,
+  SendMessageRequest,
 } from './generated';
 
 /** The payload of each event that the server emits. */
@@ -19,6 +24,9 @@ export interface ServerEvents {
   'call:ice': CallCandidate;
   'call:end': CallEnd;
   'call:replaced': CallReference;
+  'careLink:changed': CareLink;
+  'message:new': Message;
+  'message:read': ReadReceipt;
   'push:new': PushPayload;
 }
 
@@ -30,5 +38,6 @@ export interface ClientEvents {
   'call:answer': { payload: CallDescription; response: null };
   'call:ice': { payload: CallCandidate; response: null };
   'call:end': { payload: CallReference; response: CallEndResult };
-  'message:read': { payload: object; response: null };
+  'message:send': { payload: SendMessageRequest; response: Message };
+  'message:read': { payload: ReadMessagesRequest; response: null };
 }

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { syncRecords, type User } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { restartQueries } from '@/lib/api/restartQueries';
 import { createSocketClient, type SocketClient } from '@/lib/api/socketClient';
 import type { DeviceServices } from '@/lib/device/deviceServices';
 import { startAutoSync } from '@/lib/sync/autoSync';
@@ -31,10 +32,7 @@ async function openPatientRecords(
   });
   recordStore.state.subscribe(({ dataVersion }, previous) => {
     if (dataVersion === previous.dataVersion) return;
-    // Invalidation alone reuses a query's first fetch, which may have read the rows before this change.
-    const filters = { queryKey: [RECORDS_QUERY_KEY] };
-    void queryClient.cancelQueries(filters);
-    void queryClient.invalidateQueries(filters);
+    void restartQueries(queryClient, [RECORDS_QUERY_KEY]);
   });
   return recordStore;
 }

@@ -2,14 +2,18 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TeamSection } from '@/components/careLinks/TeamSection';
+import { ConnectionBanner } from '@/components/messages/ConnectionBanner';
+import { ThreadList } from '@/components/messages/ThreadList';
 import { Button } from '@/components/ui/Button';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useUnreadMessageCount } from '@/lib/messages/useThreads';
 
 const SECTIONS = ['team', 'messages', 'visits'] as const;
 
 export default function CareRoute(): ReactNode {
   const { t } = useTranslation();
+  const unreadCount = useUnreadMessageCount();
   const params = useLocalSearchParams<{ section?: string }>();
   const section = SECTIONS.find((name) => name === params.section) ?? 'team';
 
@@ -26,16 +30,21 @@ export default function CareRoute(): ReactNode {
         />
       }
       header={
-        <SegmentedControl
-          label={t('careLinks.title')}
-          options={SECTIONS}
-          getOptionLabel={(option) => t(`careLinks.sections.${option}`)}
-          value={section}
-          onChange={(option) => router.setParams({ section: option })}
-        />
+        <>
+          <SegmentedControl
+            label={t('careLinks.title')}
+            options={SECTIONS}
+            getOptionLabel={(option) => t(`careLinks.sections.${option}`)}
+            getOptionBadgeCount={(option) => (option === 'messages' ? unreadCount : 0)}
+            value={section}
+            onChange={(option) => router.setParams({ section: option })}
+          />
+          <ConnectionBanner />
+        </>
       }
     >
       {section === 'team' && <TeamSection />}
+      {section === 'messages' && <ThreadList userRole="patient" />}
     </TabScreen>
   );
 }

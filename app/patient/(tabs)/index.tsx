@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AgendaCard } from '@/components/home/AgendaCard';
+import { GetStartedSection } from '@/components/home/GetStartedSection';
 import { Greeting } from '@/components/home/Greeting';
 import { LogActions } from '@/components/home/LogActions';
 import { NoReadingsState } from '@/components/home/NoReadingsState';
@@ -36,6 +37,7 @@ export default function HomeRoute(): ReactNode {
               </>
             )}
             <AgendaCard lastDose={lastDose} nowMs={nowMs} />
+            {!lastReading && hasCompletedSync && <GetStartedSection />}
           </>
         )}
       </QueryContent>

@@ -16,4 +16,19 @@ export const home = {
   chartSummary_other: '{{count}} readings in the last 24 hours, from {{min}} to {{max}}',
   emptyTitle: 'No readings yet',
   emptyMessage: 'Add the number from your meter, or say it out loud.',
+  getStarted: {
+    title: 'Get started',
+    reminder: {
+      title: 'Set a reminder',
+      description: 'Works without a connection',
+    },
+    careTeam: {
+      title: 'Invite your care team',
+      description: 'You decide what they see',
+    },
+    import: {
+      title: 'Bring your readings',
+      description: 'From Dexcom, Libre or mySugr',
+    },
+  },
 };

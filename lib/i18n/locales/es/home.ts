@@ -16,4 +16,19 @@ export const home = {
   chartSummary_other: '{{count}} lecturas en las últimas 24 horas, de {{min}} a {{max}}',
   emptyTitle: 'Aún no hay lecturas',
   emptyMessage: 'Añade el número de tu medidor o dilo en voz alta.',
+  getStarted: {
+    title: 'Para empezar',
+    reminder: {
+      title: 'Crea un recordatorio',
+      description: 'Funciona sin conexión',
+    },
+    careTeam: {
+      title: 'Invita a tu equipo de salud',
+      description: 'Tú decides qué ven',
+    },
+    import: {
+      title: 'Trae tus lecturas',
+      description: 'De Dexcom, Libre o mySugr',
+    },
+  },
 };
