@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isClosedStatus } from '@/domain/appointments';
 import { SECOND_MS } from '@/domain/calendar';
@@ -41,8 +40,6 @@ export interface CallController {
 
 export function createCallController({ callId, settings, socket, webRtc }: CallOptions): CallController {
   const state = createStore(() => createInitialSnapshot(settings));
-  // The server handles a socket's events concurrently, so each request waits for the previous acknowledgement.
-  const requestMutex = new Mutex();
   let localMedia: LocalMedia | null = null;
   let negotiation: Negotiation | null = null;
   let unsubscribeCallbacks: (() => void)[] = [];
@@ -76,22 +73,18 @@ export function createCallController({ callId, settings, socket, webRtc }: CallO
     if (!localMedia) return;
     updateTracks(localMedia);
     // After a failure, the next call:join carries the settings.
-    void Promise.allSettled([
-      requestMutex.runExclusive(() => socket.emit('call:media', { callId, ...getMediaSettings() })),
-    ]);
+    void Promise.allSettled([socket.emit('call:media', { callId, ...getMediaSettings() })]);
   }
 
-  function joinCall(): Promise<void> {
-    return requestMutex.runExclusive(async () => {
-      clearTimeout(joinRetryTimer);
-      if (hasExited()) return;
-      try {
-        await socket.emit('call:join', { callId, ...getMediaSettings() });
-      } catch (error) {
-        if (isConnectionError(error)) joinRetryTimer = setTimeout(() => void joinCall(), JOIN_RETRY_DELAY_MS);
-        else exitCall(convertJoinError(error));
-      }
-    });
+  async function joinCall(): Promise<void> {
+    clearTimeout(joinRetryTimer);
+    if (hasExited()) return;
+    try {
+      await socket.emit('call:join', { callId, ...getMediaSettings() });
+    } catch (error) {
+      if (isConnectionError(error)) joinRetryTimer = setTimeout(() => void joinCall(), JOIN_RETRY_DELAY_MS);
+      else exitCall(convertJoinError(error));
+    }
   }
 
   function handleConnectionChange(isConnected: boolean): void {
@@ -168,9 +161,7 @@ export function createCallController({ callId, settings, socket, webRtc }: CallO
     if (hasExited()) return;
     // The exit is optimistic, so that releasing the camera never waits for the network.
     exitCall({ reason: state.getState().serverState?.startedAt ? 'completed' : 'left' });
-    const result = await requestMutex
-      .runExclusive(() => socket.emit('call:end', { callId }))
-      .catch(() => null);
+    const result = await socket.emit('call:end', { callId }).catch(() => null);
     state.setState({ exit: { reason: result && isClosedStatus(result.status) ? result.status : 'left' } });
   }
 
