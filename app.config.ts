@@ -3,6 +3,9 @@ import palette from './lib/theme/palette.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.evenday';
+const CAMERA_PERMISSION_TEXT = 'Evenday uses the camera so that you can be seen in video visits.';
+const MICROPHONE_PERMISSION_TEXT =
+  'Evenday uses the microphone when you log by voice and during video visits.';
 
 const config: ExpoConfig = {
   name: 'Evenday',
@@ -38,6 +41,18 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     'expo-secure-store',
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PERMISSION_TEXT,
+        microphonePermission: MICROPHONE_PERMISSION_TEXT,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      '@config-plugins/react-native-webrtc',
+      { cameraPermission: CAMERA_PERMISSION_TEXT, microphonePermission: MICROPHONE_PERMISSION_TEXT },
+    ],
     [
       'expo-splash-screen',
       {

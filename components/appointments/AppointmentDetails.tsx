@@ -16,6 +16,7 @@ import {
   formatVisitKind,
 } from '@/lib/appointments/appointmentText';
 import { usePeer } from '@/lib/appointments/usePeer';
+import { formatClinicianRole } from '@/lib/careLinks/clinicianText';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 import { CancellationSection } from './CancellationSection';
@@ -56,9 +57,7 @@ function PeerCard({ appointment }: AppointmentProps): ReactNode {
   const { t } = useTranslation();
   const peer = usePeer(appointment);
   const clinician = peer.role === 'clinician' ? appointment.clinician : null;
-  const subtitle = clinician
-    ? `${t(`profile.specialties.${clinician.specialty}`)} · ${clinician.organization}`
-    : t(`appointments.roles.${peer.role}`);
+  const subtitle = clinician ? formatClinicianRole(clinician, t) : t(`appointments.roles.${peer.role}`);
   return (
     <PersonCard name={peer.name} subtitle={subtitle}>
       {peer.id !== null && (

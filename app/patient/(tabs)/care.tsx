@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BookVisitButton } from '@/components/appointments/BookVisitButton';
+import { VisitsSection } from '@/components/appointments/VisitsSection';
 import { TeamSection } from '@/components/careLinks/TeamSection';
 import { ConnectionBanner } from '@/components/messages/ConnectionBanner';
 import { ThreadList } from '@/components/messages/ThreadList';
@@ -22,12 +24,16 @@ export default function CareRoute(): ReactNode {
       layout="fixed"
       title={t('careLinks.title')}
       headerAction={
-        <Button
-          label={t('careLinks.invite')}
-          icon="person-add"
-          size="small"
-          onPress={() => router.push('/care-team/invite')}
-        />
+        section === 'visits' ? (
+          <BookVisitButton label={t('appointments.book')} size="small" />
+        ) : (
+          <Button
+            label={t('careLinks.invite')}
+            icon="person-add"
+            size="small"
+            onPress={() => router.push('/care-team/invite')}
+          />
+        )
       }
       header={
         <>
@@ -45,6 +51,7 @@ export default function CareRoute(): ReactNode {
     >
       {section === 'team' && <TeamSection />}
       {section === 'messages' && <ThreadList userRole="patient" />}
+      {section === 'visits' && <VisitsSection />}
     </TabScreen>
   );
 }
