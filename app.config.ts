@@ -18,6 +18,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
   android: {
@@ -28,6 +29,11 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
     },
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -38,6 +44,12 @@ const config: ExpoConfig = {
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-sqlite',
+    './plugins/withNotificationIcon',
+    // notifee ships its Android core as a local Maven repository. The path is relative to android/app.
+    [
+      'expo-build-properties',
+      { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     'expo-secure-store',

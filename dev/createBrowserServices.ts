@@ -5,6 +5,7 @@ import { browserCallAudio } from './fakes/browserCallAudio';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
 import { browserExportedFiles, pickBrowserDocument } from './fakes/browserFiles';
 import { browserNetworkMonitor } from './fakes/browserNetworkMonitor';
+import { browserNotifications } from './fakes/browserNotifications';
 import { browserSqlite } from './fakes/browserSqlite';
 import { createBrowserStorage } from './fakes/browserStorage';
 import { browserWebRtc } from './fakes/browserWebRtc';
@@ -21,6 +22,7 @@ export function createBrowserServices(): DeviceServices {
     exportedFiles: browserExportedFiles,
     keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
     networkMonitor: browserNetworkMonitor,
+    notifications: browserNotifications,
     pickDocument: pickBrowserDocument,
     secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
     setNativeAppearance(appearance) {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SharingSection } from '@/components/careLinks/SharingSection';
+import { NotificationSection } from '@/components/notifications/NotificationSection';
 import { SignOutButton } from '@/components/session/SignOutButton';
 import { DiabetesSection } from '@/components/settings/DiabetesSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
@@ -15,6 +16,7 @@ export default function SettingsRoute(): ReactNode {
     <Screen title={t('settings.title')}>
       <ProfileSection />
       {isPatient && <DiabetesSection />}
+      <NotificationSection />
       <DisplaySection />
       {isPatient && <SharingSection />}
       <SignOutButton />

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { GlucoseAlert } from '@/components/glucose/GlucoseAlert';
+import { RecheckOffer } from '@/components/reminders/RecheckOffer';
 import { getGlucoseAlertLevel } from '@/domain/glucose';
 import type { Entry } from '@/lib/api/generated';
 import { createEntry } from '@/lib/entries/createEntry';
@@ -8,28 +9,35 @@ import type { EntryFields } from '@/lib/entries/entryForm';
 import { showSheet } from '@/lib/feedback/sheetQueue';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
+import { findRecheckReason } from '@/lib/reminders/oneOffReminders';
+import { useRecheckToastAction } from '@/lib/reminders/useRecheck';
 import { useRecordStore } from '@/lib/sync/useRecords';
 
-/** Saves new entries with `source`, or new fields for `editedEntry`, then shows the confirmation and any alert. */
+/**
+ * Saves new entries with `source`, or new fields for `editedEntry`, then shows the confirmation, any recheck
+ * offer and any alert.
+ */
 export function useSaveEntries(
   source: 'manual' | 'voice',
   editedEntry?: Entry,
 ): UseMutationResult<Entry[], Error, EntryFields[]> {
   const { t } = useTranslation();
   const recordStore = useRecordStore();
-  const { formatGlucoseWithUnit } = usePatientFormatter();
+  const { formatGlucoseWithUnit, targetRange } = usePatientFormatter();
+  const createRecheckAction = useRecheckToastAction();
 
-  function showAlertIfNeeded({ type, value }: Entry): void {
-    const level = type === 'glucose' && value !== editedEntry?.value && getGlucoseAlertLevel(value);
+  function getAlertLevel({ type, value }: Entry): 'low' | 'high' | null {
+    return type === 'glucose' && value !== editedEntry?.value ? getGlucoseAlertLevel(value) : null;
+  }
+
+  function showAlertIfNeeded(entry: Entry, offersRecheck: boolean): void {
+    const level = getAlertLevel(entry);
     if (!level) return;
-    const title = t(`entries.alert.${level}Title`, { reading: formatGlucoseWithUnit(value) });
+    const title = t(`entries.alert.${level}Title`, { reading: formatGlucoseWithUnit(entry.value) });
     void showSheet((close) => (
-      <GlucoseAlert
-        level={level}
-        title={title}
-        message={t(`entries.alert.${level}Message`)}
-        onClose={close}
-      />
+      <GlucoseAlert level={level} title={title} message={t(`entries.alert.${level}Message`)} onClose={close}>
+        {offersRecheck && level === 'low' && <RecheckOffer />}
+      </GlucoseAlert>
     ));
   }
 
@@ -40,8 +48,14 @@ export function useSaveEntries(
       return entries;
     },
     onSuccess(entries) {
-      showSuccessToast(t('entries.saved', { count: entries.length }));
-      entries.forEach(showAlertIfNeeded);
+      const recheckReason = editedEntry ? null : findRecheckReason(entries, targetRange, Date.now());
+      // The alert covers the toast, so it carries the offer instead.
+      const isOfferInAlert = recheckReason === 'low' && entries.map(getAlertLevel).includes('low');
+      showSuccessToast(
+        t('entries.saved', { count: entries.length }),
+        recheckReason && !isOfferInAlert ? createRecheckAction(recheckReason) : undefined,
+      );
+      for (const entry of entries) showAlertIfNeeded(entry, isOfferInAlert);
     },
     meta: { showsErrorInline: true },
   });

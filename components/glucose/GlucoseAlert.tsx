@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,7 @@ import { usePatientProfile } from '@/lib/session/useSession';
 import { useTheme } from '@/lib/theme/useTheme';
 import { GLUCOSE_BAND_STYLES } from './glucoseBandStyles';
 
-interface GlucoseAlertProps {
+interface GlucoseAlertProps extends PropsWithChildren {
   level: 'low' | 'high';
   title: string;
   message: string;
@@ -19,7 +19,7 @@ interface GlucoseAlertProps {
 }
 
 /** Sheet content that shows the patient's own care plan and emergency contact. It never suggests a dose. */
-export function GlucoseAlert({ level, title, message, onClose }: GlucoseAlertProps): ReactNode {
+export function GlucoseAlert({ level, title, message, onClose, children }: GlucoseAlertProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { carePlan, emergencyContactName, emergencyContactPhone } = usePatientProfile();
@@ -63,6 +63,7 @@ export function GlucoseAlert({ level, title, message, onClose }: GlucoseAlertPro
           }
         />
       )}
+      {children}
       <Button label={t('common.gotIt')} onPress={onClose} />
     </>
   );

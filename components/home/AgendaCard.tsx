@@ -3,19 +3,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NextAppointmentItem } from '@/components/appointments/NextAppointmentItem';
 import { ENTRY_ICONS } from '@/components/entries/entryIcons';
+import { NextReminderItem } from '@/components/reminders/NextReminderItem';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import type { Entry } from '@/lib/api/generated';
 import { useAppointments } from '@/lib/appointments/useAppointments';
 import { formatEntryTitle } from '@/lib/entries/entryText';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
+import { useNextReminder } from '@/lib/reminders/useReminders';
 
 export function AgendaCard({ lastDose, nowMs }: { lastDose: Entry | null; nowMs: number }): ReactNode {
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
   const nextAppointment = useAppointments('upcoming').data?.[0];
+  const nextReminder = useNextReminder(nowMs);
   return (
     <ListCard>
+      {nextReminder && <NextReminderItem {...nextReminder} nowMs={nowMs} />}
       {nextAppointment && <NextAppointmentItem appointment={nextAppointment} />}
       {lastDose && (
         <ListItem

@@ -4,13 +4,23 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { TabScreen } from '@/components/ui/TabScreen';
+import { useUser } from '@/lib/session/useSession';
 
 /** The last tab of both roles. */
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
+  const isPatient = useUser().role === 'patient';
   return (
     <TabScreen title={t('common.more')}>
       <ListCard>
+        {isPatient && (
+          <ListItem
+            icon="alarm"
+            title={t('reminders.title')}
+            subtitle={t('reminders.subtitle')}
+            onPress={() => router.push('/reminders')}
+          />
+        )}
         <ListItem
           icon="settings"
           title={t('settings.title')}

@@ -40,6 +40,10 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
   'messages/[id]': { stages: BOTH_ROLES },
   'messages/with/[userId]': { stages: BOTH_ROLES },
 
+  'reminders/index': { stages: PATIENT },
+  'reminders/new': { stages: PATIENT, kind: 'modal' },
+  'reminders/[id]': { stages: PATIENT, kind: 'modal' },
+
   'settings/index': { stages: BOTH_ROLES },
   'settings/profile': { stages: BOTH_ROLES, kind: 'modal' },
   'settings/glucose': { stages: PATIENT, kind: 'modal' },

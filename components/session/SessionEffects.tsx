@@ -1,11 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
 import Toast from 'react-native-toast-message';
+import { NotificationEffects } from '@/components/notifications/NotificationEffects';
 import { useTimeZoneOffer } from '@/components/profile/useTimeZoneOffer';
 import { useAppointmentUpdates } from '@/lib/appointments/useAppointmentUpdates';
 import { useCareLinkUpdates } from '@/lib/careLinks/useCareLinkUpdates';
 import { dismissAllSheets } from '@/lib/feedback/sheetQueue';
 import { useMessageUpdates } from '@/lib/messages/useMessageUpdates';
 import { useProfileRefresh } from '@/lib/profile/useProfile';
+import { usePatientReminderScheduling } from '@/lib/reminders/useReminderScheduling';
 import type { SessionStage } from '@/lib/session/useSession';
 
 function dismissOverlays(): void {
@@ -20,11 +22,12 @@ function SignedInEffects(): ReactNode {
   useAppointmentUpdates();
   // A sheet or toast must not outlive the session whose data it shows.
   useEffect(() => dismissOverlays, []);
-  return null;
+  return <NotificationEffects />;
 }
 
 function PatientEffects(): ReactNode {
   useTimeZoneOffer();
+  usePatientReminderScheduling();
   return null;
 }
 

@@ -22,15 +22,16 @@ function ToastContent({ type, text1, isVisible, hide, props: { action } }: Toast
   return (
     <View style={[layoutStyles.row, styles.toast, { backgroundColor: colors.text }]}>
       <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="background" />
-      <ThemedText
-        variant="caption"
-        weight="semibold"
-        color="background"
-        maxScale={1.5}
-        style={styles.message}
-      >
-        {text1}
-      </ThemedText>
+      <View style={styles.message}>
+        <ThemedText variant="caption" weight="semibold" color="background" maxScale={1.5}>
+          {text1}
+        </ThemedText>
+        {action?.prompt !== undefined && (
+          <ThemedText variant="caption" color="background" maxScale={1.5}>
+            {action.prompt}
+          </ThemedText>
+        )}
+      </View>
       {action && (
         <PressableArea
           style={[layoutStyles.centered, styles.action]}

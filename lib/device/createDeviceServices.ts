@@ -10,6 +10,7 @@ import { exportedFiles } from './exportedFiles';
 import { keyValueStorage } from './keyValueStorage';
 import { setNativeAppearance } from './nativeAppearance';
 import { networkMonitor } from './networkMonitor';
+import { notifications } from './notifications';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 import { webRtc } from './webRtc';
@@ -28,6 +29,7 @@ export function createDeviceServices(): DeviceServices {
     exportedFiles,
     keyValueStorage,
     networkMonitor,
+    notifications,
     pickDocument,
     secureStorage,
     setNativeAppearance,

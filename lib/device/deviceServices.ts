@@ -1,3 +1,4 @@
+import type { NotificationService } from '@/lib/notifications/notificationService';
 import type { CallAudioService } from './callAudio';
 import type { CameraService } from './camera';
 import type { DatePickerService } from './datePicker';
@@ -20,6 +21,7 @@ export interface DeviceServices {
   exportedFiles: ExportedFiles;
   keyValueStorage: KeyValueStorage;
   networkMonitor: NetworkMonitor;
+  notifications: NotificationService;
   pickDocument: PickDocument;
   secureStorage: SecureStorage;
   setNativeAppearance: (appearance: AppearanceSetting) => void;

@@ -6,6 +6,8 @@ import { getErrorMessage } from '@/lib/api/errors';
 import { i18n } from '@/lib/i18n/i18n';
 
 export interface ToastAction {
+  /** A question under the message, which the action answers. */
+  prompt?: string;
   label: string;
   onPress: () => void;
 }
@@ -17,7 +19,7 @@ export function showToast(type: 'success' | 'error', message: string, action?: T
   void notificationAsync(
     type === 'success' ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
   );
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibility(action?.prompt ? `${message}. ${action.prompt}` : message);
   const visibilityTime = action || type === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type, text1: message, props: { action }, visibilityTime });
 }

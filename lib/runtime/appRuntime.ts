@@ -2,11 +2,12 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { createQueryClient } from '@/lib/api/queryClient';
 import type { DeviceServices } from '@/lib/device/deviceServices';
+import { startNotificationRuntime, type NotificationRuntime } from '@/lib/notifications/notificationRuntime';
 import { createSessionManager, type SessionManager } from '@/lib/session/sessionManager';
 import { createSettingsStore, type SettingsStore } from '@/lib/settings/settingsStore';
 
 /** The state that lives as long as the app process. */
-export interface AppRuntime {
+export interface AppRuntime extends NotificationRuntime {
   device: DeviceServices;
   queryClient: QueryClient;
   sessionManager: SessionManager;
@@ -17,10 +18,12 @@ export const RuntimeContext = createContext<AppRuntime | null>(null);
 
 export function createAppRuntime(device: DeviceServices): AppRuntime {
   const queryClient = createQueryClient(device.networkMonitor);
+  const sessionManager = createSessionManager(device, queryClient);
   return {
+    ...startNotificationRuntime(device, sessionManager),
     device,
     queryClient,
-    sessionManager: createSessionManager(device, queryClient),
+    sessionManager,
     settingsStore: createSettingsStore(device.keyValueStorage),
   };
 }

@@ -6,6 +6,7 @@ import { createFakeDocumentPicker, createFakeExportedFiles } from './files';
 import { createMemorySqlite } from './memorySqlite';
 import { createMemoryStorage } from './memoryStorage';
 import { fakeNetworkMonitor } from './networkMonitor';
+import { createFakeNotifications } from './notifications';
 import { createFakeCallAudio, createFakeCamera, createFakeWebRtc } from './webRtc';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -21,6 +22,7 @@ export function createFakeDevice(sqlJs: SqlJsStatic) {
     exportedFiles: createFakeExportedFiles(),
     keyValueStorage: createMemoryStorage(),
     networkMonitor: fakeNetworkMonitor,
+    notifications: createFakeNotifications(),
     pickDocument: createFakeDocumentPicker(),
     secureStorage: createMemoryStorage(),
     setNativeAppearance: jest.fn(),

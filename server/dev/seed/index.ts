@@ -9,6 +9,7 @@ import { generateFingerStickDay, generateSensorDay } from './entryGenerators';
 import { seedMessages } from './messages';
 import { seedMoodLogs } from './moodLogs';
 import { seedDailyRecords } from './records';
+import { seedReminders } from './reminders';
 import { FINGER_STICK_PATIENT, SENSOR_PATIENT, TEST_LOGINS } from './testLogins';
 
 const HISTORY_DAY_COUNT = 90;
@@ -28,6 +29,7 @@ export async function seedDatabase(context: AppContext): Promise<boolean> {
   await seedDailyRecords(context, SENSOR_PATIENT, 'entries', HISTORY_DAY_COUNT, generateSensorDay);
   await seedDailyRecords(context, FINGER_STICK_PATIENT, 'entries', HISTORY_DAY_COUNT, generateFingerStickDay);
   await seedMoodLogs(context, HISTORY_DAY_COUNT);
+  await seedReminders(context);
   await seedCommunity(context);
   await seedAppointments(context);
   await seedMessages(context);
