@@ -15,3 +15,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
