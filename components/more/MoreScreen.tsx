@@ -21,6 +21,14 @@ export function MoreScreen(): ReactNode {
             onPress={() => router.push('/reminders')}
           />
         )}
+        {isPatient && (
+          <ListItem
+            icon="swap-vertical"
+            title={t('imports.title')}
+            subtitle={t('imports.subtitle')}
+            onPress={() => router.push('/imports')}
+          />
+        )}
         <ListItem
           icon="settings"
           title={t('settings.title')}

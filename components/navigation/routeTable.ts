@@ -28,6 +28,8 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
 
   'entries/new': { stages: PATIENT, kind: 'modal' },
   'entries/[id]': { stages: PATIENT, kind: 'modal' },
+  'report/days': { stages: PATIENT },
+  imports: { stages: PATIENT },
 
   'appointments/book/[clinicianId]': { stages: PATIENT },
   'appointments/[id]/index': { stages: BOTH_ROLES },

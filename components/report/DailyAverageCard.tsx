@@ -8,13 +8,15 @@ import type { Report } from '@/domain/report/buildReport';
 import { GLUCOSE_UNIT_LABELS } from '@/lib/format/patientFormatter';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { buildGlucoseSeries } from '@/lib/report/dailySeries';
+import { formatReadingCount } from '@/lib/report/reportText';
 import { DailyBarChart } from './DailyBarChart';
 import { ExplainedFigure } from './ExplainedFigure';
 import { LegendRow } from './LegendRow';
 
 export function DailyAverageCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const { glucoseUnit, formatCount, formatGlucose } = usePatientFormatter();
+  const formatter = usePatientFormatter();
+  const { glucoseUnit, formatGlucose } = formatter;
   const series = useMemo(() => buildGlucoseSeries(report), [report]);
   return (
     <Card
@@ -34,10 +36,7 @@ export function DailyAverageCard({ report }: { report: Report }): ReactNode {
                 key={glucoseContext}
                 color={classifyGlucose(Math.round(averageMgdl), report.targetRange)}
                 label={t(`entries.contexts.${glucoseContext}`)}
-                detail={t('report.readingCount', {
-                  count: readingCount,
-                  formattedCount: formatCount(readingCount),
-                })}
+                detail={formatReadingCount(readingCount, formatter, t)}
                 value={formatGlucose(averageMgdl)}
               />
             ))}

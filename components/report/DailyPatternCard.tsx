@@ -5,11 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { Report } from '@/domain/report/buildReport';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
+import { formatReadingCount } from '@/lib/report/reportText';
 import { DAILY_PATTERN_HEIGHT, DailyPatternChart } from './DailyPatternChart';
 
 export function DailyPatternCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const { formatCount, formatGlucoseWithUnit, formatMinuteOfDay } = usePatientFormatter();
+  const formatter = usePatientFormatter();
+  const { formatGlucoseWithUnit, formatMinuteOfDay } = formatter;
   const [touchX, setTouchX] = useState<number | null>(null);
   const { dailyPattern, readingCount } = report;
 
@@ -30,11 +32,7 @@ export function DailyPatternCard({ report }: { report: Report }): ReactNode {
   return (
     <Card
       title={t('report.pattern.title')}
-      accessory={
-        <ThemedText variant="caption">
-          {t('report.readingCount', { count: readingCount, formattedCount: formatCount(readingCount) })}
-        </ThemedText>
-      }
+      accessory={<ThemedText variant="caption">{formatReadingCount(readingCount, formatter, t)}</ThemedText>}
     >
       <ChartFrame
         height={DAILY_PATTERN_HEIGHT}

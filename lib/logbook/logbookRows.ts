@@ -20,8 +20,24 @@ type DayItem = SensorSummaryRow | { kind: 'entry'; entry: Entry };
 /** `isFirst` and `isLast` give a row's position in its day's card. */
 export type LogbookRow = { key: string } & (DayHeaderRow | (DayItem & { isFirst: boolean; isLast: boolean }));
 
-function isSensorReading(entry: Entry): boolean {
+/** A day with at most this many imported readings is taken to come from a meter. */
+const MAX_DAILY_METER_READING_COUNT = 15;
+
+function isImportedReading(entry: Entry): boolean {
   return entry.type === 'glucose' && entry.source === 'import';
+}
+
+export function separateSensorReadings(dayEntries: Entry[]): {
+  sensorReadings: Entry[];
+  otherEntries: Entry[];
+} {
+  const importedReadings = dayEntries.filter(isImportedReading);
+  return importedReadings.length > MAX_DAILY_METER_READING_COUNT
+    ? {
+        sensorReadings: importedReadings,
+        otherEntries: dayEntries.filter((entry) => !isImportedReading(entry)),
+      }
+    : { sensorReadings: [], otherEntries: dayEntries };
 }
 
 export function listValues(entries: Entry[], type: EntryType): number[] {
@@ -43,10 +59,10 @@ export function groupEntriesByDate(entries: Entry[], timeZone: string): Map<Loca
 /** Sensor readings come last, so that expanding hundreds of them does not push the other entries away. */
 function buildDayItems(date: LocalDate, entries: Entry[], isExpanded: boolean): DayItem[] {
   const createEntryItem = (entry: Entry): DayItem => ({ kind: 'entry', entry });
-  const sensorReadings = entries.filter(isSensorReading);
-  if (sensorReadings.length < 2) return entries.map(createEntryItem);
+  const { sensorReadings, otherEntries } = separateSensorReadings(entries);
+  if (sensorReadings.length === 0) return entries.map(createEntryItem);
   return [
-    ...entries.filter((entry) => !isSensorReading(entry)).map(createEntryItem),
+    ...otherEntries.map(createEntryItem),
     { kind: 'sensorSummary', date, valuesMgdl: listValues(sensorReadings, 'glucose'), isExpanded },
     ...(isExpanded ? sensorReadings.map(createEntryItem) : []),
   ];

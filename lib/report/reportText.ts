@@ -73,6 +73,10 @@ export function formatChange(inRangePoints: number, t: TFunction): string {
   return t(inRangePoints > 0 ? 'report.change.up' : 'report.change.down', { count: Math.abs(inRangePoints) });
 }
 
+export function formatReadingCount(count: number, { formatCount }: PatientFormatter, t: TFunction): string {
+  return t('report.readingCount', { count, formattedCount: formatCount(count) });
+}
+
 export function formatMissingReadings({ readingCount }: Report, t: TFunction): string {
   return t('report.missingReadings', {
     count: MIN_REPORT_READING_COUNT - readingCount,

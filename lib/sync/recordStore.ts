@@ -30,6 +30,9 @@ export interface SyncState {
   syncError: unknown;
 }
 
+/** Receives the number of entries downloaded so far, before each further page is requested. */
+type SyncProgressListener = (downloadedEntryCount: number) => void;
+
 /** One patient's entries, mood logs and reminders on this phone. */
 export interface RecordStore {
   state: StoreApi<SyncState>;
@@ -43,7 +46,7 @@ export interface RecordStore {
   /** Queries the `records` view, which includes pending changes. */
   selectRows: SqlDatabase['selectRows'];
   /** Uploads the queue and downloads every change. */
-  sync: () => Promise<void>;
+  sync: (onProgress?: SyncProgressListener) => Promise<void>;
   close: () => Promise<void>;
 }
 
@@ -114,11 +117,14 @@ export async function openRecordStore({
     return result;
   }
 
-  async function syncBatch(): Promise<void> {
+  async function syncBatch(onProgress?: SyncProgressListener): Promise<void> {
     const changes = listPendingChanges(state.getState().queue).slice(0, UPLOAD_BATCH_SIZE);
     const firstPage = await exchangePage(changes);
-    let { hasMore } = firstPage;
-    while (hasMore) ({ hasMore } = await exchangePage([]));
+    let downloadedEntryCount = 0;
+    for (let page = firstPage; page.hasMore; page = await exchangePage([])) {
+      downloadedEntryCount += page.entries.length;
+      onProgress?.(downloadedEntryCount);
+    }
 
     // Changes leave the queue only now: the cache receives their stored versions with the last page.
     if (changes.length > 0) {
@@ -145,10 +151,10 @@ export async function openRecordStore({
       };
     },
     selectRows: (statement) => cache.selectRows(statement, state.getState().queue),
-    sync: () =>
+    sync: (onProgress) =>
       syncMutex.runExclusive(async () => {
         try {
-          do await syncBatch();
+          do await syncBatch(onProgress);
           while (listPendingChanges(state.getState().queue).length > 0);
           state.setState({ hasCompletedSync: true, syncError: null });
         } catch (syncError) {

@@ -100,14 +100,22 @@ describe('Logbook', () => {
     expect(screen.getByText('Nothing of this kind yet')).toBeOnTheScreen();
   });
 
-  it('shows sensor readings only after their row is expanded', async () => {
+  it('lists imported meter readings one by one', async () => {
     serveSync({ entries: [100, 110].map((value) => buildEntry({ value, source: 'import' })) });
+
+    await renderApp('/patient/logbook');
+
+    expect(screen.getByText('110 mg/dL')).toBeOnTheScreen();
+  });
+
+  it('shows sensor readings only after their row is expanded', async () => {
+    serveSync({ entries: Array.from({ length: 20 }, () => buildEntry({ value: 110, source: 'import' })) });
     await renderApp('/patient/logbook');
     expect(screen.queryByText('110 mg/dL')).toBeNull();
 
-    await pressButton(/2 sensor readings/);
+    await pressButton(/20 sensor readings/);
 
-    expect(screen.getByText('110 mg/dL')).toBeOnTheScreen();
+    expect(screen.getAllByText('110 mg/dL')).not.toHaveLength(0);
   });
 
   it('removes a deleted entry', async () => {

@@ -11,6 +11,7 @@ export default function PatientTabsLayout(): ReactNode {
       tabs={[
         { name: 'index', title: t('home.title'), icon: 'home-outline', activeIcon: 'home' },
         { name: 'logbook', title: t('logbook.title'), icon: 'list-outline', activeIcon: 'list' },
+        { name: 'report', title: t('report.title'), icon: 'stats-chart-outline', activeIcon: 'stats-chart' },
         {
           name: 'care',
           title: t('careLinks.title'),

@@ -9,6 +9,7 @@ export { dataExports } from './dataExports';
 export { entries } from './entries';
 export { errors } from './errors';
 export { home } from './home';
+export { imports } from './imports';
 export { logbook } from './logbook';
 export { messages } from './messages';
 export { notifications } from './notifications';

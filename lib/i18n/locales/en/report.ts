@@ -164,4 +164,28 @@ export const report = {
       '5': 'Great',
     },
   },
+  pdf: {
+    button: 'PDF',
+    share: 'Share as PDF',
+    shareMessage: 'The file has your name and health data. You choose where it goes next.',
+    summary: 'Summary',
+    summaryDescription: 'One page with figures and charts',
+    withLogbook: 'Summary and logbook',
+    withLogbookDescription: 'Adds your entries and notes, day by day',
+    title: 'Glucose report',
+    targetRange: 'Target range {{low}}–{{high}}',
+    timeZone: 'Time zone {{timeZone}}',
+    diabetesTypes: {
+      type1: 'Type 1 diabetes',
+      type2: 'Type 2 diabetes',
+      gestational: 'Gestational diabetes',
+      other: 'Other diabetes type',
+    },
+    change: '{{change}} compared with the previous {{dayCount}} days',
+    bandLegend: 'Line: median. Bands: 25th–75th and 5th–95th percentiles.',
+    targetLegend: 'Dashed: target range.',
+    moodCounts: 'Mood check-ins',
+    footnote:
+      'From data logged or imported by the patient. Percentages are shares of readings. Estimated A1c = (average mg/dL + 46.7) ÷ 28.7; it is not a lab result. Daily averages count only the days with such an entry.',
+  },
 };

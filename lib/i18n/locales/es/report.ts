@@ -166,4 +166,28 @@ export const report = {
       '5': 'Muy bien',
     },
   },
+  pdf: {
+    button: 'PDF',
+    share: 'Compartir en PDF',
+    shareMessage: 'El archivo incluye tu nombre y tus datos de salud. Tú eliges a dónde enviarlo.',
+    summary: 'Resumen',
+    summaryDescription: 'Una página con cifras y gráficos',
+    withLogbook: 'Resumen y diario',
+    withLogbookDescription: 'Añade tus registros y notas, día por día',
+    title: 'Informe de glucosa',
+    targetRange: 'Rango objetivo {{low}}–{{high}}',
+    timeZone: 'Zona horaria {{timeZone}}',
+    diabetesTypes: {
+      type1: 'Diabetes tipo 1',
+      type2: 'Diabetes tipo 2',
+      gestational: 'Diabetes gestacional',
+      other: 'Otro tipo de diabetes',
+    },
+    change: '{{change}} frente a los {{dayCount}} días anteriores',
+    bandLegend: 'Línea: mediana. Bandas: percentiles 25–75 y 5–95.',
+    targetLegend: 'Discontinua: rango objetivo.',
+    moodCounts: 'Registros de ánimo',
+    footnote:
+      'Datos registrados o importados por el paciente. Los porcentajes son proporciones de lecturas. A1c estimada = (promedio en mg/dL + 46,7) ÷ 28,7; no es un resultado de laboratorio. Los promedios diarios solo cuentan los días con ese tipo de registro.',
+  },
 };

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { unescape as decodePercentEncoding } from 'node:querystring';
 import { and, eq } from 'drizzle-orm';
 import { MAX_IMPORT_FILE_NAME_LENGTH } from '@domain/imports';
 import type { AppContext } from '../../context';
@@ -51,7 +52,8 @@ export async function importFile(
   const { entries, ...parseSummary } = await parseFile(file.buffer, { timezone, dateOrder, now: getNow() });
   const includedEntries = entries.filter((entry) => !excludedTypes.includes(entry.type));
 
-  const fileName = file.originalname.slice(0, MAX_IMPORT_FILE_NAME_LENGTH);
+  // React Native percent-encodes the name of an uploaded file.
+  const fileName = decodePercentEncoding(file.originalname).slice(0, MAX_IMPORT_FILE_NAME_LENGTH);
   const { id, newEntries } = dryRun
     ? { id: null, newEntries: await filterNewEntries(database, patientId, includedEntries) }
     : await storeImport(

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExportItem } from '@/components/exports/ExportItem';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Illustration } from '@/components/ui/Illustration';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListItem } from '@/components/ui/ListItem';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { IMPORT_FORMAT_NAMES, IMPORT_FORMATS } from '@/domain/imports';
+import { useIsOnline } from '@/lib/api/useIsOnline';
+import { MAX_IMPORT_MEGABYTES } from '@/lib/imports/importText';
+import { useImportList } from '@/lib/imports/useImports';
+import { IMPORT_FORMAT_ICONS } from './importFormatIcons';
+import { ImportHistory } from './ImportHistory';
+
+export function ImportOverview({ onSelectFile }: { onSelectFile: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const importsQuery = useImportList();
+  return (
+    <Screen title={t('imports.title')} onRefresh={importsQuery.refetch}>
+      {!isOnline && <Banner icon="cloud-offline-outline" message={t('imports.offline')} />}
+      <EmptyState
+        illustration={<Illustration icon="download-outline" />}
+        title={t('imports.introTitle')}
+        message={t('imports.introMessage', { megabytes: MAX_IMPORT_MEGABYTES })}
+      >
+        <Button
+          label={t('imports.chooseFile')}
+          icon="folder-open-outline"
+          isDisabled={!isOnline}
+          onPress={onSelectFile}
+        />
+      </EmptyState>
+      <ImportHistory query={importsQuery} />
+      <SectionHeader title={t('imports.sourcesTitle')} />
+      <ListCard>
+        {IMPORT_FORMATS.map((format) => (
+          <ListItem
+            key={format}
+            {...IMPORT_FORMAT_ICONS[format]}
+            title={IMPORT_FORMAT_NAMES[format]}
+            subtitle={t(`imports.sources.${format}`)}
+          />
+        ))}
+      </ListCard>
+      <SectionHeader title={t('imports.exportTitle')} />
+      <ListCard>
+        <ExportItem kind="logbook" />
+        <ExportItem kind="account" />
+      </ListCard>
+    </Screen>
+  );
+}
