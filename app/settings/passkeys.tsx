@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PasskeyItem } from '@/components/passkeys/PasskeyItem';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Footnote } from '@/components/ui/Footnote';
+import { Illustration } from '@/components/ui/Illustration';
+import { ListCard } from '@/components/ui/ListCard';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { Screen } from '@/components/ui/Screen';
+import { ListSkeleton } from '@/components/ui/Skeleton';
+import { ThemedText } from '@/components/ui/ThemedText';
+import { useNow } from '@/lib/format/useNow';
+import { usePasskeys, useRegisterPasskey } from '@/lib/passkeys/usePasskeys';
+import { useDeviceServices } from '@/lib/runtime/appRuntime';
+
+export default function PasskeysRoute(): ReactNode {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const { passkeys } = useDeviceServices();
+  const passkeysQuery = usePasskeys();
+  const registerPasskey = useRegisterPasskey();
+
+  const addAction = passkeys.isSupported() ? (
+    <Button
+      label={t('passkeys.add')}
+      icon="add"
+      isLoading={registerPasskey.isPending}
+      onPress={registerPasskey.mutate}
+    />
+  ) : (
+    <Banner icon="information-circle" message={t('passkeys.unsupported')} />
+  );
+
+  return (
+    <Screen title={t('passkeys.title')} onRefresh={passkeysQuery.refetch}>
+      <QueryContent query={passkeysQuery} skeleton={<ListSkeleton rowCount={2} />}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              illustration={<Illustration icon="finger-print" />}
+              title={t('passkeys.emptyTitle')}
+              message={t('passkeys.explanation')}
+            >
+              {addAction}
+            </EmptyState>
+          ) : (
+            <>
+              <ThemedText color="textSecondary">{t('passkeys.explanation')}</ThemedText>
+              <ListCard>
+                {items.map((passkey) => (
+                  <PasskeyItem key={passkey.id} passkey={passkey} nowMs={nowMs} />
+                ))}
+              </ListCard>
+              {addAction}
+            </>
+          )
+        }
+      </QueryContent>
+      <Footnote icon="mail-outline" text={t('passkeys.codeStillWorks')} />
+    </Screen>
+  );
+}
