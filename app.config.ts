@@ -6,6 +6,9 @@ const APPLICATION_ID = 'app.evenday';
 const CAMERA_PERMISSION_TEXT = 'Evenday uses the camera so that you can be seen in video visits.';
 const MICROPHONE_PERMISSION_TEXT =
   'Evenday uses the microphone when you log by voice and during video visits.';
+const FACE_ID_PERMISSION_TEXT = 'Evenday uses Face ID to unlock the app.';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 const config: ExpoConfig = {
   name: 'Evenday',
@@ -18,6 +21,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    // Passkeys belong to the server's host, which lists this app in apple-app-site-association.
+    associatedDomains: apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : undefined,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
   },
@@ -36,6 +41,7 @@ const config: ExpoConfig = {
     ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
@@ -53,6 +59,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     'expo-secure-store',
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
     [
       'expo-camera',
       {

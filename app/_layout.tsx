@@ -1,7 +1,10 @@
 import { SplashScreen } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { AppLockGate } from '@/components/appLock/AppLockGate';
 import { RootStack } from '@/components/navigation/RootStack';
 import { AppProviders } from '@/components/runtime/AppProviders';
+import { SheetHost } from '@/components/ui/SheetHost';
+import { ToastHost } from '@/components/ui/ToastHost';
 import { useStartup } from '@/lib/runtime/useStartup';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/runtime/RecoveryScreen';
@@ -15,5 +18,16 @@ export default function RootLayout(): ReactNode {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
 
-  return <AppProviders>{isReady && <RootStack />}</AppProviders>;
+  return (
+    <AppProviders>
+      {isReady && (
+        <AppLockGate>
+          <SheetHost>
+            <RootStack />
+            <ToastHost />
+          </SheetHost>
+        </AppLockGate>
+      )}
+    </AppProviders>
+  );
 }

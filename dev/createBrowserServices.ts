@@ -1,11 +1,14 @@
 import { DEVELOPMENT_API_PORT } from '@/lib/device/apiUrl';
 import { camera } from '@/lib/device/camera';
 import type { DeviceServices } from '@/lib/device/deviceServices';
+import { version } from '@/package.json';
+import { browserAppLock } from './fakes/browserAppLock';
 import { browserCallAudio } from './fakes/browserCallAudio';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
 import { browserExportedFiles, pickBrowserDocument } from './fakes/browserFiles';
 import { browserNetworkMonitor } from './fakes/browserNetworkMonitor';
 import { browserNotifications } from './fakes/browserNotifications';
+import { browserPasskeys } from './fakes/browserPasskeys';
 import { browserSqlite } from './fakes/browserSqlite';
 import { createBrowserStorage } from './fakes/browserStorage';
 import { browserWebRtc } from './fakes/browserWebRtc';
@@ -15,7 +18,9 @@ export function createBrowserServices(): DeviceServices {
   return {
     apiUrl:
       localStorage.getItem(API_URL_STORAGE_KEY) ?? `http://${location.hostname}:${DEVELOPMENT_API_PORT}`,
+    appVersion: version,
     deviceName: 'Browser preview',
+    appLock: browserAppLock,
     callAudio: browserCallAudio,
     camera,
     datePicker: { InlinePicker: BrowserDatePicker },
@@ -23,6 +28,7 @@ export function createBrowserServices(): DeviceServices {
     keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
     networkMonitor: browserNetworkMonitor,
     notifications: browserNotifications,
+    passkeys: browserPasskeys,
     pickDocument: pickBrowserDocument,
     secureStorage: createBrowserStorage(SECURE_STORAGE_PREFIX),
     setNativeAppearance(appearance) {

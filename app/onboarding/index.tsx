@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutButton } from '@/components/session/SignOutButton';
+import { Button } from '@/components/ui/Button';
 import { FeatureCard } from '@/components/ui/FeatureCard';
 import { Screen } from '@/components/ui/Screen';
 import { ThemedText } from '@/components/ui/ThemedText';
@@ -28,6 +29,13 @@ export default function RoleChoiceRoute(): ReactNode {
         title={t('profile.clinicianRole')}
         description={t('profile.clinicianRoleDescription')}
         onPress={() => router.push('/onboarding/clinician')}
+      />
+      <Button
+        label={t('privacyNotice.title')}
+        icon="shield-checkmark-outline"
+        variant="plain"
+        size="small"
+        onPress={() => router.push('/settings/privacy')}
       />
     </Screen>
   );

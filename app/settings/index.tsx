@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SharingSection } from '@/components/careLinks/SharingSection';
+import { ExportSection } from '@/components/exports/ExportSection';
 import { NotificationSection } from '@/components/notifications/NotificationSection';
-import { SignOutButton } from '@/components/session/SignOutButton';
+import { AboutSection } from '@/components/settings/AboutSection';
+import { AccountSection } from '@/components/settings/AccountSection';
 import { DiabetesSection } from '@/components/settings/DiabetesSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { ProfileSection } from '@/components/settings/ProfileSection';
+import { SecuritySection } from '@/components/settings/SecuritySection';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/lib/session/useSession';
 
@@ -19,7 +22,10 @@ export default function SettingsRoute(): ReactNode {
       <NotificationSection />
       <DisplaySection />
       {isPatient && <SharingSection />}
-      <SignOutButton />
+      <SecuritySection />
+      <ExportSection title={t('account.dataSection')} />
+      <AboutSection />
+      <AccountSection />
     </Screen>
   );
 }

@@ -50,6 +50,10 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
   'settings/profile': { stages: BOTH_ROLES, kind: 'modal' },
   'settings/glucose': { stages: PATIENT, kind: 'modal' },
   'settings/care-plan': { stages: PATIENT, kind: 'modal' },
+  'settings/passkeys': { stages: BOTH_ROLES },
+  'settings/devices': { stages: BOTH_ROLES },
+  'settings/privacy': { stages: ['onboarding', ...BOTH_ROLES] },
+  'settings/delete-account': { stages: BOTH_ROLES },
   'settings/consent-log': { stages: PATIENT },
   'settings/access-log': { stages: PATIENT },
 };

@@ -9,8 +9,6 @@ import { useEffect, useLayoutEffect, type PropsWithChildren, type ReactNode } fr
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { SheetHost } from '@/components/ui/SheetHost';
-import { ToastHost } from '@/components/ui/ToastHost';
 import { FormatOptionsContext, usePhoneFormatOptions } from '@/lib/format/useFormatter';
 import { i18n } from '@/lib/i18n/i18n';
 import { useRuntime } from '@/lib/runtime/appRuntime';
@@ -43,10 +41,7 @@ export function AppProviders({ children }: PropsWithChildren): ReactNode {
             <FormatOptionsContext value={formatOptions}>
               <NavigationThemeProvider value={createNavigationTheme(theme)}>
                 <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-                <SheetHost>
-                  {children}
-                  <ToastHost />
-                </SheetHost>
+                {children}
               </NavigationThemeProvider>
             </FormatOptionsContext>
           </ThemeContext>

@@ -13,12 +13,17 @@ export function useRequestCode(): UseMutationResult<unknown, Error, string> {
 }
 
 export function useVerifyCode(email: string): UseMutationResult<void, Error, string> {
-  const { device, sessionManager } = useRuntime();
+  const { device, sessionManager, settingsStore } = useRuntime();
   return useMutation({
     async mutationFn(code) {
-      await sessionManager.signIn(
-        await getData(verifySignInCode({ body: { email, code, deviceName: device.deviceName } })),
+      const result = await getData(
+        verifySignInCode({ body: { email, code, deviceName: device.deviceName } }),
       );
+      await sessionManager.signIn(result);
+      const isNewAccount = result.user.role === null;
+      if (isNewAccount || settingsStore.state.getState().passkeyOfferStatus === 'notOffered') {
+        await settingsStore.update({ passkeyOfferStatus: 'open' });
+      }
     },
     meta: { showsErrorInline: true },
   });

@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { modelName } from 'expo-device';
 import { resolveApiUrl } from './apiUrl';
+import { appLock } from './appLock';
 import { callAudio } from './callAudio';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
@@ -11,6 +12,7 @@ import { keyValueStorage } from './keyValueStorage';
 import { setNativeAppearance } from './nativeAppearance';
 import { networkMonitor } from './networkMonitor';
 import { notifications } from './notifications';
+import { passkeys } from './passkeys';
 import { secureStorage } from './secureStorage';
 import { sqlite } from './sqlite';
 import { webRtc } from './webRtc';
@@ -22,7 +24,9 @@ export function createDeviceServices(): DeviceServices {
       metroHost: Constants.expoConfig?.hostUri,
       isDevelopmentBuild: __DEV__,
     }),
+    appVersion: Constants.expoConfig?.version,
     deviceName: modelName,
+    appLock,
     callAudio,
     camera,
     datePicker,
@@ -30,6 +34,7 @@ export function createDeviceServices(): DeviceServices {
     keyValueStorage,
     networkMonitor,
     notifications,
+    passkeys,
     pickDocument,
     secureStorage,
     setNativeAppearance,

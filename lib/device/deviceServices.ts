@@ -1,4 +1,5 @@
 import type { NotificationService } from '@/lib/notifications/notificationService';
+import type { AppLockService } from './appLock';
 import type { CallAudioService } from './callAudio';
 import type { CameraService } from './camera';
 import type { DatePickerService } from './datePicker';
@@ -7,6 +8,7 @@ import type { ExportedFiles } from './exportedFiles';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { AppearanceSetting } from './nativeAppearance';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PasskeyService } from './passkeys';
 import type { SecureStorage } from './secureStorage';
 import type { SqliteService } from './sqlite';
 import type { WebRtcService } from './webRtc';
@@ -14,7 +16,9 @@ import type { WebRtcService } from './webRtc';
 /** The native capabilities that an entry point passes to the app. */
 export interface DeviceServices {
   apiUrl: string;
+  appVersion: string | undefined;
   deviceName: string | null;
+  appLock: AppLockService;
   callAudio: CallAudioService;
   camera: CameraService;
   datePicker: DatePickerService;
@@ -22,6 +26,7 @@ export interface DeviceServices {
   keyValueStorage: KeyValueStorage;
   networkMonitor: NetworkMonitor;
   notifications: NotificationService;
+  passkeys: PasskeyService;
   pickDocument: PickDocument;
   secureStorage: SecureStorage;
   setNativeAppearance: (appearance: AppearanceSetting) => void;

@@ -9,6 +9,9 @@ export interface Settings {
   appearance: AppearanceSetting;
   language: 'system' | Language;
   textScale: number;
+  isAppLockEnabled: boolean;
+  /** A code sign-in opens the offer. Dismissing it or adding a passkey closes it. */
+  passkeyOfferStatus: 'notOffered' | 'open' | 'closed';
 }
 
 export interface SettingsStore {
@@ -19,9 +22,17 @@ export interface SettingsStore {
 
 export const LARGER_TEXT_SCALE = 1.25;
 
+const DEFAULT_SETTINGS: Settings = {
+  appearance: 'system',
+  language: 'system',
+  textScale: 1,
+  isAppLockEnabled: false,
+  passkeyOfferStatus: 'notOffered',
+};
+
 export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
   const storedSettings = createStoredValue<Settings>(storage, 'settings');
-  const state = createStore<Settings>(() => ({ appearance: 'system', language: 'system', textScale: 1 }));
+  const state = createStore<Settings>(() => DEFAULT_SETTINGS);
   return {
     state,
     async load() {

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import type { SqlJsStatic } from 'sql.js';
 import type { DeviceServices } from '@/lib/device/deviceServices';
+import { createFakeAppLock, createFakePasskeys } from './authenticators';
 import { FakeInlinePicker, openFakeDialog } from './datePicker';
 import { createFakeDocumentPicker, createFakeExportedFiles } from './files';
 import { createMemorySqlite } from './memorySqlite';
@@ -14,7 +15,9 @@ export type FakeDevice = ReturnType<typeof createFakeDevice>;
 export function createFakeDevice(sqlJs: SqlJsStatic) {
   return {
     apiUrl: 'https://api.evenday.test',
+    appVersion: '1.2.3',
     deviceName: 'Test phone',
+    appLock: createFakeAppLock(),
     callAudio: createFakeCallAudio(),
     camera: createFakeCamera(),
     datePicker:
@@ -23,6 +26,7 @@ export function createFakeDevice(sqlJs: SqlJsStatic) {
     keyValueStorage: createMemoryStorage(),
     networkMonitor: fakeNetworkMonitor,
     notifications: createFakeNotifications(),
+    passkeys: createFakePasskeys(),
     pickDocument: createFakeDocumentPicker(),
     secureStorage: createMemoryStorage(),
     setNativeAppearance: jest.fn(),

@@ -11,7 +11,7 @@ const DEFAULT_VARIANT = {
   settings: { appearance: 'light', language: 'en', textScale: 1 },
 } as const;
 
-const VARIANTS: { width: number; settings: Settings }[] = [
+const VARIANTS: { width: number; settings: Partial<Settings> }[] = [
   DEFAULT_VARIANT,
   { width: 390, settings: { appearance: 'dark', language: 'en', textScale: 1 } },
   { width: 320, settings: { appearance: 'light', language: 'es', textScale: LARGER_TEXT_SCALE } },

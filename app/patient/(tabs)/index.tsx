@@ -6,6 +6,7 @@ import { LogActions } from '@/components/home/LogActions';
 import { NoReadingsState } from '@/components/home/NoReadingsState';
 import { TimelineCard } from '@/components/home/TimelineCard';
 import { TodayCard } from '@/components/home/TodayCard';
+import { PasskeyOfferCard } from '@/components/passkeys/PasskeyOfferCard';
 import { HistoryPendingState } from '@/components/sync/HistoryPendingState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -38,6 +39,7 @@ export default function HomeRoute(): ReactNode {
             )}
             <AgendaCard lastDose={lastDose} nowMs={nowMs} />
             {!lastReading && hasCompletedSync && <GetStartedSection />}
+            <PasskeyOfferCard />
           </>
         )}
       </QueryContent>

@@ -1,3 +1,5 @@
+export { account } from './account';
+export { appLock } from './appLock';
 export { appointments } from './appointments';
 export { auth } from './auth';
 export { calls } from './calls';
@@ -13,7 +15,9 @@ export { imports } from './imports';
 export { logbook } from './logbook';
 export { messages } from './messages';
 export { notifications } from './notifications';
+export { passkeys } from './passkeys';
 export { patients } from './patients';
+export { privacyNotice } from './privacyNotice';
 export { profile } from './profile';
 export { reminders } from './reminders';
 export { report } from './report';

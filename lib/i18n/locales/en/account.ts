@@ -1,0 +1,63 @@
+export const account = {
+  securitySection: 'Security',
+  dataSection: 'Your data',
+  aboutSection: 'About',
+  version: 'Version {{version}}',
+  devices: {
+    title: 'Signed-in devices',
+    description: 'See them or sign them out',
+    current: 'This phone',
+    others: 'Other devices',
+    unnamed: 'Unknown device',
+    activeNow: 'Active now',
+    lastActive: 'Active {{age}}',
+    signedInOn: 'Signed in {{date}}',
+    emptyTitle: 'Only this phone',
+    emptyMessage: 'If you sign in somewhere else, that device will appear here.',
+    advice: "Lost a phone, or don't recognize one? Sign it out, then check your passkeys.",
+    signOutLabel: 'Sign out {{name}}. {{details}}',
+    signOutTitle: 'Sign out {{name}}?',
+    signOutMessage: 'It loses access to your account now, and clears your history the next time it connects.',
+    signedOut: 'Device signed out',
+    signOutOthers: 'Sign out all other devices',
+    signOutOthersTitle: 'Sign out everywhere else?',
+    signOutOthersMessage: 'Only this phone will stay signed in.',
+    othersSignedOut: 'Other devices signed out',
+  },
+  deletion: {
+    title: 'Delete account',
+    description: 'Remove your data for good',
+    warning: "This deletes the account for {{email}} right away. It can't be undone.",
+    summary: 'What will be deleted',
+    categories: {
+      health: {
+        title: 'Your health data',
+        description: 'Logbook, care plan, moods, reminders and support chat',
+      },
+      careTeam: {
+        title: 'Messages and visits',
+        description: 'For your care team too. Upcoming visits are cancelled.',
+      },
+      patients: {
+        title: 'Patients and messages',
+        description: 'You leave every care team, and conversations go for both sides.',
+      },
+      schedule: {
+        title: 'Your schedule',
+        description: 'Slots are removed and upcoming visits are cancelled.',
+      },
+      community: {
+        title: 'Community activity',
+        description: 'Your posts, replies and reactions',
+      },
+      profile: {
+        title: 'Profile and passkeys',
+        description: 'Every device is signed out.',
+      },
+    },
+    retainedLogs: 'Patients keep their logs and past visits, where you appear as “Deleted account”.',
+    exportFirst: 'Save a copy first',
+    confirmation: 'Type {{word}} to confirm',
+    submit: 'Delete my account',
+  },
+};

@@ -1,0 +1,27 @@
+export const passkeys = {
+  title: 'Passkeys',
+  description: 'Sign in without a code',
+  explanation:
+    "A passkey signs you in with your face, fingerprint or screen lock. There's no code to wait for.",
+  offerTitle: 'Sign in faster next time',
+  setUp: 'Set up',
+  setUpLabel: 'Set up a passkey',
+  signIn: 'Use a passkey',
+  codeFallback: "No passkey was used. Enter your e-mail address and we'll send you a code.",
+  emptyTitle: 'No passkeys yet',
+  add: 'Add a passkey',
+  added: 'Passkey added',
+  creationFailed: "This phone couldn't add a passkey, or already has one. You can still sign in with a code.",
+  unsupported: "This phone doesn't support passkeys.",
+  codeStillWorks: 'You can always sign in with a code sent to your e-mail.',
+  unnamed: 'Passkey',
+  addedOn: 'Added {{date}}',
+  lastUsed: 'Last used {{age}}',
+  neverUsed: 'Not used yet',
+  remove: 'Remove passkey',
+  removeLabel: 'Remove {{name}}. {{details}}',
+  removeTitle: 'Remove this passkey?',
+  removeMessage:
+    '“{{name}}” will no longer sign you in. To stop your phone suggesting it, delete it from your saved passwords too.',
+  removed: 'Passkey removed',
+};
