@@ -6,6 +6,7 @@ const APPLICATION_ID = 'app.evenday';
 const CAMERA_PERMISSION_TEXT = 'Evenday uses the camera so that you can be seen in video visits.';
 const MICROPHONE_PERMISSION_TEXT =
   'Evenday uses the microphone when you log by voice and during video visits.';
+const SPEECH_PERMISSION_TEXT = 'Evenday turns what you say into log entries, on this phone.';
 const FACE_ID_PERMISSION_TEXT = 'Evenday uses Face ID to unlock the app.';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -60,6 +61,14 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     'expo-secure-store',
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
+    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION_TEXT, enableBackgroundPlayback: false }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_PERMISSION_TEXT,
+        speechRecognitionPermission: SPEECH_PERMISSION_TEXT,
+      },
+    ],
     [
       'expo-camera',
       {

@@ -9,6 +9,7 @@ import { browserExportedFiles, pickBrowserDocument } from './fakes/browserFiles'
 import { browserNetworkMonitor } from './fakes/browserNetworkMonitor';
 import { browserNotifications } from './fakes/browserNotifications';
 import { browserPasskeys } from './fakes/browserPasskeys';
+import { browserAudioRecorder, browserSpeechRecognizer } from './fakes/browserSpeech';
 import { browserSqlite } from './fakes/browserSqlite';
 import { createBrowserStorage } from './fakes/browserStorage';
 import { browserWebRtc } from './fakes/browserWebRtc';
@@ -21,6 +22,7 @@ export function createBrowserServices(): DeviceServices {
     appVersion: version,
     deviceName: 'Browser preview',
     appLock: browserAppLock,
+    audioRecorder: browserAudioRecorder,
     callAudio: browserCallAudio,
     camera,
     datePicker: { InlinePicker: BrowserDatePicker },
@@ -34,6 +36,7 @@ export function createBrowserServices(): DeviceServices {
     setNativeAppearance(appearance) {
       document.documentElement.style.colorScheme = appearance === 'system' ? 'light dark' : appearance;
     },
+    speechRecognizer: browserSpeechRecognizer,
     sqlite: browserSqlite,
     webRtc: browserWebRtc,
   };

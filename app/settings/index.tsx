@@ -9,6 +9,7 @@ import { DiabetesSection } from '@/components/settings/DiabetesSection';
 import { DisplaySection } from '@/components/settings/DisplaySection';
 import { ProfileSection } from '@/components/settings/ProfileSection';
 import { SecuritySection } from '@/components/settings/SecuritySection';
+import { VoiceAndAiSection } from '@/components/settings/VoiceAndAiSection';
 import { Screen } from '@/components/ui/Screen';
 import { useUser } from '@/lib/session/useSession';
 
@@ -21,6 +22,7 @@ export default function SettingsRoute(): ReactNode {
       {isPatient && <DiabetesSection />}
       <NotificationSection />
       <DisplaySection />
+      {isPatient && <VoiceAndAiSection />}
       {isPatient && <SharingSection />}
       <SecuritySection />
       <ExportSection title={t('account.dataSection')} />

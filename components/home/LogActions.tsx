@@ -10,6 +10,13 @@ export function LogActions(): ReactNode {
   return (
     <View style={layoutStyles.wrappingRow}>
       <Button isInRow label={t('common.add')} icon="add" onPress={() => router.push('/entries/new')} />
+      <Button
+        isInRow
+        variant="tonal"
+        label={t('voice.speak')}
+        icon="mic"
+        onPress={() => router.navigate('/voice')}
+      />
     </View>
   );
 }

@@ -28,6 +28,7 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
 
   'entries/new': { stages: PATIENT, kind: 'modal' },
   'entries/[id]': { stages: PATIENT, kind: 'modal' },
+  voice: { stages: PATIENT, kind: 'modal' },
   'report/days': { stages: PATIENT },
   imports: { stages: PATIENT },
 

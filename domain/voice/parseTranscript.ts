@@ -1,3 +1,4 @@
+import type { GlucoseUnit } from '../glucose';
 import { MAX_TRANSCRIPT_LENGTH } from './limits';
 import { markBareReadings } from './stages/bareReadings';
 import { selectFactualClauses, splitClauses, type Clause } from './stages/clauses';
@@ -15,7 +16,7 @@ import { mergeReferences } from './stages/references';
 import { resolveSpokenTime, type ResolvedTime } from './stages/resolveTime';
 import { tokenizeTranscript } from './stages/tokenize';
 import { containsTag, mergeAttributes, type Token } from './tokens';
-import type { ParseOptions, VoiceDraft } from './types';
+import type { ParseOptions, VoiceDraft, VoiceEntryType } from './types';
 
 const UNIT_BY_TYPE = { carbs: 'g', insulin: 'units', activity: 'min' } as const;
 
@@ -47,6 +48,15 @@ function formatTime({
   return { occurredAt: new Date(timeMs).toISOString(), isTimeApproximate: isApproximate };
 }
 
+/** The fields of a draft that depend only on its type. */
+export function createDraftDefaults(
+  type: VoiceEntryType,
+  profileUnit: GlucoseUnit,
+): Omit<VoiceDraft, 'value' | 'occurredAt' | 'isTimeApproximate' | 'span'> {
+  const unit = type === 'glucose' ? profileUnit : UNIT_BY_TYPE[type];
+  return { type, unit, insulinName: null, rxcui: null, activityKind: null, glucoseContext: null };
+}
+
 /** Returns the entries that `transcript` reports, in spoken order. */
 export function parseTranscript(transcript: string, options: ParseOptions): VoiceDraft[] {
   const clauses = markBareReadings(readClauses(transcript, options), options.profileUnit);
@@ -59,14 +69,9 @@ export function parseTranscript(transcript: string, options: ParseOptions): Voic
     if (resolvedTime.isLaterToday && !isAssertion) continue;
     previousTimeMs = resolvedTime.timeMs;
     drafts.push({
-      type,
+      ...createDraftDefaults(type, options.profileUnit),
       value,
-      unit: type === 'glucose' ? options.profileUnit : UNIT_BY_TYPE[type],
       ...formatTime(resolvedTime),
-      insulinName: null,
-      rxcui: null,
-      activityKind: null,
-      glucoseContext: null,
       ...attributes,
       span,
     });

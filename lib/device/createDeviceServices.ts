@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { modelName } from 'expo-device';
 import { resolveApiUrl } from './apiUrl';
 import { appLock } from './appLock';
+import { audioRecorder } from './audioRecorder';
 import { callAudio } from './callAudio';
 import { camera } from './camera';
 import { datePicker } from './datePicker';
@@ -14,6 +15,7 @@ import { networkMonitor } from './networkMonitor';
 import { notifications } from './notifications';
 import { passkeys } from './passkeys';
 import { secureStorage } from './secureStorage';
+import { speechRecognizer } from './speechRecognizer';
 import { sqlite } from './sqlite';
 import { webRtc } from './webRtc';
 
@@ -27,6 +29,7 @@ export function createDeviceServices(): DeviceServices {
     appVersion: Constants.expoConfig?.version,
     deviceName: modelName,
     appLock,
+    audioRecorder,
     callAudio,
     camera,
     datePicker,
@@ -38,6 +41,7 @@ export function createDeviceServices(): DeviceServices {
     pickDocument,
     secureStorage,
     setNativeAppearance,
+    speechRecognizer,
     sqlite,
     webRtc,
   };

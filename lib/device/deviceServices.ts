@@ -1,5 +1,6 @@
 import type { NotificationService } from '@/lib/notifications/notificationService';
 import type { AppLockService } from './appLock';
+import type { AudioRecorderService } from './audioRecorder';
 import type { CallAudioService } from './callAudio';
 import type { CameraService } from './camera';
 import type { DatePickerService } from './datePicker';
@@ -10,6 +11,7 @@ import type { AppearanceSetting } from './nativeAppearance';
 import type { NetworkMonitor } from './networkMonitor';
 import type { PasskeyService } from './passkeys';
 import type { SecureStorage } from './secureStorage';
+import type { SpeechRecognizerService } from './speechRecognizer';
 import type { SqliteService } from './sqlite';
 import type { WebRtcService } from './webRtc';
 
@@ -19,6 +21,7 @@ export interface DeviceServices {
   appVersion: string | undefined;
   deviceName: string | null;
   appLock: AppLockService;
+  audioRecorder: AudioRecorderService;
   callAudio: CallAudioService;
   camera: CameraService;
   datePicker: DatePickerService;
@@ -30,6 +33,7 @@ export interface DeviceServices {
   pickDocument: PickDocument;
   secureStorage: SecureStorage;
   setNativeAppearance: (appearance: AppearanceSetting) => void;
+  speechRecognizer: SpeechRecognizerService;
   sqlite: SqliteService;
   webRtc: WebRtcService;
 }

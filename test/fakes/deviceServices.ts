@@ -8,6 +8,7 @@ import { createMemorySqlite } from './memorySqlite';
 import { createMemoryStorage } from './memoryStorage';
 import { fakeNetworkMonitor } from './networkMonitor';
 import { createFakeNotifications } from './notifications';
+import { createFakeAudioRecorder, createFakeSpeechRecognizer } from './speech';
 import { createFakeCallAudio, createFakeCamera, createFakeWebRtc } from './webRtc';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -18,6 +19,7 @@ export function createFakeDevice(sqlJs: SqlJsStatic) {
     appVersion: '1.2.3',
     deviceName: 'Test phone',
     appLock: createFakeAppLock(),
+    audioRecorder: createFakeAudioRecorder(),
     callAudio: createFakeCallAudio(),
     camera: createFakeCamera(),
     datePicker:
@@ -30,6 +32,7 @@ export function createFakeDevice(sqlJs: SqlJsStatic) {
     pickDocument: createFakeDocumentPicker(),
     secureStorage: createMemoryStorage(),
     setNativeAppearance: jest.fn(),
+    speechRecognizer: createFakeSpeechRecognizer(),
     sqlite: createMemorySqlite(sqlJs),
     webRtc: createFakeWebRtc(),
   } satisfies DeviceServices;

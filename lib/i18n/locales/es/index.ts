@@ -24,3 +24,4 @@ export { report } from './report';
 export { settings } from './settings';
 export { slots } from './slots';
 export { sync } from './sync';
+export { voice } from './voice';
