@@ -1,9 +1,9 @@
 import { DEVELOPMENT_API_PORT } from '@/lib/device/apiUrl';
-import { camera } from '@/lib/device/camera';
 import type { DeviceServices } from '@/lib/device/deviceServices';
 import { version } from '@/package.json';
 import { browserAppLock } from './fakes/browserAppLock';
 import { browserCallAudio } from './fakes/browserCallAudio';
+import { browserCamera } from './fakes/browserCamera';
 import { BrowserDatePicker } from './fakes/BrowserDatePicker';
 import { browserExportedFiles, pickBrowserDocument } from './fakes/browserFiles';
 import { browserNetworkMonitor } from './fakes/browserNetworkMonitor';
@@ -24,7 +24,7 @@ export function createBrowserServices(): DeviceServices {
     appLock: browserAppLock,
     audioRecorder: browserAudioRecorder,
     callAudio: browserCallAudio,
-    camera,
+    camera: browserCamera,
     datePicker: { InlinePicker: BrowserDatePicker },
     exportedFiles: browserExportedFiles,
     keyValueStorage: createBrowserStorage(KEY_VALUE_STORAGE_PREFIX),
