@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SharingSection } from '@/components/careLinks/SharingSection';
+import { CommunitySection } from '@/components/community/CommunitySection';
 import { ExportSection } from '@/components/exports/ExportSection';
 import { NotificationSection } from '@/components/notifications/NotificationSection';
 import { AboutSection } from '@/components/settings/AboutSection';
@@ -24,6 +25,7 @@ export default function SettingsRoute(): ReactNode {
       <DisplaySection />
       {isPatient && <VoiceAndAiSection />}
       {isPatient && <SharingSection />}
+      <CommunitySection />
       <SecuritySection />
       <ExportSection title={t('account.dataSection')} />
       <AboutSection />

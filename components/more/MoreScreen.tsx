@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CommunityCard } from '@/components/community/CommunityCard';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { TabScreen } from '@/components/ui/TabScreen';
@@ -12,6 +13,7 @@ export function MoreScreen(): ReactNode {
   const isPatient = useUser().role === 'patient';
   return (
     <TabScreen title={t('common.more')}>
+      <CommunityCard />
       <ListCard>
         {isPatient && (
           <ListItem

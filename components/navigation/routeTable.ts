@@ -47,7 +47,14 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
   'reminders/new': { stages: PATIENT, kind: 'modal' },
   'reminders/[id]': { stages: PATIENT, kind: 'modal' },
 
+  'community/index': { stages: BOTH_ROLES },
+  'community/new': { stages: BOTH_ROLES, kind: 'modal' },
+  'community/alias': { stages: BOTH_ROLES, kind: 'modal' },
+  'community/posts/[id]': { stages: BOTH_ROLES },
+  'community/moderation': { stages: BOTH_ROLES },
+
   'settings/index': { stages: BOTH_ROLES },
+  'settings/blocked-users': { stages: BOTH_ROLES },
   'settings/profile': { stages: BOTH_ROLES, kind: 'modal' },
   'settings/glucose': { stages: PATIENT, kind: 'modal' },
   'settings/care-plan': { stages: PATIENT, kind: 'modal' },

@@ -4,6 +4,7 @@ import { NotificationEffects } from '@/components/notifications/NotificationEffe
 import { useTimeZoneOffer } from '@/components/profile/useTimeZoneOffer';
 import { useAppointmentUpdates } from '@/lib/appointments/useAppointmentUpdates';
 import { useCareLinkUpdates } from '@/lib/careLinks/useCareLinkUpdates';
+import { useCommunityUpdates } from '@/lib/community/useCommunityUpdates';
 import { dismissAllSheets } from '@/lib/feedback/sheetQueue';
 import { useMessageUpdates } from '@/lib/messages/useMessageUpdates';
 import { useProfileRefresh } from '@/lib/profile/useProfile';
@@ -19,6 +20,7 @@ function SignedInEffects(): ReactNode {
   useProfileRefresh();
   useCareLinkUpdates();
   useMessageUpdates();
+  useCommunityUpdates();
   useAppointmentUpdates();
   // A sheet or toast must not outlive the session whose data it shows.
   useEffect(() => dismissOverlays, []);

@@ -6,7 +6,7 @@ import { useTheme } from '@/lib/theme/useTheme';
 import { Card } from './Card';
 import { layoutStyles } from './layoutStyles';
 
-function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactNode {
+export function SkeletonBlock({ width, height }: { width: DimensionValue; height: number }): ReactNode {
   const { colors } = useTheme();
   return <View style={{ width, height, borderRadius: RADIUS.tile, backgroundColor: colors.surfaceMuted }} />;
 }

@@ -20,7 +20,7 @@ interface ConfirmationOptions extends SheetHeaderProps {
   details?: ReactNode;
 }
 
-interface SheetOption<Value> {
+export interface SheetOption<Value> {
   value: Value;
   label: string;
   description?: string;

@@ -1,0 +1,109 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { QueueLink } from '@/components/moderation/QueueLink';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Illustration } from '@/components/ui/Illustration';
+import { layoutStyles } from '@/components/ui/layoutStyles';
+import { Screen } from '@/components/ui/Screen';
+import { POST_TOPICS, type PostTopic } from '@/domain/community';
+import type { ModerationNotice, Post } from '@/lib/api/generated';
+import { COMMUNITY_QUERY_KEY } from '@/lib/community/communityCache';
+import { useFeed } from '@/lib/community/usePosts';
+import { useUser } from '@/lib/session/useSession';
+import { SPACING } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
+import { NoticeCard } from './NoticeCard';
+import { OfflineBanner } from './OfflineBanner';
+import { PostCard } from './PostCard';
+import { PostList } from './PostList';
+
+const FILTER_OPTIONS = ['all', ...POST_TOPICS] as const;
+
+export function FeedScreen({ notices }: { notices: ModerationNotice[] }): ReactNode {
+  const { t } = useTranslation();
+  const { isCompact } = useTheme();
+  const { isModerator } = useUser();
+  const queryClient = useQueryClient();
+  const [topic, setTopic] = useState<PostTopic>();
+  const query = useFeed(topic);
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const newestPost = query.data?.[0];
+  const newOwnPostId = newestPost?.isOwn ? newestPost.id : null;
+
+  useEffect(() => {
+    if (newOwnPostId) listRef.current?.scrollToTop();
+  }, [newOwnPostId]);
+
+  function openComposer(): void {
+    router.push({ pathname: '/community/new', params: { topic } });
+  }
+
+  const composeButton = isCompact ? (
+    <IconButton
+      icon="create-outline"
+      variant="primary"
+      label={t('community.compose')}
+      onPress={openComposer}
+    />
+  ) : (
+    <Button
+      icon="create-outline"
+      size="small"
+      label={t('community.publish')}
+      accessibilityLabel={t('community.compose')}
+      onPress={openComposer}
+    />
+  );
+
+  return (
+    <Screen layout="fixed" title={t('community.title')} headerAction={composeButton}>
+      <View style={[layoutStyles.pageMargins, styles.section]}>
+        <ChipGroup
+          isScrollable
+          label={t('community.filter')}
+          options={FILTER_OPTIONS}
+          getOptionLabel={(option) => t(`community.filters.${option}`)}
+          value={topic ?? 'all'}
+          onChange={(option) => setTopic(option === 'all' ? undefined : option)}
+        />
+        {query.data && <OfflineBanner />}
+      </View>
+      <PostList
+        // Each topic starts at its newest post.
+        key={topic}
+        ref={listRef}
+        query={query}
+        renderPost={(post) => <PostCard post={post} isPreview />}
+        onRefresh={() => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY })}
+        header={
+          <View style={(isModerator || notices.length > 0) && styles.section}>
+            {isModerator && <QueueLink />}
+            {notices.map((notice) => (
+              <NoticeCard key={notice.id} notice={notice} />
+            ))}
+          </View>
+        }
+        emptyState={
+          <EmptyState
+            illustration={<Illustration icon="chatbubbles-outline" />}
+            title={t('community.emptyTitle')}
+            message={t(`community.prompts.${topic ?? 'all'}`)}
+          >
+            <Button icon="create-outline" label={t('community.composeFirst')} onPress={openComposer} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.gap, paddingBottom: SPACING.gap },
+});

@@ -1,0 +1,105 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Composer } from '@/components/conversation/Composer';
+import { useFormExit } from '@/components/navigation/useFormExit';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Footnote } from '@/components/ui/Footnote';
+import { Illustration } from '@/components/ui/Illustration';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { MAX_POST_LENGTH } from '@/domain/community';
+import { hasErrorCode } from '@/lib/api/errors';
+import type { Post } from '@/lib/api/generated';
+import { usePostDraft } from '@/lib/community/usePostDraft';
+import { usePostThread } from '@/lib/community/usePosts';
+import { OfflineBanner } from './OfflineBanner';
+import { PostCard } from './PostCard';
+import { PostList } from './PostList';
+import { usePublishPost } from './usePublishPost';
+
+function UnavailablePostScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('community.post.title')}>
+      <EmptyState
+        illustration={<Illustration icon="eye-off-outline" tone="neutral" />}
+        title={t('community.thread.unavailableTitle')}
+        message={t('community.thread.unavailableMessage')}
+      >
+        <Button
+          label={t('community.thread.openFeed')}
+          variant="tonal"
+          onPress={() => router.dismissTo('/community')}
+        />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function RepliesHeader({ replyCount }: { replyCount: number }): ReactNode {
+  const { t } = useTranslation();
+  return replyCount === 0 ? (
+    <Footnote icon="chatbubble-outline" text={t('community.thread.noReplies')} />
+  ) : (
+    <SectionHeader title={t('community.replyCount', { count: replyCount })} />
+  );
+}
+
+export function ThreadScreen({ postId }: { postId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = usePostThread(postId);
+  const { draft, editDraft, removeSentText } = usePostDraft();
+  const publication = usePublishPost(postId);
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const post = query.data?.find(({ parentId }) => parentId === null);
+  const newReplyId = query.data?.find(({ id }) => id === publication.data?.id)?.id;
+  const isRemovedByViewer = query.data !== undefined && !post;
+  useFormExit({ hasChanges: draft.text.trim() !== '', isFinished: isRemovedByViewer });
+
+  useEffect(() => {
+    if (newReplyId) listRef.current?.scrollToEnd();
+  }, [newReplyId]);
+
+  function sendReply(text: string): void {
+    publication.mutate({ id: draft.id, text }, { onSuccess: () => removeSentText(text) });
+  }
+
+  if (hasErrorCode(query.error, 'not_found', 'invalid_request') && !isRemovedByViewer)
+    return <UnavailablePostScreen />;
+
+  const footer = post?.hidden ? (
+    <Banner icon="lock-closed-outline" message={t('community.thread.closed')} />
+  ) : (
+    <>
+      {publication.isError ? <ErrorBanner error={publication.error} /> : <OfflineBanner />}
+      <Composer
+        placeholder={t('community.thread.placeholder')}
+        value={draft.text}
+        onChangeText={(text) => editDraft({ text })}
+        onSend={sendReply}
+        maxLength={MAX_POST_LENGTH}
+        isSending={publication.isPending}
+      />
+    </>
+  );
+
+  return (
+    <Screen layout="fixed" title={t('community.post.title')} footer={post && footer}>
+      <PostList
+        ref={listRef}
+        query={query}
+        renderPost={(item) => (
+          <>
+            <PostCard post={item} />
+            {item.parentId === null && <RepliesHeader replyCount={item.replyCount} />}
+          </>
+        )}
+      />
+    </Screen>
+  );
+}

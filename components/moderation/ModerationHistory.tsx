@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Illustration } from '@/components/ui/Illustration';
+import { ListItem } from '@/components/ui/ListItem';
+import { PagedListCard } from '@/components/ui/PagedListCard';
+import type { ModerationAction } from '@/domain/community';
+import { useFormatter } from '@/lib/format/useFormatter';
+import { useNow } from '@/lib/format/useNow';
+import { useModerationHistory } from '@/lib/moderation/useModeration';
+import type { ColorName } from '@/lib/theme/tokens';
+import { MODERATION_ICONS } from './useModeratorActions';
+
+const ACTION_COLORS: Record<ModerationAction, ColorName> = {
+  hide: 'highText',
+  restore: 'primary',
+  remove: 'lowText',
+};
+
+export function ModerationHistory(): ReactNode {
+  const { t } = useTranslation();
+  const query = useModerationHistory();
+  const { formatDateTime } = useFormatter();
+  const nowMs = useNow();
+
+  return (
+    <PagedListCard
+      query={query}
+      renderItem={({ action, moderatorAlias, reportCount, createdAt }) => (
+        <ListItem
+          icon={MODERATION_ICONS[action]}
+          color={ACTION_COLORS[action]}
+          title={t(`moderation.records.${action}`, {
+            alias: moderatorAlias ?? t('moderation.formerModerator'),
+          })}
+          subtitle={`${formatDateTime(createdAt, nowMs)} · ${t('moderation.reportCount', { count: reportCount })}`}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          illustration={<Illustration icon="time-outline" />}
+          title={t('moderation.sections.history.emptyTitle')}
+          message={t('moderation.sections.history.emptyMessage')}
+        />
+      }
+    />
+  );
+}

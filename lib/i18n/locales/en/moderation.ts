@@ -1,0 +1,63 @@
+export const moderation = {
+  title: 'Review queue',
+  pendingCount_one: '{{count}} waiting',
+  pendingCount_other: '{{count}} waiting',
+  pendingOverflow: '{{count}}+ waiting',
+  reportTitle: 'Why are you reporting this?',
+  reportMessage: 'A moderator will take a look. Nobody sees who reported it.',
+  reportSent: 'Thanks. A moderator will take a look.',
+  reportedBadge: 'You reported this',
+  hiddenBadge: 'Hidden from members',
+  reportCount_one: '{{count}} report',
+  reportCount_other: '{{count}} reports',
+  reasons: {
+    harmful_advice: 'Harmful medical advice',
+    harassment: 'Bullying or harassment',
+    spam: 'Spam or selling',
+    self_harm: 'Someone may be at risk',
+    privacy: 'Private information',
+    other: 'Something else',
+  },
+  note: '“{{note}}”',
+  openThread: 'Open the conversation',
+  visiblePostActions: {
+    restore: 'Keep visible',
+    hide: 'Hide',
+    remove: 'Remove',
+  },
+  hiddenPostActions: {
+    restore: 'Restore',
+    hide: 'Keep hidden',
+    remove: 'Remove',
+  },
+  removeMessage: "Its author will be told, and it can't be restored.",
+  removeConfirm: 'Remove for good',
+  confirmations: {
+    restore: 'Members can see it. Its reports are cleared.',
+    hide: 'Moved to Hidden',
+    remove: 'Removed',
+  },
+  records: {
+    restore: 'Restored by {{alias}}',
+    hide: 'Hidden by {{alias}}',
+    remove: 'Removed by {{alias}}',
+  },
+  formerModerator: 'a former moderator',
+  sections: {
+    pending: {
+      title: 'Waiting',
+      emptyTitle: 'All caught up',
+      emptyMessage: 'Posts and replies appear here from their first report.',
+    },
+    hidden: {
+      title: 'Hidden',
+      emptyTitle: 'Nothing is hidden',
+      emptyMessage: 'What a moderator hides stays here, where it can be restored.',
+    },
+    history: {
+      title: 'History',
+      emptyTitle: 'No decisions yet',
+      emptyMessage: 'Every moderator decision is recorded here.',
+    },
+  },
+};

@@ -1,0 +1,63 @@
+export const moderation = {
+  title: 'Moderación',
+  pendingCount_one: '{{count}} pendiente',
+  pendingCount_other: '{{count}} pendientes',
+  pendingOverflow: '{{count}}+ pendientes',
+  reportTitle: '¿Por qué lo denuncias?',
+  reportMessage: 'Un moderador lo revisará. Nadie verá quién lo denunció.',
+  reportSent: 'Gracias. Un moderador lo revisará.',
+  reportedBadge: 'Lo denunciaste',
+  hiddenBadge: 'Oculta para la comunidad',
+  reportCount_one: '{{count}} denuncia',
+  reportCount_other: '{{count}} denuncias',
+  reasons: {
+    harmful_advice: 'Consejo médico peligroso',
+    harassment: 'Acoso o insultos',
+    spam: 'Spam o ventas',
+    self_harm: 'Alguien puede estar en peligro',
+    privacy: 'Información privada',
+    other: 'Otro motivo',
+  },
+  note: '«{{note}}»',
+  openThread: 'Abrir la conversación',
+  visiblePostActions: {
+    restore: 'Mantener',
+    hide: 'Ocultar',
+    remove: 'Retirar',
+  },
+  hiddenPostActions: {
+    restore: 'Restaurar',
+    hide: 'Dejar oculta',
+    remove: 'Retirar',
+  },
+  removeMessage: 'Avisaremos a quien la escribió y no se podrá restaurar.',
+  removeConfirm: 'Retirar para siempre',
+  confirmations: {
+    restore: 'La comunidad puede verla. Se descartaron las denuncias.',
+    hide: 'Se movió a Ocultas',
+    remove: 'Retirada',
+  },
+  records: {
+    restore: 'Restaurada por {{alias}}',
+    hide: 'Ocultada por {{alias}}',
+    remove: 'Retirada por {{alias}}',
+  },
+  formerModerator: 'un antiguo moderador',
+  sections: {
+    pending: {
+      title: 'Pendientes',
+      emptyTitle: 'Todo al día',
+      emptyMessage: 'Las publicaciones y respuestas aparecen aquí desde su primera denuncia.',
+    },
+    hidden: {
+      title: 'Ocultas',
+      emptyTitle: 'No hay nada oculto',
+      emptyMessage: 'Lo que oculta un moderador queda aquí y se puede restaurar.',
+    },
+    history: {
+      title: 'Historial',
+      emptyTitle: 'Aún no hay decisiones',
+      emptyMessage: 'Cada decisión de moderación queda registrada aquí.',
+    },
+  },
+};
