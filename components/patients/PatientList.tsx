@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PasskeyOfferCard } from '@/components/passkeys/PasskeyOfferCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Illustration } from '@/components/ui/Illustration';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -69,6 +70,8 @@ export function PatientList({ patients, searchText, header, onRefresh }: Patient
       contentContainerStyle={layoutStyles.listContent}
       ListHeaderComponent={header}
       ListEmptyComponent={<NoPatientsState isSearching={patients.length > 0} />}
+      ListFooterComponent={searchText === '' ? PasskeyOfferCard : null}
+      ListFooterComponentStyle={styles.footer}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
@@ -77,5 +80,6 @@ export function PatientList({ patients, searchText, header, onRefresh }: Patient
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingTop: SPACING.gap },
   row: { paddingBottom: SPACING.gap },
 });
