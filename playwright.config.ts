@@ -28,5 +28,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.test.ts' },
     { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.capture.ts', timeout: 300_000 },
+    { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.benchmark.ts', timeout: 1_200_000 },
   ],
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExportItem } from '@/components/exports/ExportItem';
+import { ExportSection } from '@/components/exports/ExportSection';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -47,11 +47,7 @@ export function ImportOverview({ onSelectFile }: { onSelectFile: () => void }): 
           />
         ))}
       </ListCard>
-      <SectionHeader title={t('imports.exportTitle')} />
-      <ListCard>
-        <ExportItem kind="logbook" />
-        <ExportItem kind="account" />
-      </ListCard>
+      <ExportSection title={t('imports.exportTitle')} />
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ import { LegendRow } from './LegendRow';
 export function DailyAverageCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
-  const { glucoseUnit, formatGlucose } = formatter;
+  const { glucoseUnit, formatGlucoseWithUnit } = formatter;
   const series = useMemo(() => buildGlucoseSeries(report), [report]);
   return (
     <Card
@@ -37,7 +37,7 @@ export function DailyAverageCard({ report }: { report: Report }): ReactNode {
                 color={classifyGlucose(Math.round(averageMgdl), report.targetRange)}
                 label={t(`entries.contexts.${glucoseContext}`)}
                 detail={formatReadingCount(readingCount, formatter, t)}
-                value={formatGlucose(averageMgdl)}
+                value={formatGlucoseWithUnit(averageMgdl)}
               />
             ))}
           </ExplainedFigure>

@@ -7,6 +7,7 @@ import { ChartTooltip } from '@/components/charts/ChartTooltip';
 import { calculateBarLayout, sumStacks, type DailyBar } from '@/lib/charts/barLayout';
 import { findNearestPoint } from '@/lib/charts/timelineLayout';
 import { formatEntryAmount, formatEntryValue } from '@/lib/entries/entryText';
+import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import type { DailySeries } from '@/lib/report/dailySeries';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -27,6 +28,7 @@ function BarPlot({ series, width, touchX }: BarPlotProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const formatter = usePatientFormatter();
+  const nowMs = useNow();
   const { bars, targetValues, unit, period } = series;
   const plotWidth = width - AXIS_WIDTH;
   const layout = useMemo(
@@ -66,7 +68,7 @@ function BarPlot({ series, width, touchX }: BarPlotProps): ReactNode {
             x={plotWidth}
             y={DATE_LABEL_Y}
             anchor="end"
-            text={formatter.formatDate(period.endDate, 'short')}
+            text={formatter.formatRelativeDate(period.endDate, nowMs)}
           />
           {selectedBar && (
             <Line
@@ -79,7 +81,7 @@ function BarPlot({ series, width, touchX }: BarPlotProps): ReactNode {
           )}
         </G>
       </Svg>
-      <DailyBars layout={layout} width={plotWidth} height={PLOT_HEIGHT} />
+      <DailyBars layout={layout} today={formatter.getDate(nowMs)} width={plotWidth} height={PLOT_HEIGHT} />
       {selectedBar && (
         <ChartTooltip x={selectedBar.x + AXIS_WIDTH} chartWidth={width} text={formatTooltip(selectedBar)} />
       )}

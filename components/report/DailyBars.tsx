@@ -1,12 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
+import type { LocalDate } from '@/domain/calendar';
 import type { BarLayout } from '@/lib/charts/barLayout';
 import type { PlotSize } from '@/lib/charts/patternLayout';
+import { applyOpacity } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { AXIS_WIDTH } from './GridLine';
 
 const MAX_CORNER_RADIUS = 5;
+const INCOMPLETE_DAY_OPACITY = 0.55;
 /** gifted-charts requires at least one stack per bar. */
 const EMPTY_STACKS = [{ value: 0 }];
 
@@ -15,13 +18,18 @@ export const DailyBars = memo(function DailyBars({
   layout,
   width,
   height,
-}: PlotSize & { layout: BarLayout }): ReactNode {
+  today,
+}: PlotSize & { layout: BarLayout; today: LocalDate }): ReactNode {
   const { colors } = useTheme();
   const { bars, barWidth, spacing, maxValue } = layout;
-  const stackData = bars.map(({ stacks }) => ({
-    stacks:
-      stacks.length > 0 ? stacks.map(({ value, color }) => ({ value, color: colors[color] })) : EMPTY_STACKS,
-  }));
+  const stackData = bars.map(({ date, stacks }) => {
+    const opacity = date === today ? INCOMPLETE_DAY_OPACITY : 1;
+    const coloredStacks = stacks.map(({ value, color }) => ({
+      value,
+      color: applyOpacity(colors[color], opacity),
+    }));
+    return { stacks: stacks.length > 0 ? coloredStacks : EMPTY_STACKS };
+  });
   return (
     <View aria-hidden testID="daily-bars" style={[styles.plot, { width, height }]}>
       <BarChart

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import { ChartTooltip } from '@/components/charts/ChartTooltip';
 import { GLUCOSE_BAND_STYLES } from '@/components/glucose/glucoseBandStyles';
@@ -44,6 +44,9 @@ export function DailyPatternChart({ dailyPattern, width, touchX }: DailyPatternC
     <>
       <Svg width={width} height={DAILY_PATTERN_HEIGHT}>
         <G transform={`translate(${AXIS_WIDTH} 0)`}>
+          {layout.targetBand && (
+            <Rect {...layout.targetBand} width={plotWidth} fill={colors.inRangeContainer} />
+          )}
           {TICK_HOURS.map((hour) => (
             <G key={hour} transform={`translate(${layout.getHourX(hour)} 0)`}>
               <Line y2={PLOT_HEIGHT} stroke={colors.divider} />
@@ -84,7 +87,6 @@ export function DailyPatternChart({ dailyPattern, width, touchX }: DailyPatternC
               key={band}
               d={path}
               stroke={colors[GLUCOSE_BAND_STYLES[band].markColor]}
-              strokeOpacity={PATTERN_OPACITIES.point}
               strokeWidth={layout.pointDiameter}
               strokeLinecap="round"
             />

@@ -21,6 +21,7 @@ export interface BarLayout {
 }
 
 const BAR_WIDTH_RATIO = 0.72;
+const TICK_COUNT = 2;
 /** Leaves room for half of the top label. */
 const TOP_INSET = 8;
 
@@ -39,7 +40,8 @@ export function calculateBarLayout(
   const highestValue = Math.max(1, ...targetValues, ...bars.map((bar) => sumStacks(bar.stacks)));
   const getY = scaleLinear([0, highestValue], [height, TOP_INSET]);
   const isTarget = targetValues.length > 0;
-  const tickValues = isTarget ? targetValues : getY.ticks(2.5).filter((value) => value > 0);
+  if (!isTarget) getY.nice(TICK_COUNT);
+  const tickValues = isTarget ? targetValues : getY.ticks(TICK_COUNT).filter((value) => value > 0);
   return {
     barWidth: step * BAR_WIDTH_RATIO,
     spacing: step * (1 - BAR_WIDTH_RATIO),

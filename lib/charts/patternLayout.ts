@@ -1,6 +1,12 @@
 import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
-import { classifyGlucose, GLUCOSE_BANDS, type GlucoseBand, type TargetRange } from '@/domain/glucose';
+import {
+  classifyGlucose,
+  GLUCOSE_BANDS,
+  VERY_HIGH_THRESHOLD_MGDL,
+  type GlucoseBand,
+  type TargetRange,
+} from '@/domain/glucose';
 import type { DailyPattern, PatternPercentiles, PatternPoint } from '@/domain/report/dailyPattern';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/report/localDays';
 
@@ -20,16 +26,18 @@ export interface PatternLayout {
   /** The medians and points that a touch can select. */
   marks: { x: number; y: number; source: PatternPercentiles | PatternPoint }[];
   glucoseTicks: { valueMgdl: number; y: number; isTarget: boolean }[];
+  /** The target range behind points. Null with percentile bands, which it would obscure. */
+  targetBand: { y: number; height: number } | null;
   getHourX: (hour: number) => number;
 }
 
 type PercentileName = Exclude<keyof PatternPercentiles, 'minuteOfDay'>;
 
-export const PATTERN_OPACITIES = { outerBand: 0.15, innerBand: 0.3, point: 0.8 };
+export const PATTERN_OPACITIES = { outerBand: 0.15, innerBand: 0.3 };
 
 const VERTICAL_MARGIN_MGDL = 15;
 const HORIZONTAL_INSET = 4;
-const GRID_VALUES_MGDL = [250, 350, 450, 550];
+const GRID_VALUES_MGDL = [VERY_HIGH_THRESHOLD_MGDL, 350, 450, 550];
 const MIN_TICK_DISTANCE = 18;
 const MAX_LARGE_POINT_COUNT = 150;
 
@@ -58,7 +66,7 @@ export function calculatePatternLayout(
   const intervals = segments.flat();
   const valuesMgdl = [
     targetRange.rangeLow,
-    targetRange.rangeHigh,
+    VERY_HIGH_THRESHOLD_MGDL,
     ...intervals.flatMap(({ p5Mgdl, p95Mgdl }) => [p5Mgdl, p95Mgdl]),
     ...points.map((point) => point.valueMgdl),
   ];
@@ -95,6 +103,7 @@ export function calculatePatternLayout(
       .filter(({ source }) => classifyGlucose(source.valueMgdl, targetRange) === band)
       .map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`)
       .join('');
+  const targetTop = getY(targetRange.rangeHigh);
 
   return {
     outerBandPath: buildBandPath('p5Mgdl', 'p95Mgdl'),
@@ -106,6 +115,7 @@ export function calculatePatternLayout(
     pointDiameter: points.length > MAX_LARGE_POINT_COUNT ? 4.5 : 7,
     marks: [...medianMarks, ...pointMarks],
     glucoseTicks: listGlucoseTicks(targetRange, getY),
+    targetBand: segments.length > 0 ? null : { y: targetTop, height: getY(targetRange.rangeLow) - targetTop },
     getHourX: (hour) => getX(hour * MINUTES_PER_HOUR),
   };
 }

@@ -72,7 +72,7 @@ export function describeImportAlert(
   return {
     level: firstLevel,
     title: t(`imports.alert.titles.${levels.length > 1 ? 'both' : firstLevel}`),
-    message: [...sentences, t('imports.alert.advice')].join(' '),
+    message: [...sentences, t('imports.alert.advice')].join('\n'),
   };
 }
 

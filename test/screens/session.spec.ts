@@ -127,6 +127,14 @@ describe('signing out with an unsynced entry', () => {
     expect(getStoredData()).toEqual({ hasQueue: true, hasCache: true, hasTokens: true });
   });
 
+  it('deletes exported files after "Discard"', async () => {
+    await pressButton('Sign out');
+
+    await pressButton('Discard 1 entry');
+
+    expect(device.exportedFiles.deleteAllFiles).toHaveBeenCalled();
+  });
+
   it('clears everything after "Discard"', async () => {
     await pressButton('Sign out');
 

@@ -11,10 +11,13 @@ import { PDF_COLORS, type PdfContext } from './page';
 
 const AXIS_WIDTH = 26;
 const LABEL_HEIGHT = 13;
-const PATTERN_SIZE: PlotSize = { width: 680, height: 138 };
+const PATTERN_SIZE: PlotSize = { width: 680, height: 168 };
 const TICK_HOURS = [0, 3, 6, 9, 12, 15, 18, 21];
 /** Keeps a band with any reading visible. */
 const MIN_BAND_PERCENT = 1;
+const LOW_BANDS: ColorName[] = ['veryLow', 'low'];
+/** A narrower bar has no room for its value. */
+const MIN_LABELLED_BAR_WIDTH = 16;
 
 function renderChart({ width, height }: PlotSize, content: Html): Html {
   const viewBox = [-AXIS_WIDTH, 0, width + AXIS_WIDTH, height + LABEL_HEIGHT].join(' ');
@@ -41,8 +44,11 @@ function renderTimeLabel(
 }
 
 export function renderSwatch(color: ColorName): Html {
+  const hatching =
+    LOW_BANDS.includes(color) && html`<path d="M2.5 0v8M5.5 0v8" stroke="${PDF_COLORS.surface}" />`;
   return html`<svg width="8" height="8">
     <rect width="8" height="8" rx="2" fill="${PDF_COLORS[color]}" />
+    ${hatching}
   </svg>`;
 }
 
@@ -54,11 +60,24 @@ export function renderBandBar(bandCounts: BandCounts): Html {
     const x = calculateSum(widths.slice(0, index));
     return html`<rect x="${x}%" y="2" width="${widths[index]}%" height="13" fill="${PDF_COLORS[band]}" />`;
   });
-  return html`<svg class="chart" height="17" stroke="${PDF_COLORS.surface}">${segments}</svg>`;
+  // Red and green print as the same grey, so the lows are also hatched.
+  const lowWidth = calculateSum(widths.slice(0, bands.filter((band) => LOW_BANDS.includes(band)).length));
+  return html`<svg class="chart" height="17" stroke="${PDF_COLORS.surface}">
+    ${segments}
+    <line x2="${lowWidth}%" y1="8.5" y2="8.5" stroke-width="13" stroke-dasharray="1 2" />
+  </svg>`;
 }
 
 export function renderPatternChart({ report, formatter }: PdfContext): Html {
   const layout = calculatePatternLayout(report.dailyPattern, report.targetRange, PATTERN_SIZE);
+  const targetBand =
+    layout.targetBand &&
+    html`<rect
+      y="${layout.targetBand.y}"
+      height="${layout.targetBand.height}"
+      width="${PATTERN_SIZE.width}"
+      fill="${PDF_COLORS.inRangeContainer}"
+    />`;
   const hourLines = TICK_HOURS.map((hour) => {
     const x = layout.getHourX(hour);
     return html`<path d="M${x} 0v${PATTERN_SIZE.height}" stroke="${PDF_COLORS.divider}" />
@@ -72,7 +91,7 @@ export function renderPatternChart({ report, formatter }: PdfContext): Html {
   );
   return renderChart(
     PATTERN_SIZE,
-    html`${hourLines}${gridLines}
+    html`${targetBand}${hourLines}${gridLines}
       <g fill="${PDF_COLORS.primary}">
         <path d="${layout.outerBandPath}" fill-opacity="${PATTERN_OPACITIES.outerBand}" />
         <path d="${layout.innerBandPath}" fill-opacity="${PATTERN_OPACITIES.innerBand}" />
@@ -93,6 +112,13 @@ export function renderBarChart(series: DailySeries, size: PlotSize, { formatter 
       />`;
     }),
   );
+  const valueLabels = bars
+    .filter(({ stacks }) => stacks.length > 0 && barWidth >= MIN_LABELLED_BAR_WIDTH)
+    .map(({ x, stacks }) => {
+      const total = sumStacks(stacks);
+      const label = formatEntryValue(total, series.unit, formatter);
+      return html`<text class="value" x="${x}" y="${getY(total) - 2}">${label}</text>`;
+    });
   const gridLines = ticks.map((tick) =>
     renderGridLine(tick, formatEntryValue(tick.value, series.unit, formatter), size.width),
   );
@@ -100,7 +126,7 @@ export function renderBarChart(series: DailySeries, size: PlotSize, { formatter 
     size,
     html`${gridLines}
       <path d="M0 ${size.height}h${size.width}" stroke="${PDF_COLORS.divider}" />
-      <g stroke-width="${barWidth}">${segments}</g>
+      <g stroke-width="${barWidth}">${segments}</g>${valueLabels}
       ${renderTimeLabel(0, size, 'start', formatter.formatDate(series.period.startDate, 'short'))}
       ${renderTimeLabel(size.width, size, 'end', formatter.formatDate(series.period.endDate, 'short'))}`,
   );

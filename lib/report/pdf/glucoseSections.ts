@@ -7,7 +7,7 @@ import { renderBandBar, renderBarChart, renderPatternChart, renderSwatch } from 
 import { html, type Html } from './html';
 import type { PdfContext } from './page';
 
-const AVERAGE_CHART_HEIGHT = 58;
+const AVERAGE_CHART_HEIGHT = 70;
 const AVERAGE_CHART_WIDTHS = { full: 680, half: 318 };
 
 function renderTableRow(label: Html | string, detail: string, value: string): Html {

@@ -82,7 +82,7 @@ export const PDF_STYLES = html`<style>
     min-width: 0;
   }
   .section {
-    margin-top: 9px;
+    margin-top: 13px;
     break-inside: avoid;
   }
   .end {
@@ -106,6 +106,15 @@ export const PDF_STYLES = html`<style>
     overflow: visible;
     font-size: 10px;
     fill: ${PDF_COLORS.textSecondary};
+  }
+  .value {
+    font-size: 9px;
+    text-anchor: middle;
+    fill: ${PDF_COLORS.text};
+    stroke: ${PDF_COLORS.surface};
+    stroke-width: 3px;
+    stroke-linejoin: round;
+    paint-order: stroke;
   }
   .logbook {
     break-before: page;

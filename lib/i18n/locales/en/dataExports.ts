@@ -2,10 +2,10 @@ export const dataExports = {
   preparing: 'Preparing your file…',
   logbook: {
     title: 'Export logbook',
-    description: 'Every entry, as a spreadsheet (CSV)',
+    description: 'Every entry, as a CSV file',
   },
   account: {
     title: 'Export all my data',
-    description: 'Everything in your account (JSON)',
+    description: 'Everything, as a JSON file',
   },
 };

@@ -4,8 +4,7 @@ export const imports = {
   fileTitle: 'Import a file',
   offline: "You're offline. Import and export need a connection.",
   introTitle: 'Bring your readings',
-  introMessage:
-    "Choose a CSV file of up to {{megabytes}} MB. You'll see what's in it before anything is added.",
+  introMessage: "Choose a CSV file of up to {{megabytes}} MB. You can check it before it's added.",
   chooseFile: 'Choose a file',
   chooseAnother: 'Choose another file',
   sourcesTitle: 'Where to find your file',

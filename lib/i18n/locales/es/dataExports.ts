@@ -2,10 +2,10 @@ export const dataExports = {
   preparing: 'Preparando tu archivo…',
   logbook: {
     title: 'Exportar el diario',
-    description: 'Todos los registros, como hoja de cálculo (CSV)',
+    description: 'Todos los registros, en un archivo CSV',
   },
   account: {
     title: 'Exportar todos mis datos',
-    description: 'Todo lo que hay en tu cuenta (JSON)',
+    description: 'Todo, en un archivo JSON',
   },
 };

@@ -4,7 +4,7 @@ export const imports = {
   fileTitle: 'Importar un archivo',
   offline: 'No tienes conexión. La necesitas para importar y exportar.',
   introTitle: 'Trae tus lecturas',
-  introMessage: 'Elige un archivo CSV de hasta {{megabytes}} MB. Verás lo que contiene antes de añadir nada.',
+  introMessage: 'Elige un archivo CSV de hasta {{megabytes}} MB. Podrás revisarlo antes de añadirlo.',
   chooseFile: 'Elegir un archivo',
   chooseAnother: 'Elegir otro archivo',
   sourcesTitle: 'Dónde está tu archivo',
