@@ -100,7 +100,11 @@ export function ReviewStep({
       primaryButton={
         <Button
           icon="checkmark"
-          label={t('voice.confirm', { count: answeredDrafts.length })}
+          label={
+            answeredDrafts.length > 0
+              ? t('voice.confirm', { count: answeredDrafts.length })
+              : t('voice.confirmEmpty')
+          }
           isDisabled={isBlocked || answeredDrafts.length === 0}
           isLoading={confirmEntries.isPending || confirmEntries.data === 'saved'}
           onPress={confirmDrafts}

@@ -102,8 +102,8 @@ async function submitUtterance(
 }
 
 async function recordSentence(engine: SpeechEngine, attempt: SpeechAttempt): Promise<void> {
-  const spokenAtMs = Date.now();
   const { utterance, endReason } = await captureUtterance(engine, attempt);
+  const spokenAtMs = Date.now();
   if (attempt.signal.aborted) {
     utterance.discard();
     return;

@@ -93,4 +93,11 @@ export const voice = {
     settingOn: 'Turned into text, never kept',
     settingOff: 'Your voice stays on this phone',
   },
+  highDose: {
+    title: 'Did you take {{amount}}?',
+    message:
+      "That's well above your recent doses, which were up to {{recentAmount}}. Numbers are easy to mishear, so please check it.",
+    confirm: 'Yes, save {{amount}}',
+    cancel: 'Go back and check',
+  },
 };

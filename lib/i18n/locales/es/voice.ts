@@ -94,4 +94,11 @@ export const voice = {
     settingOn: 'Se convierten en texto y no se conservan',
     settingOff: 'Tu voz no sale de este teléfono',
   },
+  highDose: {
+    title: '¿Te pusiste {{amount}}?',
+    message:
+      'Es mucho más que tus dosis recientes, que fueron de hasta {{recentAmount}}. Es fácil entender mal un número, así que revísalo.',
+    confirm: 'Sí, guardar {{amount}}',
+    cancel: 'Volver y revisar',
+  },
 };
