@@ -7,15 +7,23 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { TextField } from '@/components/ui/TextField';
 import { useDatePicker } from '@/components/ui/useDatePicker';
 import { EARLIEST_RECORD_TIME_MS, MAX_NOTE_LENGTH } from '@/domain/entries';
+import type { EntryFormValues } from '@/lib/entries/entryForm';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import type { EntryFieldProps } from './entryFieldProps';
+
+type TimeAndNote = Pick<EntryFormValues, 'occurredAt' | 'note'>;
+
+interface TimeAndNoteFieldsProps {
+  values: TimeAndNote;
+  errors: { occurredAt?: string };
+  onChange: (changes: Partial<TimeAndNote>) => void;
+}
 
 export function TimeAndNoteFields({
   values: { occurredAt, note },
   errors,
   onChange,
-}: EntryFieldProps): ReactNode {
+}: TimeAndNoteFieldsProps): ReactNode {
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
   const nowMs = useNow();

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { showErrorToast } from '@/lib/feedback/toasts';
+import { openPhoneApp } from '@/lib/crisisHelp/openPhoneApp';
 import { usePatientProfile } from '@/lib/session/useSession';
 import { useTheme } from '@/lib/theme/useTheme';
 import { GLUCOSE_BAND_STYLES } from './glucoseBandStyles';
@@ -58,9 +57,7 @@ export function GlucoseAlert({ level, title, message, onClose, children }: Gluco
           label={t('entries.alert.call', { name: emergencyContactName ?? emergencyContactPhone })}
           icon="call"
           variant="tonal"
-          onPress={() =>
-            void Linking.openURL(`tel:${emergencyContactPhone.replace(/[^\d+]/g, '')}`).catch(showErrorToast)
-          }
+          onPress={() => void openPhoneApp('tel', emergencyContactPhone)}
         />
       )}
       {children}

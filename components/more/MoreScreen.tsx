@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { useUser } from '@/lib/session/useSession';
+import { WellbeingCard } from './WellbeingCard';
 
 /** The last tab of both roles. */
 export function MoreScreen(): ReactNode {
@@ -13,6 +14,7 @@ export function MoreScreen(): ReactNode {
   const isPatient = useUser().role === 'patient';
   return (
     <TabScreen title={t('common.more')}>
+      {isPatient && <WellbeingCard />}
       <CommunityCard />
       <ListCard>
         {isPatient && (

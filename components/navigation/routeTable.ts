@@ -53,6 +53,13 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
   'community/posts/[id]': { stages: BOTH_ROLES },
   'community/moderation': { stages: BOTH_ROLES },
 
+  'wellbeing/index': { stages: PATIENT },
+  'wellbeing/chat': { stages: PATIENT },
+  'wellbeing/exercises/[id]': { stages: PATIENT, kind: 'modal' },
+  'moods/index': { stages: PATIENT },
+  'moods/new': { stages: PATIENT, kind: 'modal' },
+  'moods/[id]': { stages: PATIENT, kind: 'modal' },
+
   'settings/index': { stages: BOTH_ROLES },
   'settings/blocked-users': { stages: BOTH_ROLES },
   'settings/profile': { stages: BOTH_ROLES, kind: 'modal' },

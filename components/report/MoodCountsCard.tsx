@@ -26,12 +26,7 @@ export function MoodCountsCard({ moodCounts }: { moodCounts: MoodCount[] }): Rea
     >
       <ExplainedFigure title={t('report.mood.title')} explanation={t('report.mood.explanation')}>
         {moodCounts.map(({ score, count }) => (
-          <LegendRow
-            key={score}
-            color="primary"
-            label={t(`report.mood.scores.${score}`)}
-            value={String(count)}
-          />
+          <LegendRow key={score} color="primary" label={t(`moods.scores.${score}`)} value={String(count)} />
         ))}
       </ExplainedFigure>
     </Card>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AiChatAgreementItem } from '@/components/aiChat/AiChatAgreementItem';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { UploadAgreementItem } from '@/components/voice/UploadAgreementItem';
@@ -11,6 +12,7 @@ export function VoiceAndAiSection(): ReactNode {
       <SectionHeader title={t('voice.settingsSection')} />
       <ListCard>
         <UploadAgreementItem />
+        <AiChatAgreementItem />
       </ListCard>
     </>
   );

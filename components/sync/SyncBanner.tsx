@@ -6,20 +6,21 @@ import { useIsOnline } from '@/lib/api/useIsOnline';
 import { showErrorToast } from '@/lib/feedback/toasts';
 import { useRecordStore, useSyncState } from '@/lib/sync/useRecords';
 
-/** Explains why entries are not reaching the server. It renders nothing while sync works. */
+/** Explains why entries or mood check-ins are not reaching the server. It renders nothing while sync works. */
 export function SyncBanner(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const recordStore = useRecordStore();
   const hasSyncError = useSyncState((state) => state.syncError !== null);
   const rejectedChange = useSyncState(({ queue }) =>
-    Object.values(queue).find((change) => change.collection === 'entries' && change.rejectionCode),
+    Object.values(queue).find((change) => change.collection !== 'reminders' && change.rejectionCode),
   );
 
   if (rejectedChange) {
+    const { collection, record } = rejectedChange;
     const action = {
       label: t('sync.fix'),
-      onPress: () => router.push(`/entries/${rejectedChange.record.id}`),
+      onPress: () => router.push(collection === 'moodLogs' ? `/moods/${record.id}` : `/entries/${record.id}`),
     };
     return <Banner tone="danger" icon="alert-circle" message={t('sync.rejectedBanner')} action={action} />;
   }

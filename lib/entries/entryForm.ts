@@ -124,6 +124,11 @@ function buildEntryFields(values: EntryFormValues, value: number): EntryFields {
   };
 }
 
+export function findTimeError(occurredAt: string | null, nowMs: number, t: TFunction): string | null {
+  const isInFuture = occurredAt !== null && Date.parse(occurredAt) > nowMs + FORM_FUTURE_TOLERANCE_MS;
+  return isInFuture ? t('entries.errors.futureTime') : null;
+}
+
 /** `fields` is null when there is an error. */
 export function validateEntryForm(
   values: EntryFormValues,
@@ -135,8 +140,8 @@ export function validateEntryForm(
   const errors: EntryFormErrors = {};
   if (value === null) errors.value = describeInvalidValue(values.valueText, values.unit, formatter, t);
   if (values.type === 'medication' && !values.name.trim()) errors.name = t('entries.errors.nameRequired');
-  if (values.occurredAt && Date.parse(values.occurredAt) > nowMs + FORM_FUTURE_TOLERANCE_MS)
-    errors.occurredAt = t('entries.errors.futureTime');
+  const timeError = findTimeError(values.occurredAt, nowMs, t);
+  if (timeError !== null) errors.occurredAt = timeError;
 
   const isValid = value !== null && Object.keys(errors).length === 0;
   return { fields: isValid ? buildEntryFields(values, value) : null, errors };

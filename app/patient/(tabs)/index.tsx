@@ -4,8 +4,10 @@ import { GetStartedSection } from '@/components/home/GetStartedSection';
 import { Greeting } from '@/components/home/Greeting';
 import { LogActions } from '@/components/home/LogActions';
 import { NoReadingsState } from '@/components/home/NoReadingsState';
+import { SupportLinks } from '@/components/home/SupportLinks';
 import { TimelineCard } from '@/components/home/TimelineCard';
 import { TodayCard } from '@/components/home/TodayCard';
+import { MoodCheckInCard } from '@/components/moods/MoodCheckInCard';
 import { PasskeyOfferCard } from '@/components/passkeys/PasskeyOfferCard';
 import { HistoryPendingState } from '@/components/sync/HistoryPendingState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -43,6 +45,8 @@ export default function HomeRoute(): ReactNode {
           </>
         )}
       </QueryContent>
+      <MoodCheckInCard />
+      <SupportLinks />
     </TabScreen>
   );
 }

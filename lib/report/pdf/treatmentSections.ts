@@ -33,8 +33,7 @@ function renderMedications({ report, formatter, t }: PdfContext): Html | Html[] 
 function renderMoodCounts({ report: { moodCounts }, t }: PdfContext): Html {
   if (moodCounts.every(({ count }) => count === 0)) return html`<small>${t('report.mood.empty')}</small>`;
   const cells = moodCounts.map(
-    ({ score, count }) =>
-      html`<td><b>${count}</b><br /><small>${t(`report.mood.scores.${score}`)}</small></td>`,
+    ({ score, count }) => html`<td><b>${count}</b><br /><small>${t(`moods.scores.${score}`)}</small></td>`,
   );
   return html`<table>
     <tr>

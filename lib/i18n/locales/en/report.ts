@@ -156,13 +156,6 @@ export const report = {
     checkInCount_other: '{{count}} check-ins',
     explanation:
       'How many times each mood was logged in this period, without notes or tags, which stay private.',
-    scores: {
-      '1': 'Very low',
-      '2': 'Low',
-      '3': 'Okay',
-      '4': 'Good',
-      '5': 'Great',
-    },
   },
   pdf: {
     button: 'PDF',

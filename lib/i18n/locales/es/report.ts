@@ -158,13 +158,6 @@ export const report = {
     checkInCount_other: '{{count}} registros',
     explanation:
       'Cuántas veces se registró cada estado de ánimo en este periodo, sin notas ni etiquetas, que son privadas.',
-    scores: {
-      '1': 'Muy mal',
-      '2': 'Mal',
-      '3': 'Regular',
-      '4': 'Bien',
-      '5': 'Muy bien',
-    },
   },
   pdf: {
     button: 'PDF',
