@@ -7,6 +7,7 @@ import { ListItem } from '@/components/ui/ListItem';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextField } from '@/components/ui/TextField';
 import { EMAIL_PATTERN, MAX_EMAIL_LENGTH } from '@/domain/profile';
+import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import { useInviteClinician } from '@/lib/careLinks/useCareTeam';
 
 const STEPS = [
@@ -21,6 +22,9 @@ export default function InviteRoute(): ReactNode {
   const invitation = useInviteClinician();
   const email = emailText.trim().toLowerCase();
   const isValid = EMAIL_PATTERN.test(email);
+  const isAddressRejected = hasErrorCode(invitation.error, 'self_invitation', 'already_invited');
+  const rejectionMessage =
+    isAddressRejected && invitation.variables === email ? getErrorMessage(invitation.error, t) : undefined;
   useFormExit({ hasChanges: email !== '', isFinished: invitation.isSuccess });
 
   return (
@@ -28,7 +32,7 @@ export default function InviteRoute(): ReactNode {
       title={t('careLinks.invitation.title')}
       submitLabel={t('careLinks.invitation.send')}
       input={isValid ? email : null}
-      mutation={invitation}
+      mutation={{ ...invitation, error: isAddressRejected ? null : invitation.error }}
     >
       {(showsErrors) => (
         <>
@@ -37,7 +41,7 @@ export default function InviteRoute(): ReactNode {
             icon="mail-outline"
             placeholder={t('careLinks.invitation.emailPlaceholder')}
             hint={t('careLinks.invitation.emailHint')}
-            error={showsErrors && !isValid ? t('auth.invalidEmail') : undefined}
+            error={showsErrors && !isValid ? t('auth.invalidEmail') : rejectionMessage}
             value={emailText}
             onChangeText={setEmailText}
             maxLength={MAX_EMAIL_LENGTH}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ListItem } from '@/components/ui/ListItem';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 
@@ -27,11 +27,7 @@ export function ConsentDetails({ verifiedEmail }: { verifiedEmail: string }): Re
   const { t } = useTranslation();
   return (
     <>
-      <Banner
-        tone="primary"
-        icon="shield-checkmark"
-        message={t('careLinks.consent.identity', { email: verifiedEmail })}
-      />
+      <ListItem icon="shield-checkmark" title={verifiedEmail} subtitle={t('careLinks.consent.identity')} />
       <SectionHeader title={t('careLinks.consent.sharedTitle')} />
       {SHARED_CATEGORIES.map((category) => (
         <CategoryRow key={category} label={t(`careLinks.consent.categories.${category}`)} isShared />

@@ -17,7 +17,7 @@ export function ConversationStart({ participant }: Pick<Thread, 'participant'>):
         {participant.specialty ? formatClinicianRole(participant, t) : t('patients.patient')}
       </ThemedText>
       <ThemedText variant="caption" align="center">
-        {t('messages.conversationStart', { name: participant.displayName })}
+        {`${t('messages.conversationStart')}\n${t('messages.emergencyAdvice')}`}
       </ThemedText>
     </View>
   );

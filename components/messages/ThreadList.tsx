@@ -35,7 +35,12 @@ export function ThreadList({ userRole }: { userRole: UserRole }): ReactNode {
           />
         </EmptyState>
       }
-      footer={<Footnote icon="information-circle-outline" text={t('messages.emergencyNotice')} />}
+      footer={
+        <Footnote
+          icon="information-circle-outline"
+          text={`${t('messages.emergencyNotice')} ${t('messages.emergencyAdvice')}`}
+        />
+      }
     />
   );
 }

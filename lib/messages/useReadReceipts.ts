@@ -1,21 +1,23 @@
 import { focusManager, useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { use, useEffect, useSyncExternalStore } from 'react';
 import { isConnectionError } from '@/lib/api/errors';
 import type { ReadMessagesRequest } from '@/lib/api/generated';
 import { useSocket, useSocketStatus } from '@/lib/api/useSocket';
+import { ContentHiddenContext } from '@/lib/appLock/contentHiddenContext';
 import type { Conversation } from './useThreads';
 
 const MAX_RETRY_COUNT = 3;
 
 const subscribeToAppFocus = (listener: () => void): (() => void) => focusManager.subscribe(listener);
 
-/** Marks received messages as read while the conversation is the top screen and the app is in the foreground. */
+/** Marks received messages as read while the conversation is visible to the user. */
 export function useReadReceipts({ thread, messages }: Conversation): void {
   const socket = useSocket();
   const isConnected = useSocketStatus() === 'connected';
   const isScreenFocused = useIsFocused();
   const isAppFocused = useSyncExternalStore(subscribeToAppFocus, () => focusManager.isFocused());
+  const isHiddenByLock = use(ContentHiddenContext);
   const { mutate: markAsRead } = useMutation({
     // A failure shows as an unread badge that stays.
     meta: { showsErrorInline: true },
@@ -23,7 +25,8 @@ export function useReadReceipts({ thread, messages }: Conversation): void {
     retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isConnectionError(error),
   });
 
-  const canMarkAsRead = isConnected && isScreenFocused && isAppFocused && !thread.isReadOnly;
+  const isVisible = isScreenFocused && isAppFocused && !isHiddenByLock;
+  const canMarkAsRead = isConnected && isVisible && !thread.isReadOnly;
   const throughSequenceNumber = messages.find(
     ({ senderId, readAt }) => senderId === thread.participant.id && readAt === null,
   )?.sequenceNumber;

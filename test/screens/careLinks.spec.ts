@@ -26,7 +26,7 @@ describe('report consent', () => {
 
     await toggleConsent();
 
-    expect(screen.getByText(/Verified e-mail: rivera@example.test/)).toBeOnTheScreen();
+    expect(screen.getByText('rivera@example.test')).toBeOnTheScreen();
   });
 
   it('sends nothing when the sheet is declined', async () => {
@@ -125,14 +125,17 @@ describe('the invitation form', () => {
     expect(fakeApi.listRequests('POST /care-links')).toMatchObject(expectedRequests);
   });
 
-  it('says when the e-mail could not be sent', async () => {
-    fakeApi.setError('POST /care-links', 'email_unavailable');
+  it.each([
+    ['email_unavailable', /couldn't send the e-mail/],
+    ['already_invited', /already invited/],
+  ] as const)('explains the error %s', async (errorCode, expectedMessage) => {
+    fakeApi.setError('POST /care-links', errorCode);
     await renderApp('/care-team/invite');
     await enterText('Their e-mail address', 'nurse@example.test');
 
     await pressButton('Send invitation');
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/couldn't send the e-mail/);
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
   });
 });
 

@@ -1,5 +1,7 @@
+import { updateProfile } from '@/lib/api/generated';
 import { createClinician, signIn } from '@/test/e2e/support/accounts';
 import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
+import { createCareTeam } from '@/test/e2e/support/careTeam';
 import { test } from '@/test/e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
 
@@ -26,7 +28,7 @@ test('one patient', async ({ openApp }) => {
   await selectOption(page, 'Logbook');
   await captureScreen(page, 'patients/logbook');
   await selectOption(page, 'Care plan');
-  await captureScreen(page, 'patients/care-plan');
+  await captureScreen(page, 'patients/care-plan-empty');
   await page.context().setOffline(true);
   await selectOption(page, 'Report');
   await captureScreen(page, 'patients/report-offline');
@@ -42,4 +44,18 @@ test('loading, failed and empty list', async ({ openApp }) => {
   await captureScreen(page, 'patients/list-loading');
   await getText(page, "This didn't load").waitFor();
   await captureScreen(page, 'patients/list-error');
+});
+
+test('patient with a care plan and no entries', async ({ openApp }) => {
+  const { patient, clinician } = await createCareTeam({ reportConsent: true });
+  const patientProfile = { carePlan: 'Under 70: take three glucose tablets and check again in 15 minutes.' };
+  await updateProfile({ client: patient.client, body: { patientProfile } });
+  const page = await openApp(clinician);
+  await pressButton(page, /^Alex Moreno/);
+  await getText(page, 'Not enough data').waitFor();
+  await captureScreen(page, 'patients/report-empty');
+  await selectOption(page, 'Logbook');
+  await captureScreen(page, 'patients/logbook-empty');
+  await selectOption(page, 'Care plan');
+  await captureScreen(page, 'patients/care-plan');
 });

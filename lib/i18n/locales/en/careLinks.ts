@@ -32,7 +32,7 @@ export const careLinks = {
       },
       consent: {
         title: 'You decide what they see',
-        description: 'Your report stays private until you share it',
+        description: 'Your report is private by default',
       },
     },
     sent: 'Invitation sent',
@@ -52,8 +52,7 @@ export const careLinks = {
     neverOpened: 'Not opened yet',
     lastOpened: 'Last opened {{date}}',
     title: 'Share with {{name}}?',
-    identity:
-      'Verified e-mail: {{email}}\nTheir name and specialty are self-declared, so check that you know this address.',
+    identity: 'This address is verified, but their name and specialty are not. Check that you know it.',
     sharedTitle: 'They will see',
     privateTitle: 'Never shared',
     categories: {
@@ -68,7 +67,7 @@ export const careLinks = {
     confirm: 'Share my report',
     granted: '{{name}} can now see your report',
     revoked: '{{name}} can no longer see your report',
-    grantFailed: 'Sharing is still off. {{reason}}',
+    grantFailed: "We couldn't confirm that sharing is on. {{reason}}",
     revokeFailed: 'Sharing is still on. {{reason}}',
   },
   member: {

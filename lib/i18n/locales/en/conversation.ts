@@ -1,6 +1,6 @@
 export const conversation = {
   inputLabel: 'Your message',
-  placeholder: 'Write a message',
+  placeholder: 'Message',
   send: 'Send',
   sending: 'Sending',
   you: 'You',

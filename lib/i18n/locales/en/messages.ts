@@ -1,11 +1,10 @@
 export const messages = {
   title: 'Messages',
-  emergencyNotice:
-    "Messages are not monitored for emergencies. If it's urgent, call your local emergency number.",
+  emergencyNotice: 'Messages are not monitored for emergencies.',
   disconnected: "You're offline. Reconnecting…",
   disconnectedDraft: "You're offline. Your draft stays here while we reconnect.",
   readOnly: "You're no longer on the same care team, so this conversation is read-only.",
-  conversationStart: 'This is the start of your conversation with {{name}}.',
+  conversationStart: 'This is the start of your conversation.',
   openReport: 'Open report',
   ownPreview: 'You: {{text}}',
   sent: 'Sent',
@@ -23,4 +22,5 @@ export const messages = {
       action: 'Choose a patient',
     },
   },
+  emergencyAdvice: "If it's urgent, call emergency services.",
 };

@@ -54,7 +54,7 @@ export const careLinks = {
     lastOpened: 'Lo abrió {{date}}',
     title: '¿Compartir con {{name}}?',
     identity:
-      'Correo verificado: {{email}}\nSu nombre y su especialidad no están verificados: comprueba que conoces esta dirección.',
+      'Esta dirección está verificada, pero su nombre y su especialidad no. Comprueba que la conoces.',
     sharedTitle: 'Podrá ver',
     privateTitle: 'Nunca se comparte',
     categories: {
@@ -69,7 +69,7 @@ export const careLinks = {
     confirm: 'Compartir mi informe',
     granted: '{{name}} ya puede ver tu informe',
     revoked: '{{name}} ya no puede ver tu informe',
-    grantFailed: 'El acceso sigue desactivado. {{reason}}',
+    grantFailed: 'No pudimos confirmar el acceso. {{reason}}',
     revokeFailed: 'El acceso sigue activado. {{reason}}',
   },
   member: {

@@ -1,6 +1,6 @@
 export const conversation = {
   inputLabel: 'Tu mensaje',
-  placeholder: 'Escribe un mensaje',
+  placeholder: 'Mensaje',
   send: 'Enviar',
   sending: 'Enviando',
   you: 'Tú',

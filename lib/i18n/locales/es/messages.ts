@@ -1,11 +1,10 @@
 export const messages = {
   title: 'Mensajes',
-  emergencyNotice:
-    'Los mensajes no se atienden como emergencias. Si es urgente, llama al número de emergencias.',
+  emergencyNotice: 'Los mensajes no son para emergencias.',
   disconnected: 'Sin conexión. Reconectando…',
   disconnectedDraft: 'Sin conexión. Tu borrador se queda aquí mientras reconectamos.',
   readOnly: 'Ya no hay un equipo en común, así que esta conversación es de solo lectura.',
-  conversationStart: 'Aquí empieza tu conversación con {{name}}.',
+  conversationStart: 'Aquí empieza la conversación.',
   openReport: 'Abrir informe',
   ownPreview: 'Tú: {{text}}',
   sent: 'Enviado',
@@ -23,4 +22,5 @@ export const messages = {
       action: 'Elegir un paciente',
     },
   },
+  emergencyAdvice: 'Si es urgente, llama a los servicios de emergencia.',
 };
