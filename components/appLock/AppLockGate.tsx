@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Logo } from '@/components/brand/Logo';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { ContentHiddenContext } from '@/lib/appLock/contentHiddenContext';
 import { useAppLock } from '@/lib/appLock/useAppLock';
 import { useTheme } from '@/lib/theme/useTheme';
 import { LOCK_LOGO_SIZE, LockScreen } from './LockScreen';
@@ -17,7 +18,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
         collapsable={false}
         style={[layoutStyles.fill, isContentHidden && styles.inert]}
       >
-        {children}
+        <ContentHiddenContext value={isContentHidden}>{children}</ContentHiddenContext>
       </View>
       {isContentHidden && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>

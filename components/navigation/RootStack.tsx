@@ -18,6 +18,7 @@ const OPTIONS_BY_ROUTE_KIND = {
   // A native iOS modal would cover the app's sheets and toasts, so forms are cards that slide up.
   modal: { animation: 'slide_from_bottom', headerBackVisible: false, headerLeft: () => <CloseButton /> },
   headerless: { headerShown: false, animation: 'fade' },
+  redirect: { animation: 'none' },
 } satisfies Record<string, NativeStackNavigationOptions>;
 
 export function RootStack(): ReactNode {

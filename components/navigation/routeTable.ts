@@ -3,8 +3,11 @@ import type { SessionStage } from '@/lib/session/useSession';
 export interface RouteDefinition {
   /** The session stages in which the route exists. In any other, it redirects to the index route. */
   stages: SessionStage[];
-  /** `modal` slides up and has a close button. `headerless` draws its own header. */
-  kind?: 'modal' | 'headerless';
+  /**
+   * `modal` slides up and has a close button. `headerless` draws its own header. `redirect` has no transition,
+   * because its destination has one.
+   */
+  kind?: 'modal' | 'headerless' | 'redirect';
 }
 
 const PATIENT: SessionStage[] = ['patient'];
@@ -41,7 +44,7 @@ export const ROUTE_TABLE: Record<string, RouteDefinition> = {
   'care-team/[id]': { stages: PATIENT },
   'patients/[id]': { stages: CLINICIAN },
   'messages/[id]': { stages: BOTH_ROLES },
-  'messages/with/[userId]': { stages: BOTH_ROLES },
+  'messages/with/[userId]': { stages: BOTH_ROLES, kind: 'redirect' },
 
   'reminders/index': { stages: PATIENT },
   'reminders/new': { stages: PATIENT, kind: 'modal' },

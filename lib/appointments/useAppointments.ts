@@ -17,6 +17,7 @@ import {
   type BookingRequest,
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 
 export const APPOINTMENT_PERIODS = ['upcoming', 'past'] as const;
@@ -32,14 +33,11 @@ export function useAppointmentRefresh(): () => void {
 }
 
 export function useAppointments(period: AppointmentPeriod): UseInfiniteQueryResult<Appointment[]> {
-  return useInfiniteQuery({
-    queryKey: [APPOINTMENTS_QUERY_KEY, 'list', period],
-    queryFn: ({ pageParam }: { pageParam: string | undefined }) =>
-      getData(listAppointments({ query: { period, cursor: pageParam } })),
-    initialPageParam: undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return useInfiniteQuery(
+    createPagedQueryOptions([APPOINTMENTS_QUERY_KEY, 'list', period], (cursor) =>
+      listAppointments({ query: { period, cursor } }),
+    ),
+  );
 }
 
 export function useAppointment(id: string): UseQueryResult<Appointment> {

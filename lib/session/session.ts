@@ -39,9 +39,9 @@ async function openPatientRecords(
 
 function connectSocket(apiUrl: string, queryClient: QueryClient, getAccessToken: () => string): SocketClient {
   const socket = createSocketClient(apiUrl, getAccessToken);
-  // Refetching catches up on the events that were emitted while the socket was down.
-  socket.status.subscribe((status, previousStatus) => {
-    if (status !== 'connected' || previousStatus !== 'disconnected') return;
+  // Refetching catches up on the events that were emitted before the socket connected or while it was down.
+  socket.status.subscribe((status) => {
+    if (status !== 'connected') return;
     void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== RECORDS_QUERY_KEY });
   });
   return socket;

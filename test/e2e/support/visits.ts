@@ -1,26 +1,14 @@
 import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@/domain/calendar';
-import {
-  acceptCareInvitation,
-  bookAppointment,
-  createSlots,
-  inviteClinician,
-  setReportConsent,
-  type Appointment,
-  type Slot,
-} from '@/lib/api/generated';
+import { bookAppointment, createSlots, type Appointment, type Slot } from '@/lib/api/generated';
 import { createClinician, createPatient, type Account } from './accounts';
+import { createCareLink } from './careTeam';
 
 export const CAPTURE_PERMISSIONS = ['camera', 'microphone'];
 
 export async function createLinkedPatient(clinician: Account): Promise<Account> {
   const patient = await createPatient();
-  const { data: link } = await inviteClinician({
-    client: patient.client,
-    body: { inviteEmail: clinician.user.email },
-  });
-  await acceptCareInvitation({ client: clinician.client, path: { id: link.id } });
-  await setReportConsent({ client: patient.client, path: { id: link.id }, body: { reportConsent: true } });
+  await createCareLink(patient, clinician, true);
   return patient;
 }
 
