@@ -1,4 +1,6 @@
+import '@/test/support/hermesIntl';
 import './intlPolyfills';
+import { tzName } from '@date-fns/tz';
 import { getUtcOffsetMs, HOUR_MS } from '@/domain/calendar';
 import { i18n } from './i18n';
 
@@ -21,4 +23,8 @@ it.each([
   ['es', 2, 'unidades'],
 ])('selects the %s plural form for %d', (lng, count, expectedText) => {
   expect(i18n.t('entries.units.units', { lng, count })).toBe(expectedText);
+});
+
+it('abbreviates a time zone name', () => {
+  expect(tzName('America/New_York', new Date('2027-01-08T12:00:00Z'), 'short')).toBe('EST');
 });
