@@ -1,0 +1,64 @@
+import { expect, type Page } from '@playwright/test';
+import { createEmailAddress, createPatient } from './support/accounts';
+import { completePatientOnboarding, getText, pressButton, signInWithCode } from './support/actions';
+import { test } from './support/fixtures';
+import { addVirtualAuthenticator } from './support/virtualAuthenticator';
+
+const PASSKEY_SETTINGS = { path: '/settings/passkeys', preparePage: addVirtualAuthenticator };
+
+async function addPasskey(page: Page, buttonName = 'Add a passkey'): Promise<void> {
+  await pressButton(page, buttonName);
+  await getText(page, 'Passkey added').waitFor();
+}
+
+async function signOut(page: Page): Promise<void> {
+  await page.goto('/settings');
+  await pressButton(page, 'Sign out');
+}
+
+test('the passkey offered after the first sign-in signs in without a code', async ({ openApp }) => {
+  const page = await openApp(null, { preparePage: addVirtualAuthenticator });
+  await signInWithCode(page, createEmailAddress());
+  await completePatientOnboarding(page);
+  await addPasskey(page, 'Set up a passkey');
+  await signOut(page);
+
+  await pressButton(page, 'Use a passkey');
+
+  await expect(getText(page, /, Alex$/)).toBeVisible();
+});
+
+test('a replayed assertion is refused', async ({ openApp }) => {
+  const page = await openApp(await createPatient(), PASSKEY_SETTINGS);
+  await addPasskey(page);
+  await signOut(page);
+  const pendingRequest = page.waitForRequest('**/auth/passkey/sign-in');
+  await pressButton(page, 'Use a passkey');
+  const request = await pendingRequest;
+  await getText(page, 'No readings yet').waitFor();
+
+  const response = await page.request.fetch(request);
+
+  expect(await response.json()).toMatchObject({ error: { code: 'invalid_passkey' } });
+});
+
+test('a removed passkey no longer signs in', async ({ openApp }) => {
+  const page = await openApp(await createPatient(), PASSKEY_SETTINGS);
+  await addPasskey(page);
+  await pressButton(page, /^Remove Browser preview/);
+  await pressButton(page, 'Remove passkey');
+  await getText(page, 'No passkeys yet').waitFor();
+  await signOut(page);
+
+  await pressButton(page, 'Use a passkey');
+
+  await expect(page.getByRole('alert')).toHaveText("That passkey didn't work. Sign in with a code instead.");
+});
+
+test('a phone without a passkey falls back to the code', async ({ openApp }) => {
+  const page = await openApp(null, { preparePage: addVirtualAuthenticator });
+
+  await pressButton(page, 'Use a passkey');
+
+  await expect(page.getByLabel('E-mail address')).toBeFocused();
+});
