@@ -9,6 +9,14 @@ const MICROPHONE_PERMISSION_TEXT =
 const SPEECH_PERMISSION_TEXT = 'Evenday turns what you say into log entries, on this phone.';
 const FACE_ID_PERMISSION_TEXT = 'Evenday uses Face ID to unlock the app.';
 
+const SPANISH_PERMISSION_TEXTS = {
+  NSCameraUsageDescription: 'Evenday usa la cámara para que te vean en las videoconsultas.',
+  NSMicrophoneUsageDescription:
+    'Evenday usa el micrófono cuando registras con tu voz y en las videoconsultas.',
+  NSSpeechRecognitionUsageDescription: 'Evenday convierte lo que dices en registros, en este teléfono.',
+  NSFaceIDUsageDescription: 'Evenday usa Face ID para desbloquear la app.',
+};
+
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 
 const config: ExpoConfig = {
@@ -20,6 +28,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { es: { ios: SPANISH_PERMISSION_TEXTS } },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     // Passkeys belong to the server's host, which lists this app in apple-app-site-association.

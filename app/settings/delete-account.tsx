@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { DeletionSummary } from '@/components/account/DeletionSummary';
 import { ExportSection } from '@/components/exports/ExportSection';
 import { Banner } from '@/components/ui/Banner';
@@ -15,19 +16,25 @@ export default function DeleteAccountRoute(): ReactNode {
   const { t } = useTranslation();
   const { email, role } = useUser();
   const [confirmation, setConfirmation] = useState('');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const inputRef = useRef<TextInput>(null);
   const deleteAccount = useDeleteAccount();
   const isConfirmed = confirmation.trim() === DELETION_CONFIRMATION;
 
+  function submitDeletion(): void {
+    setIsSubmitted(true);
+    if (isConfirmed) deleteAccount.mutate();
+    else inputRef.current?.focus();
+  }
+
   const footer = (
     <>
-      {isConfirmed && <ErrorBanner error={deleteAccount.error} onRetry={deleteAccount.mutate} />}
+      <ErrorBanner error={deleteAccount.error} onRetry={submitDeletion} />
       <Button
         label={t('account.deletion.submit')}
-        icon="trash-outline"
         variant="danger"
-        isDisabled={!isConfirmed}
         isLoading={deleteAccount.isPending}
-        onPress={deleteAccount.mutate}
+        onPress={submitDeletion}
       />
     </>
   );
@@ -37,9 +44,15 @@ export default function DeleteAccountRoute(): ReactNode {
       {role && <DeletionSummary userRole={role} />}
       <ExportSection title={t('account.deletion.exportFirst')} />
       <TextField
+        ref={inputRef}
         label={t('account.deletion.confirmation', { word: DELETION_CONFIRMATION })}
         value={confirmation}
         onChangeText={setConfirmation}
+        error={
+          isSubmitted && !isConfirmed
+            ? t('account.deletion.confirmationMissing', { word: DELETION_CONFIRMATION })
+            : undefined
+        }
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

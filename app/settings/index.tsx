@@ -23,10 +23,10 @@ export default function SettingsRoute(): ReactNode {
       {isPatient && <DiabetesSection />}
       <NotificationSection />
       <DisplaySection />
-      {isPatient && <VoiceAndAiSection />}
-      {isPatient && <SharingSection />}
-      <CommunitySection />
       <SecuritySection />
+      {isPatient && <SharingSection />}
+      {isPatient && <VoiceAndAiSection />}
+      <CommunitySection />
       <ExportSection title={t('account.dataSection')} />
       <AboutSection />
       <AccountSection />

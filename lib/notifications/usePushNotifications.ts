@@ -11,7 +11,7 @@ import type { KeyValueStorage } from '@/lib/device/keyValueStorage';
 import { showErrorToast } from '@/lib/feedback/toasts';
 import { useDeviceServices } from '@/lib/runtime/appRuntime';
 import { useUser } from '@/lib/session/useSession';
-import { createStoredValue } from '@/lib/storage/storedValue';
+import { createStoredValue, getUserStorageKey } from '@/lib/storage/storedValue';
 import type { LocalNotification } from './notificationService';
 import { useNotificationRestrictions } from './useNotificationPermission';
 
@@ -31,8 +31,8 @@ function getPushTarget({ type, resourceId }: PushPayload): Pick<LocalNotificatio
   }
 }
 
-async function registerInstallation(storage: KeyValueStorage): Promise<string> {
-  const storedToken = createStoredValue<string>(storage, 'notifications.deviceToken');
+async function registerInstallation(storage: KeyValueStorage, userId: string): Promise<string> {
+  const storedToken = createStoredValue<string>(storage, getUserStorageKey(userId, 'deviceToken'));
   const token = (await storedToken.read()) ?? randomUUID();
   await storedToken.write(token);
   await getData(registerDeviceToken({ body: { token, platform: Platform.OS } }));
@@ -42,9 +42,10 @@ async function registerInstallation(storage: KeyValueStorage): Promise<string> {
 /** A query, so that it waits for a connection and recovers. The server deletes the token with the session. */
 export function useDeviceTokenRegistration(): void {
   const { keyValueStorage } = useDeviceServices();
+  const userId = useUser().id;
   useQuery({
     queryKey: ['deviceToken'],
-    queryFn: () => registerInstallation(keyValueStorage),
+    queryFn: () => registerInstallation(keyValueStorage, userId),
     staleTime: Infinity,
   });
 }

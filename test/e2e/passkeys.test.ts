@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
+import { createPasskeySignInOptions, signInWithPasskey, type PasskeyAssertion } from '@/lib/api/generated';
 import { createEmailAddress, createPatient } from './support/accounts';
 import { completePatientOnboarding, getText, pressButton, signInWithCode } from './support/actions';
+import { getServiceUrl } from './support/environment';
 import { test } from './support/fixtures';
 import { addVirtualAuthenticator } from './support/virtualAuthenticator';
 
@@ -40,6 +42,27 @@ test('a replayed assertion is refused', async ({ openApp }) => {
   const response = await page.request.fetch(request);
 
   expect(await response.json()).toMatchObject({ error: { code: 'invalid_passkey' } });
+});
+
+test('an assertion made on another origin is refused', async ({ openApp }) => {
+  const patient = await createPatient();
+  const page = await openApp(patient, PASSKEY_SETTINGS);
+  await addPasskey(page);
+  const { data: options } = await createPasskeySignInOptions({ client: patient.client });
+  // The test server's port on localhost has the preview's relying party ID, but not its origin.
+  await page.goto(`http://localhost:${new URL(getServiceUrl('E2E_API_URL')).port}/health`);
+  const credential = await page.evaluate(async (optionsJson) => {
+    const publicKey = PublicKeyCredential.parseRequestOptionsFromJSON(optionsJson);
+    return JSON.parse(JSON.stringify(await navigator.credentials.get({ publicKey }))) as PasskeyAssertion;
+  }, options);
+
+  const { error } = await signInWithPasskey({
+    client: patient.client,
+    body: { credential },
+    throwOnError: false,
+  });
+
+  expect(error).toMatchObject({ error: { code: 'invalid_passkey' } });
 });
 
 test('a removed passkey no longer signs in', async ({ openApp }) => {

@@ -55,9 +55,9 @@ describe('signed-in devices', () => {
 });
 
 describe('deleting the account', () => {
-  async function submitDeletion() {
+  async function submitDeletion(confirmation = 'DELETE') {
     await renderApp('/settings/delete-account');
-    await enterText('Type DELETE to confirm', 'DELETE');
+    await enterText('Type DELETE to confirm', confirmation);
     await pressButton('Delete my account');
   }
 
@@ -70,12 +70,12 @@ describe('deleting the account', () => {
     expect(screen.getAllByRole('button', { name: /^Export/ })).toHaveLength(exportCount);
   });
 
-  it.each(['', 'DELET', 'delete'])('is disabled while the field holds "%s"', async (text) => {
-    await renderApp('/settings/delete-account');
+  it.each(['', 'DELET', 'delete'])('refuses the confirmation "%s"', async (confirmation) => {
+    fakeApi.setResponse('DELETE /me', '');
 
-    await enterText('Type DELETE to confirm', text);
+    await submitDeletion(confirmation);
 
-    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+    expect(screen.getByRole('alert')).toHaveTextContent(/in capital letters/);
   });
 
   it('clears the phone', async () => {

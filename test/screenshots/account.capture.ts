@@ -1,4 +1,4 @@
-import { createEmailAddress, createPatient, signIn } from '@/test/e2e/support/accounts';
+import { createClinician, createEmailAddress, createPatient, signIn } from '@/test/e2e/support/accounts';
 import { completePatientOnboarding, getText, pressButton, signInWithCode } from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
 import { addVirtualAuthenticator } from '@/test/e2e/support/virtualAuthenticator';
@@ -11,7 +11,7 @@ for (const [role, email] of Object.entries({
   test(`settings and deletion of a ${role}`, async ({ openApp }) => {
     const page = await openApp(await signIn(email), { path: '/settings' });
     await getText(page, 'App lock').waitFor();
-    await captureScreen(page, `account/settings-${role}`, 2400);
+    await captureScreen(page, `account/settings-${role}`, 3200);
     await pressButton(page, /^Delete account/);
     await captureScreen(page, `account/delete-${role}`, 1200);
   });
@@ -28,7 +28,7 @@ test('deletion while offline', async ({ openApp }) => {
 test('privacy notice', async ({ openApp }) => {
   const page = await openApp(await createPatient(), { path: '/settings/privacy' });
   await getText(page, 'Your data is yours').waitFor();
-  await captureScreen(page, 'account/privacy', 2200);
+  await captureScreen(page, 'account/privacy', 3200);
 });
 
 test('app lock', async ({ openApp }) => {
@@ -58,6 +58,13 @@ test('passkeys', async ({ openApp }) => {
   await captureScreen(page, 'account/passkeys');
   await pressButton(page, /^Remove Browser preview/);
   await captureScreen(page, 'account/passkey-removal');
+});
+
+test('passkey offer to a clinician', async ({ openApp }) => {
+  const page = await openApp(null);
+  await signInWithCode(page, (await createClinician()).user.email);
+  await getText(page, 'Sign in faster next time').waitFor();
+  await captureScreen(page, 'account/passkey-offer-clinician');
 });
 
 test('devices', async ({ openApp }) => {

@@ -59,5 +59,6 @@ export const account = {
     exportFirst: 'Save a copy first',
     confirmation: 'Type {{word}} to confirm',
     submit: 'Delete my account',
+    confirmationMissing: 'Enter {{word}} in capital letters to continue',
   },
 };

@@ -1,9 +1,9 @@
 export const appLock = {
   title: 'App lock',
-  description: 'Locks after 1 minute away and hides Evenday when you switch apps',
+  description: 'Locks after 1 minute away',
   changePrompt: "Confirm it's you",
   unlockPrompt: 'Unlock Evenday',
-  enabled: 'App lock is on',
+  enabled: 'App lock is on. Evenday is also hidden when you switch apps.',
   disabled: 'App lock is off',
   passcodeRequired: "Set a passcode in your phone's settings first, then turn on app lock.",
   passcodeRemoved: 'App lock is off, because this phone no longer has a passcode.',

@@ -2,10 +2,10 @@ export const dataExports = {
   preparing: 'Preparing your file…',
   logbook: {
     title: 'Export logbook',
-    description: 'Every entry, as a CSV file',
+    description: 'As a spreadsheet (CSV)',
   },
   account: {
     title: 'Export all my data',
-    description: 'Everything, as a JSON file',
+    description: 'Your whole account (JSON)',
   },
 };

@@ -11,7 +11,7 @@ export const account = {
     unnamed: 'Dispositivo desconocido',
     activeNow: 'Activo ahora',
     lastActive: 'Activo {{age}}',
-    signedInOn: 'Sesión iniciada el {{date}}',
+    signedInOn: 'Desde el {{date}}',
     emptyTitle: 'Solo este teléfono',
     emptyMessage: 'Si inicias sesión en otro dispositivo, aparecerá aquí.',
     advice: '¿Perdiste un teléfono o no reconoces alguno? Cierra su sesión y revisa tus llaves de acceso.',
@@ -61,5 +61,6 @@ export const account = {
     exportFirst: 'Antes, guarda una copia',
     confirmation: 'Escribe {{word}} para confirmar',
     submit: 'Eliminar mi cuenta',
+    confirmationMissing: 'Escribe {{word}} en mayúsculas para continuar',
   },
 };
