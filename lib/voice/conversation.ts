@@ -1,9 +1,10 @@
 import { convertToMgdl } from '@/domain/glucose';
 import { roundToDecimals } from '@/domain/numbers';
-import { createDraftDefaults, parseFollowUpAnswer, parseTranscript } from '@/domain/voice/parseTranscript';
+import { createDraftDefaults, parseTranscript } from '@/domain/voice/parseTranscript';
 import type { ParseOptions, TextSpan, VoiceDraft, VoiceEntryType } from '@/domain/voice/types';
 import { createEmptyFormValues, type EntryFormValues } from '@/lib/entries/entryForm';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
+import { matchAnswers } from './matchAnswers';
 
 export interface Sentence {
   text: string;
@@ -82,32 +83,7 @@ function applyAnswer(
   };
 }
 
-/** "Ran 20 minutes" does not answer "How long did you walk?". */
-function hasDifferentSubject(question: VoiceDraft, candidate: VoiceDraft): boolean {
-  return (['activityKind', 'insulinName'] as const).some(
-    (key) => question[key] !== null && candidate[key] !== null && question[key] !== candidate[key],
-  );
-}
-
-/** Finds the first open question that `text` answers. `duplicate` is the draft that `text` yields for the same number. */
-function findAnswer(
-  text: string,
-  drafts: EditableDraft[],
-  parsedDrafts: VoiceDraft[],
-  options: ParseOptions,
-): { draftId: string; answer: VoiceDraft; duplicate?: VoiceDraft } | null {
-  for (const { id, parsed } of drafts.filter(isUnanswered)) {
-    const answer = parseFollowUpAnswer(text, parsed, options);
-    if (!answer) continue;
-    const duplicate =
-      parsedDrafts.find(({ type, value }) => type === answer.type && value === answer.value) ??
-      parsedDrafts.find(({ type, value }) => type === answer.type || value === answer.value);
-    if (!hasDifferentSubject(parsed, duplicate ?? answer)) return { draftId: id, answer, duplicate };
-  }
-  return null;
-}
-
-/** `text` can answer one follow-up question, add drafts, or do both. */
+/** `text` can answer follow-up questions, add drafts, or do both. */
 export function addSentence(
   { sentences, drafts }: Conversation,
   text: string,
@@ -115,26 +91,26 @@ export function addSentence(
   formatter: PatientFormatter,
 ): Conversation {
   const parsedDrafts = parseTranscript(text, options);
-  const match = findAnswer(text, drafts, parsedDrafts, options);
+  const questions = drafts.filter(isUnanswered).map(({ parsed }) => parsed);
+  const matches = matchAnswers(questions, text, parsedDrafts, options);
+  const updatedDrafts = drafts.map((draft) => {
+    const match = matches.find(({ question }) => question === draft.parsed);
+    return match ? applyAnswer(draft, match.answer, formatter) : draft;
+  });
   const newDrafts = parsedDrafts
-    .filter((parsed) => parsed !== match?.duplicate)
+    .filter((parsed) => matches.every(({ duplicate }) => duplicate !== parsed))
     .map((parsed, index) => ({
       id: `${sentences.length}-${index}`,
       parsed,
       values: createDraftValues(parsed, formatter),
     }));
   const valueSpans = parsedDrafts.filter(({ value }) => value !== null).map(({ span }) => span);
-  const spans = match && valueSpans.length === 0 ? [{ start: 0, end: text.length }] : valueSpans;
+  const spans = matches.length > 0 && valueSpans.length === 0 ? [{ start: 0, end: text.length }] : valueSpans;
 
   return {
     sentences: [...sentences, { text, spans }],
-    drafts: [
-      ...drafts.map((draft) =>
-        draft.id === match?.draftId ? applyAnswer(draft, match.answer, formatter) : draft,
-      ),
-      ...newDrafts,
-    ],
-    isLastSentenceUnrecognized: !match && newDrafts.length === 0,
+    drafts: [...updatedDrafts, ...newDrafts],
+    isLastSentenceUnrecognized: matches.length === 0 && newDrafts.length === 0,
   };
 }
 

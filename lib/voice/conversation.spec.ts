@@ -1,0 +1,52 @@
+import type { GlucoseUnit } from '@/domain/glucose';
+import { buildFormatter } from '@/test/factories/formatters';
+import { addSentence, EMPTY_CONVERSATION } from './conversation';
+
+const nowMs = Date.parse('2027-01-08T14:00:00Z');
+
+function listDraftValues(sentences: string[], profileUnit: GlucoseUnit = 'mgdl') {
+  const options = { profileUnit, language: 'en', nowMs, timeZone: 'UTC' } as const;
+  const formatter = buildFormatter({ unit: profileUnit });
+  return sentences
+    .reduce((conversation, text) => addSentence(conversation, text, options, formatter), EMPTY_CONVERSATION)
+    .drafts.map(({ values }) => values);
+}
+
+it.each([
+  ['went for a walk', '30', ['activity 30']],
+  ['went for a walk', 'I walked half an hour', ['activity 30']],
+  ['went for a walk', 'sugar 120', ['activity ?', 'glucose 120']],
+  ['went for a walk', '30 minutes and my sugar is 120', ['activity 30', 'glucose 120']],
+  ['went for a walk', '30 minutes and I ate 30 grams of carbs', ['activity 30', 'carbs 30']],
+  ['went for a walk', '90 minutes and my sugar is 90', ['activity 90', 'glucose 90']],
+  ['went for a walk', 'ran 20 minutes', ['activity ?', 'activity 20']],
+  ['took my Lantus', '6 units of Humalog', ['insulin ?', 'insulin 6']],
+  ['ate a sandwich and went for a walk', '20 minutes', ['carbs ?', 'activity 20']],
+  ['ate a sandwich and went for a walk', '40', ['carbs 40', 'activity ?']],
+  [
+    'ate a sandwich and went for a walk',
+    '40 grams of carbs and walked 20 minutes',
+    ['carbs 40', 'activity 20'],
+  ],
+  ['sugar 120', 'took 6 units', ['glucose 120', 'insulin 6']],
+])('reads "%s" followed by "%s" as %j', (first, second, expectedDrafts) => {
+  const drafts = listDraftValues([first, second]);
+
+  expect(drafts.map(({ type, valueText }) => `${type} ${valueText || '?'}`)).toEqual(expectedDrafts);
+});
+
+it('keeps the time of the question when the answer names none', () => {
+  expect(listDraftValues(['went for a walk at 9 am', '30'])).toMatchObject([
+    { occurredAt: '2027-01-08T09:00:00.000Z' },
+  ]);
+});
+
+it('converts a reading in the other unit only once', () => {
+  expect(listDraftValues(['sugar 100 mg/dL'], 'mmoll')).toMatchObject([
+    { valueText: '5.6', storedValue: 100 },
+  ]);
+});
+
+it('does not round a spoken value', () => {
+  expect(listDraftValues(['took 0.625 units'])).toMatchObject([{ valueText: '0.625' }]);
+});
