@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RestrictionBanners } from '@/components/notifications/RestrictionBanners';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -98,6 +99,7 @@ export function AppointmentDetails({ appointment }: AppointmentProps): ReactNode
           </ThemedText>
         </Card>
       )}
+      {appointment.status === 'booked' && <RestrictionBanners omit="battery" />}
       {!isClosedStatus(appointment.status) && <CancellationSection appointment={appointment} />}
     </>
   );

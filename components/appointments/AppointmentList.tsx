@@ -80,7 +80,6 @@ export function AppointmentList({ emptyMessage, emptyAction }: AppointmentListPr
 
 const styles = StyleSheet.create({
   filter: {
-    gap: SPACING.gap,
     paddingHorizontal: SPACING.page,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.gap,

@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { closeScreen } from '@/components/navigation/closeScreen';
+import { RestrictionBanners } from '@/components/notifications/RestrictionBanners';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Illustration } from '@/components/ui/Illustration';
@@ -61,6 +62,7 @@ export function BookingConfirmation({ appointment }: { appointment: Appointment 
           subtitle={t('appointments.reminderTimes')}
         />
       </ListCard>
+      <RestrictionBanners omit="battery" />
     </Screen>
   );
 }

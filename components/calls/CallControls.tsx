@@ -7,7 +7,7 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { PressableArea } from '@/components/ui/PressableArea';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { JoinSettings, MediaSettings } from '@/lib/calls/callSnapshot';
-import { RADIUS, type ColorName } from '@/lib/theme/tokens';
+import { RADIUS, SPACING, type ColorName } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 
 const CONTROL_COLORS = {
@@ -54,7 +54,7 @@ export function CallButton({
       <View style={[layoutStyles.centered, styles.disc, { backgroundColor: colors[background] }]}>
         <Icon name={icon} color={foreground} size={28} />
       </View>
-      <ThemedText variant="caption" align="center" maxScale={1.3}>
+      <ThemedText variant="caption" align="center" maxScale={1.15}>
         {label}
       </ThemedText>
     </PressableArea>
@@ -90,7 +90,7 @@ export function CallControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', justifyContent: 'center' },
-  button: { flexGrow: 1, maxWidth: 104, alignItems: 'center', gap: 6 },
+  controls: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -SPACING.sm },
+  button: { flex: 1, maxWidth: 104, alignItems: 'center', gap: 6 },
   disc: { width: 62, height: 62, borderRadius: RADIUS.pill },
 });

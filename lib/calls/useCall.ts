@@ -12,6 +12,9 @@ export interface Call {
   snapshot: CallSnapshot;
 }
 
+/** A notification can open another visit above a running call, whose peer must not hear the new one. */
+let latestController: CallController | undefined;
+
 /** Joins the call on mount, and releases the camera and microphone on unmount. */
 export function useCall(callId: string, settings: JoinSettings): Call {
   const socket = useSocket();
@@ -21,6 +24,8 @@ export function useCall(callId: string, settings: JoinSettings): Call {
   const isAudioPlaying = snapshot.mediaStatus === 'connected' && !snapshot.exit;
 
   useEffect(() => {
+    latestController?.dispose();
+    latestController = controller;
     void controller.startCall();
     const subscription = AppState.addEventListener('change', (status) =>
       controller.setInBackground(status === 'background'),

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SECOND_MS } from '@/domain/calendar';
 import type { Appointment } from '@/lib/api/generated';
 import { APPOINTMENT_ID, buildAppointment } from '@/test/factories/appointments';
-import { buildClinician } from '@/test/factories/users';
+import { buildClinician, buildPatient } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
 import { serveAppointments } from '@/test/fakes/appointmentServer';
 import { fakeSocketServer } from '@/test/fakes/socketIo';
@@ -123,6 +123,26 @@ describe('cancelling', () => {
     await renderApp(DETAILS_PATH, buildClinician());
 
     expect(screen.getByText('Cancel visit')).toBeOnTheScreen();
+  });
+});
+
+describe.each([buildPatient(), buildClinician()])('the reminders of a $role', (user) => {
+  const listReminderTimes = () =>
+    device.notifications.getTriggers().map(({ timestampMs }) => new Date(timestampMs).toISOString());
+
+  beforeEach(async () => {
+    serveAppointments(buildAppointment({ start: '2027-01-11T09:00:00Z' }));
+    await renderApp('/', user);
+  });
+
+  it('are scheduled 24 hours and 15 minutes before the start', () => {
+    expect(listReminderTimes()).toEqual(['2027-01-10T09:00:00.000Z', '2027-01-11T08:45:00.000Z']);
+  });
+
+  it('are removed on cancellation', async () => {
+    await cancelFromServer();
+
+    expect(listReminderTimes()).toEqual([]);
   });
 });
 

@@ -157,6 +157,16 @@ describe('during the call', () => {
     expect(device.webRtc.localMedia.release).not.toHaveBeenCalled();
   });
 
+  it('releases its media when the user joins another visit', async () => {
+    await connectCall();
+    serveAppointments(buildAppointment({ id: 'appointment-2', callId: 'appointment-2' }));
+    await triggerEvent(() => router.push('/appointments/appointment-2/call'));
+
+    await pressButton('Join now');
+
+    expect(device.webRtc.localMedia.release).toHaveBeenCalledTimes(1);
+  });
+
   it('asks before back navigation ends the visit', async () => {
     await connectCall();
 

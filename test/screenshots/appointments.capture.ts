@@ -15,6 +15,9 @@ test("a patient's visits", async ({ openApp }) => {
   await page.goto(VISITS_PATH);
   await getText(page, 'Join visit').waitFor();
   await captureScreen(page, 'appointments/upcoming');
+  await pressButton(page, 'Book');
+  await captureScreen(page, 'appointments/member-sheet');
+  await page.reload();
   await selectOption(page, 'Past');
   await captureScreen(page, 'appointments/past');
   await pressButton(page, /Missed/);
@@ -34,6 +37,8 @@ test("a clinician's schedule", async ({ openApp }) => {
   await getText(page, 'Join visit').waitFor();
   await captureScreen(page, 'appointments/schedule');
   await selectOption(page, 'Slots');
+  await captureScreen(page, 'appointments/slots-booked');
+  await page.getByRole('radio', { name: /open$/ }).first().click();
   await captureScreen(page, 'appointments/slots');
   await pressButton(page, 'Add');
   await selectOption(page, '4 weeks');

@@ -14,7 +14,7 @@ export const slots = {
   bookedCount_one: '{{count}} booked',
   bookedCount_other: '{{count}} booked',
   bookedBy: 'Booked by {{name}}',
-  dayIsFull: 'This day is fully booked. Choose another one.',
+  dayIsFull: 'This day is full. Choose another.',
   dayPeriods: {
     morning: 'Morning',
     afternoon: 'Afternoon',

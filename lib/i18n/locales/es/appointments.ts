@@ -32,7 +32,7 @@ export const appointments = {
   nobodyJoined: 'No entró nadie',
   onlyPeerJoined: 'Solo entró {{name}}',
   onlyUserJoined: 'Solo entraste tú',
-  join: 'Entrar a la consulta',
+  join: 'Entrar',
   joinShort: 'Entrar',
   joinHint: 'Puedes entrar 10 minutos antes del inicio.',
   message: 'Mensaje',
