@@ -7,7 +7,7 @@ import { fakeApi } from '@/test/fakes/api';
 import { serveAppointments } from '@/test/fakes/appointmentServer';
 import { fakeSocketServer } from '@/test/fakes/socketIo';
 import { advanceTime, pressButton, selectOption, setOnline, triggerEvent } from '@/test/support/interactions';
-import { renderApp } from '@/test/support/renderApp';
+import { device, renderApp } from '@/test/support/renderApp';
 
 const VISITS_PATH = '/patient/care?section=visits';
 const DETAILS_PATH = `/appointments/${APPOINTMENT_ID}`;
