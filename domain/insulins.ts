@@ -1,4 +1,4 @@
-import type { InsulinActionClass } from './entries';
+import type { EntrySource, InsulinActionClass } from './entries';
 import { INSULINS, type Insulin } from './insulinList';
 
 function listSearchTerms(insulin: Insulin): string[] {
@@ -16,6 +16,11 @@ export function searchInsulins(query: string): Insulin[] {
   const isPrefixMatch = (insulin: Insulin): boolean =>
     listSearchTerms(insulin).some((term) => term.startsWith(normalizedQuery));
   return [...matches.filter(isPrefixMatch), ...matches.filter((insulin) => !isPrefixMatch(insulin))];
+}
+
+/** Vendor files give a dose an action class but no name, so an edit must keep the class instead of deriving it. */
+export function hasImportedActionClass(entry: { source: EntrySource; insulinName: string | null }): boolean {
+  return entry.source === 'import' && entry.insulinName === null;
 }
 
 /** Looks an insulin up by rxcui, then by exact name. Free text gets the action class `unknown`. */

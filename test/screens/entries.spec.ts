@@ -198,6 +198,19 @@ describe('editing', () => {
     expect(listUploadedRecords('entries')).toMatchObject([{ id: entry.id, value: 100, note: 'After' }]);
   });
 
+  it('keeps the action class of an imported dose that has no name', async () => {
+    serveSync({
+      entries: [buildEntry({ type: 'insulin', value: 18, source: 'import', insulinActionClass: 'long' })],
+    });
+    await renderApp('/patient/logbook');
+    await pressButton(/18 units/);
+
+    await enterText('Units of insulin', '19');
+    await pressButton('Save');
+
+    expect(listUploadedRecords('entries')).toMatchObject([{ value: 19, insulinActionClass: 'long' }]);
+  });
+
   it('says so when the entry no longer exists', async () => {
     await renderApp('/entries/unknown-id');
 

@@ -12,7 +12,7 @@ import {
 } from '../factories/imports';
 import { buildEntry, postSync } from '../factories/records';
 import { createPatient } from '../factories/users';
-import { getError, sendRequest } from '../support/requests';
+import { createRequest, getError, sendRequest } from '../support/requests';
 import { clock } from '../support/testServer';
 
 const MEAL_FILE = buildMySugrFile([{ 3: '120', 7: '4', 11: '45' }]);
@@ -147,6 +147,20 @@ describe('duplicates', () => {
 });
 
 describe('GET /imports', () => {
+  it('decodes a file name that React Native percent-encoded', async () => {
+    const patient = await createPatient();
+
+    await createRequest(patient, 'post', '/imports').attach(
+      'file',
+      Buffer.from(MEAL_FILE),
+      'Zo%C3%AB%201.csv',
+    );
+
+    expect((await sendRequest(patient, 'get', '/imports')).body).toMatchObject({
+      items: [{ fileName: 'Zoë 1.csv' }],
+    });
+  });
+
   it("lists the patient's own imports, newest first", async () => {
     const patient = await createPatient();
     await createImport(await createPatient());

@@ -45,6 +45,7 @@ describe('a valid entry', () => {
     [{ rxcui: '261551' }, 'long'],
     [{ insulinName: 'Humalog' }, 'rapid'],
     [{ insulinName: 'My blue pen', insulinActionClass: 'rapid' }, 'unknown'],
+    [{ source: 'import', insulinActionClass: 'long' }, 'long'],
   ])('with the insulin %j gets the action class %s', async (insulinFields, insulinActionClass) => {
     const entries = await uploadAndDownload(
       buildEntry({ type: 'insulin', unit: 'units', value: 6, ...insulinFields }),

@@ -4,7 +4,7 @@ import {
   SERVER_FUTURE_TOLERANCE_MS,
   UNITS_BY_ENTRY_TYPE,
 } from '@domain/entries';
-import { identifyInsulin } from '@domain/insulins';
+import { hasImportedActionClass, identifyInsulin } from '@domain/insulins';
 import type { CollectionName } from '@domain/sync';
 import { bulkUpsertRows } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
@@ -47,11 +47,10 @@ export const entryCollection: Collection<FieldsOf<Entry>> = {
     if (value === null) return 'value_out_of_range';
     if (!isPlausibleTime(fields.occurredAt, now)) return 'time_out_of_range';
 
-    const insulinFields =
-      fields.type === 'insulin'
-        ? identifyInsulin(fields.insulinName, fields.rxcui)
-        : { insulinActionClass: null };
-    return { ...fields, ...insulinFields, value, createdAt: fields.createdAt ?? now };
+    const entry = { ...fields, value, createdAt: fields.createdAt ?? now };
+    if (entry.type !== 'insulin') return { ...entry, insulinActionClass: null };
+    if (entry.insulinActionClass && hasImportedActionClass(entry)) return entry;
+    return { ...entry, ...identifyInsulin(entry.insulinName, entry.rxcui) };
   },
   // An edited entry stays part of its import.
   upsertRows: (transaction, rows) =>

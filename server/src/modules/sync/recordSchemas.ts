@@ -44,6 +44,11 @@ export const entryFieldsSchema = z.object({
     .regex(/^\d{1,10}$/)
     .nullable()
     .default(null),
+  insulinActionClass: z
+    .enum(INSULIN_ACTION_CLASSES)
+    .nullable()
+    .default(null)
+    .describe('Used only for an imported dose without insulinName. Otherwise the server derives it.'),
   activityKind: nameSchema,
   medicationName: nameSchema,
   createdAt: timestampSchema.optional(),
