@@ -16,13 +16,16 @@ type ToastParams = ToastConfigParams<{ action?: ToastAction }>;
 const BOTTOM_OFFSET = 84;
 
 function ToastContent({ type, text1, isVisible, hide, props: { action } }: ToastParams): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
+  const isStacked = isCompact && action !== undefined;
   // The library keeps a hidden toast mounted, where screen readers would still find it.
   if (!isVisible) return null;
   return (
-    <View style={[layoutStyles.row, styles.toast, { backgroundColor: colors.text }]}>
-      <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="background" />
-      <View style={styles.message}>
+    <View style={[!isStacked && layoutStyles.row, styles.toast, { backgroundColor: colors.text }]}>
+      {!isStacked && (
+        <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="background" />
+      )}
+      <View style={[styles.message, !isStacked && layoutStyles.fill]}>
         <ThemedText variant="caption" weight="semibold" color="background" maxScale={1.5}>
           {text1}
         </ThemedText>
@@ -34,7 +37,7 @@ function ToastContent({ type, text1, isVisible, hide, props: { action } }: Toast
       </View>
       {action && (
         <PressableArea
-          style={[layoutStyles.centered, styles.action]}
+          style={[layoutStyles.centered, styles.action, isStacked && styles.stackedAction]}
           onPress={() => {
             hide();
             action.onPress();
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     borderRadius: RADIUS.input,
   },
-  message: { flex: 1, paddingVertical: SPACING.gap },
+  message: { paddingVertical: SPACING.gap },
   action: { minHeight: CONTROL_HEIGHT.minimum, minWidth: CONTROL_HEIGHT.minimum },
+  stackedAction: { alignSelf: 'flex-end', marginTop: -SPACING.gap },
 });
