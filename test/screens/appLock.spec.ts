@@ -3,9 +3,12 @@ import type { AppStateStatus } from 'react-native';
 import { HOUR_MS, SECOND_MS } from '@/domain/calendar';
 import { LOCK_TIMEOUT_MS } from '@/lib/appLock/useAppLock';
 import { createSettingsStore } from '@/lib/settings/settingsStore';
+import { APPOINTMENT_ID, buildAppointment, buildCallState } from '@/test/factories/appointments';
 import { buildPatient } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
+import { serveAppointments } from '@/test/fakes/appointmentServer';
 import { emitAppState } from '@/test/fakes/appState';
+import { fakeSocketServer } from '@/test/fakes/socketIo';
 import { advanceTime, enterText, pressButton, pressControl, triggerEvent } from '@/test/support/interactions';
 import { device, launchApp, renderApp } from '@/test/support/renderApp';
 
@@ -108,6 +111,19 @@ describe('with the lock on', () => {
     await pressButton('Unlock');
 
     expect(screen.getByLabelText('Glucose reading')).toHaveDisplayValue('14');
+  });
+
+  it('keeps a call connected', async () => {
+    serveAppointments(buildAppointment());
+    await renderApp(`/appointments/${APPOINTMENT_ID}/call`);
+    await pressButton('Join now');
+    await triggerEvent(() => fakeSocketServer.emit('call:state', buildCallState()));
+    const connection = device.webRtc.getLatestConnection();
+
+    await leaveAndReturn();
+    await pressButton('Unlock');
+
+    expect(connection.close).not.toHaveBeenCalled();
   });
 
   it("does not lock again after a slow unlock on Android's passcode screen", async () => {
