@@ -29,7 +29,7 @@ export function PostCard({ post, isPreview }: PostCardProps): ReactNode {
     <Card testID={`post-${post.id}`} style={styles.card}>
       <PostHeader post={post} action={<PostMenuButton post={post} />} />
       {isPreview ? (
-        <PressableArea hitSlop={SPACING.gap} onPress={() => openPost(post)}>
+        <PressableArea onPress={() => openPost(post)} style={styles.textLink}>
           <PostText text={text} numberOfLines={PREVIEW_LINE_COUNT} />
         </PressableArea>
       ) : (
@@ -59,6 +59,8 @@ export function PostCard({ post, isPreview }: PostCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: 14 },
+  // Extends a single line to the minimum touch height without moving the text.
+  textLink: { paddingVertical: SPACING.gap, marginVertical: -SPACING.gap },
   footer: { rowGap: 0, marginBottom: -SPACING.sm },
   reactions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 6 },
   repliesLink: {

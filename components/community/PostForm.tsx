@@ -69,8 +69,8 @@ export function PostForm({ alias, initialTopic }: { alias: string; initialTopic?
           <ListCard>
             <ListItem
               leading={<Avatar name={alias} />}
-              title={t('community.composer.postingAs', { alias })}
-              subtitle={t('community.membership.title')}
+              title={t('community.membership.title')}
+              subtitle={t('community.composer.postingAs', { alias })}
               onPress={() => router.push('/community/alias')}
             />
           </ListCard>

@@ -18,7 +18,6 @@ export function PostHeader({ post, action }: { post: Post; action: ReactNode }):
   const formatter = useFormatter();
   const nowMs = useNow();
   const { alias, selfDeclaredSpecialty } = post.author;
-  const caption = formatPostCaption(post, nowMs, formatter, t);
 
   return (
     <View style={styles.header}>
@@ -26,9 +25,7 @@ export function PostHeader({ post, action }: { post: Post; action: ReactNode }):
         {!isCompact && <Avatar name={alias} />}
         <View accessible style={layoutStyles.fill}>
           <ThemedText weight="semibold">{alias}</ThemedText>
-          <ThemedText variant="caption">
-            {post.isOwn ? `${t('conversation.you')} · ${caption}` : caption}
-          </ThemedText>
+          <ThemedText variant="caption">{formatPostCaption(post, nowMs, formatter, t)}</ThemedText>
         </View>
         {action}
       </View>

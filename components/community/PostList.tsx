@@ -37,7 +37,6 @@ export function PostList<Item extends Post>({
       {(posts) => (
         <FlashList
           ref={ref}
-          testID="post-list"
           data={posts}
           renderItem={({ item }) => <View style={styles.row}>{renderPost(item)}</View>}
           keyExtractor={(post) => post.id}

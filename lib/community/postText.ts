@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { DAY_MS } from '@/domain/calendar';
+import { DAY_MS, HOUR_MS } from '@/domain/calendar';
 import type { Post } from '@/lib/api/generated';
 import type { Formatter } from '@/lib/format/formatter';
 
@@ -14,14 +14,22 @@ export function getPostKind({ parentId }: Pick<Post, 'parentId'>): 'post' | 'rep
   return parentId === null ? 'post' : 'reply';
 }
 
-/** "25 min ago · Win". A post older than one day shows its date. */
+function formatPostAge(createdAt: string, nowMs: number, formatter: Formatter, t: TFunction): string {
+  const ageMs = nowMs - Date.parse(createdAt);
+  if (ageMs < HOUR_MS) return formatter.formatAge(createdAt, nowMs);
+  if (ageMs < DAY_MS) return t('common.hoursAgo', { hours: Math.floor(ageMs / HOUR_MS) });
+  return formatter.formatRelativeDate(formatter.getDate(createdAt), nowMs);
+}
+
+/** "You · 25 min ago · Win". */
 export function formatPostCaption(
-  { createdAt, topic }: Pick<Post, 'createdAt' | 'topic'>,
+  { isOwn, createdAt, topic }: Post,
   nowMs: number,
-  { formatAge, formatRelativeDate, getDate }: Formatter,
+  formatter: Formatter,
   t: TFunction,
 ): string {
-  const isRecent = nowMs - Date.parse(createdAt) < DAY_MS;
-  const time = isRecent ? formatAge(createdAt, nowMs) : formatRelativeDate(getDate(createdAt), nowMs);
-  return topic ? `${time} · ${t(`community.topics.${topic}`)}` : time;
+  const age = formatPostAge(createdAt, nowMs, formatter, t);
+  return [isOwn && t('conversation.you'), age, topic && t(`community.topics.${topic}`)]
+    .filter(Boolean)
+    .join(' · ');
 }

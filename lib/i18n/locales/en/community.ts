@@ -23,7 +23,7 @@ export const community = {
     question: 'What would you like to ask the community?',
   },
   emptyTitle: 'No posts here yet',
-  offline: "You're offline. Connect to post, reply or react.",
+  offline: "You're offline. Connect to take part.",
   selfDeclared: '{{specialty}} · self-declared',
   clinician: 'Clinician',
   reactions: {
@@ -116,7 +116,7 @@ export const community = {
     },
     safety: {
       title: 'Look out for each other',
-      description: 'Report what worries you. Nobody watches here for emergencies.',
+      description: 'Report what worries you. Posts are not monitored for emergencies.',
     },
   },
   blocks: {

@@ -23,7 +23,7 @@ export const community = {
     question: '¿Qué te gustaría preguntar a la comunidad?',
   },
   emptyTitle: 'Aún no hay publicaciones',
-  offline: 'Estás sin conexión. Conéctate para publicar, responder o reaccionar.',
+  offline: 'Estás sin conexión. Conéctate para participar.',
   selfDeclared: '{{specialty}} · sin verificar',
   clinician: 'Profesional de salud',
   reactions: {

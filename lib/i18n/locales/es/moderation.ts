@@ -7,7 +7,7 @@ export const moderation = {
   reportMessage: 'Un moderador lo revisará. Nadie verá quién lo denunció.',
   reportSent: 'Gracias. Un moderador lo revisará.',
   reportedBadge: 'Lo denunciaste',
-  hiddenBadge: 'Oculta para la comunidad',
+  hiddenBadge: 'Oculta al público',
   reportCount_one: '{{count}} denuncia',
   reportCount_other: '{{count}} denuncias',
   reasons: {
