@@ -20,3 +20,8 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/* A native header insets its action. */
+#root [data-testid='header-action'] {
+  margin-right: 16px;
+}

@@ -26,7 +26,9 @@ function getInitials(name: string): string {
 }
 
 function selectColor(name: string): ColorName {
-  const checksum = calculateSum(Array.from(name, (character) => character.charCodeAt(0)));
+  const checksum = calculateSum(
+    Array.from(name, (character, index) => character.charCodeAt(0) * (index + 1)),
+  );
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? 'primary';
 }
 

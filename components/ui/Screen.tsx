@@ -80,7 +80,12 @@ export function Screen({ title, headerAction, ...bodyProps }: ScreenProps): Reac
   const insets = useSafeAreaInsets();
   return (
     <>
-      <Stack.Screen options={{ title, headerRight: headerAction ? () => headerAction : undefined }} />
+      <Stack.Screen
+        options={{
+          title,
+          headerRight: headerAction ? () => <View testID="header-action">{headerAction}</View> : undefined,
+        }}
+      />
       <ScreenBody {...bodyProps} bottomInset={insets.bottom} />
     </>
   );
