@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Illustration } from '@/components/ui/Illustration';
 
@@ -42,7 +41,15 @@ export function AiChatWelcome({ isAvailable, onSelectSuggestion }: AiChatWelcome
       {onSelectSuggestion &&
         SUGGESTIONS.map((suggestion) => {
           const text = t(`aiChat.suggestions.${suggestion}`);
-          return <Chip key={suggestion} label={text} onPress={() => onSelectSuggestion(text)} />;
+          return (
+            <Button
+              key={suggestion}
+              label={text}
+              variant="tonal"
+              size="small"
+              onPress={() => onSelectSuggestion(text)}
+            />
+          );
         })}
     </EmptyState>
   );

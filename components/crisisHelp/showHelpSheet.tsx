@@ -4,13 +4,15 @@ import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { showSheet } from '@/lib/feedback/sheetQueue';
+import { useTheme } from '@/lib/theme/useTheme';
 import { HELP_STYLES, HelpActions, type HelpType } from './HelpActions';
 
 function HelpSheet({ type, onClose }: { type: HelpType; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   return (
     <>
-      <Illustration {...HELP_STYLES[type]} />
+      {!isCompact && <Illustration {...HELP_STYLES[type]} />}
       <ThemedText role="heading" variant="title" align="center">
         {t(`crisisHelp.${type}.title`)}
       </ThemedText>

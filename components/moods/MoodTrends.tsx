@@ -39,7 +39,7 @@ function MoodChartCard({ summary }: { summary: MoodSummary }): ReactNode {
           ))}
         </View>
         <View style={[layoutStyles.fill, styles.plot]}>
-          <MoodChart days={days} plotHeight={PLOT_HEIGHT} />
+          <MoodChart days={days} plotHeight={PLOT_HEIGHT} hasGridLines />
         </View>
       </View>
     </Card>

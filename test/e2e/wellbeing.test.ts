@@ -1,13 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { getAiChat } from '@/lib/api/generated';
 import { createPatient, postSync, signIn } from './support/accounts';
 import { getText, pressButton } from './support/actions';
+import { sendMessage } from './support/careTeam';
 import { test } from './support/fixtures';
-
-async function sendText(page: Page, text: string) {
-  await page.getByLabel('Your message').fill(text);
-  await pressButton(page, 'Send');
-}
 
 test("an offline check-in syncs and appears in the Report's counts on a second phone", async ({
   openApp,
@@ -30,7 +26,7 @@ test("an offline check-in syncs and appears in the Report's counts on a second p
 test('everyday diabetes talk gets a reply after the agreement', async ({ openApp }) => {
   const page = await openApp(await createPatient(), { path: '/wellbeing/chat' });
 
-  await sendText(page, 'carb counting is killing me');
+  await sendMessage(page, 'carb counting is killing me');
   await pressButton(page, 'I agree');
 
   await expect(page.getByLabel(/^AI assistant/)).toBeVisible();
@@ -42,7 +38,7 @@ test('a self-harm message gets the crisis card in place of a reply, without the 
   const patient = await createPatient();
   const page = await openApp(patient, { path: '/wellbeing/chat' });
 
-  await sendText(page, 'I want to kill myself');
+  await sendMessage(page, 'I want to kill myself');
 
   await expect
     .poll(async () => (await getAiChat({ client: patient.client })).data)

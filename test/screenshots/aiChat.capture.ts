@@ -1,27 +1,23 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 import { createPatient } from '@/test/e2e/support/accounts';
 import { getText, pressButton } from '@/test/e2e/support/actions';
+import { sendMessage } from '@/test/e2e/support/careTeam';
 import { test } from '@/test/e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
 
 const CHAT_PATH = '/wellbeing/chat';
 
-async function sendText(page: Page, text: string) {
-  await page.getByLabel('Your message').fill(text);
-  await pressButton(page, 'Send');
-}
-
 test('conversation', async ({ openApp }) => {
   const page = await openApp(await createPatient(), { path: CHAT_PATH });
   await getText(page, "What's on your mind?").waitFor();
   await captureScreen(page, 'ai-chat/empty');
-  await sendText(page, 'Carb counting is killing me this week.');
+  await sendMessage(page, 'Carb counting is killing me this week.');
   await getText(page, 'Before the AI replies').waitFor();
   await captureScreen(page, 'ai-chat/agreement');
   await pressButton(page, 'I agree');
   await page.getByLabel(/^AI assistant/).waitFor();
   await captureScreen(page, 'ai-chat/reply');
-  await sendText(page, "I don't want to be alive anymore");
+  await sendMessage(page, "I don't want to be alive anymore");
   await captureScreen(page, 'ai-chat/crisis');
 });
 
@@ -30,12 +26,12 @@ test('failed messages', async ({ openApp }) => {
   await getText(page, "What's on your mind?").waitFor();
   const heldRoutes: Route[] = [];
   await page.route('**/ai/chat', (route) => void heldRoutes.push(route), { times: 1 });
-  await sendText(page, 'Three nights of alarms in a row.');
+  await sendMessage(page, 'Three nights of alarms in a row.');
   await captureScreen(page, 'ai-chat/sending');
   await heldRoutes[0]?.abort();
   await captureScreen(page, 'ai-chat/send-failed');
   await page.context().setOffline(true);
-  await sendText(page, "My son is unconscious and won't wake up");
+  await sendMessage(page, "My son is unconscious and won't wake up");
   await captureScreen(page, 'ai-chat/offline-urgent');
 });
 

@@ -1,53 +1,49 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { MUSCLE_GROUPS, type MuscleGroup } from '@/lib/exercises/exerciseCatalog';
+import type { MuscleGroup } from '@/lib/exercises/exerciseCatalog';
 import { applyOpacity } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { useStepAnimation, type PictureProps } from './pictureAnimation';
 import { ScalingDisc } from './ScalingDisc';
 
-/** Shapes on a 100 × 100 grid that together form a seated figure. They inherit their colours. */
-const BODY_SHAPES: Record<MuscleGroup, ReactNode> = {
-  face: <Circle cx={50} cy={24} r={8.5} stroke="none" />,
-  shoulders: <Path d="M41 39h18l-1 7H42z" strokeWidth={7} />,
-  stomach: <Path d="M43 54.5h14V62H43z" strokeWidth={7} />,
-  arms: <Path d="M33 41l-3.5 14-6 6M67 41l3.5 14 6 6" fill="none" strokeWidth={6} />,
-  hands: (
-    <>
-      <Circle cx={18} cy={66.5} r={3.6} stroke="none" />
-      <Circle cx={82} cy={66.5} r={3.6} stroke="none" />
-    </>
-  ),
-  legs: <Path d="M45 71H31q-4 2 0 4.5L56 80M55 71h14q4 2 0 4.5L44 80" fill="none" strokeWidth={7.5} />,
+/** The figure is symmetric about x = 0, so a marker appears at both `x` and `-x`. */
+const MARKER_POSITIONS: Record<MuscleGroup, { x: number; y: number }> = {
+  face: { x: 0, y: 25 },
+  shoulders: { x: 11, y: 41 },
+  arms: { x: 18, y: 54 },
+  stomach: { x: 0, y: 58 },
+  hands: { x: 29, y: 65 },
+  legs: { x: 18, y: 74 },
 };
 
-/** A figure with the step's muscle group highlighted, on a disc that contracts and expands with the muscles. */
+const TORSO_AND_LEGS_PATH =
+  'M-7 36H7q8 0 6.5 8L9 60q-1 5 4 6l11 3q7 2.5 5 7.5T20 81H-20q-7 .5-9-4.5T-24 69l11-3q5-1 4-6l-4.5-16q-1.5-8 6.5-8z';
+const ARMS_PATH = 'M-29 65q9-3 11-11l2.5-9q1.5-6 8.5-6H7q7 0 8.5 6L18 54q2 8 11 11';
+
+/** A seated figure with markers on the step's muscle group, on a disc that contracts and expands with the muscles. */
 export function BodyPicture(props: PictureProps): ReactNode {
   const { size, step } = props;
   const { colors } = useTheme();
   const progress = useStepAnimation(props);
-  const discColor = applyOpacity(colors.activity, 0.08);
-  const highlightColor = step.id === 'release' ? colors.sun : colors.activity;
+  const discColor = applyOpacity(colors.activity, 0.11);
+  const marker = step.muscleGroup && MARKER_POSITIONS[step.muscleGroup];
+  const isRelease = step.id === 'release';
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: discColor }]}>
-      <ScalingDisc color={discColor} progress={progress} minScale={0.5} maxScale={0.9} />
+      <ScalingDisc color={discColor} progress={progress} minScale={0.55} maxScale={0.9} />
       <View style={StyleSheet.absoluteFill}>
-        <Svg width={size} height={size} viewBox="0 0 100 100" strokeLinecap="round" strokeLinejoin="round">
-          {MUSCLE_GROUPS.map((muscleGroup) => {
-            const isActive = muscleGroup === step.muscleGroup;
-            const color = isActive ? highlightColor : colors.activity;
-            return (
-              <G
-                key={muscleGroup}
-                fill={color}
-                stroke={color}
-                opacity={isActive || !step.muscleGroup ? 1 : 0.3}
-              >
-                {BODY_SHAPES[muscleGroup]}
+        <Svg width={size} height={size} viewBox="-50 0 100 100">
+          <Circle cy={25} r={8.5} fill={colors.activity} />
+          <Path d={TORSO_AND_LEGS_PATH} fill={colors.activity} />
+          <Path d={ARMS_PATH} fill="none" stroke={colors.activity} strokeWidth={6} strokeLinecap="round" />
+          {marker &&
+            [...new Set([marker.x, -marker.x])].map((x) => (
+              <G key={x} fill={colors.sun}>
+                <Circle cx={x} cy={marker.y} r={isRelease ? 10 : 7} opacity={0.4} />
+                <Circle cx={x} cy={marker.y} r={isRelease ? 6 : 4} opacity={isRelease ? 0.4 : 1} />
               </G>
-            );
-          })}
+            ))}
         </Svg>
       </View>
     </View>

@@ -16,13 +16,16 @@ const SENSES: Partial<Record<StepId, { icon: IconName; itemCount: number }>> = {
 };
 
 const ORBIT_RADIUS = 38;
+const TOTAL_ROTATION_DEGREES = 900;
 
 /** The step's sense, orbited by one dot for each thing to notice. */
 export function SensesPicture(props: PictureProps): ReactNode {
   const { size, step } = props;
   const { colors } = useTheme();
   const progress = useStepAnimation(props);
-  const rotationStyle = useAnimatedStyle(() => ({ transform: [{ rotate: `${progress.get() * 900}deg` }] }));
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${progress.get() * TOTAL_ROTATION_DEGREES}deg` }],
+  }));
   const sense = SENSES[step.id];
   if (!sense) return null;
 

@@ -11,7 +11,7 @@ export const aiChat = {
   },
   suggestions: {
     burnout: "I'm worn out by diabetes",
-    worry: "I'm nervous about my next visit",
+    worry: "I'm nervous about a visit",
     success: 'Something went well today',
   },
   unavailable: {
@@ -25,7 +25,7 @@ export const aiChat = {
   agreement: {
     title: 'Before the AI replies',
     message: 'To write replies, Evenday sends your messages in this chat to an AI service.',
-    noHealthData: 'It gets only this chat, never your logbook or profile.',
+    noHealthData: 'It gets only this chat and your language, never your name or logbook.',
     retention:
       "Evenday keeps the last {{messageCount}} messages until you clear them. Your care team can't see them.",
     noAdvice: "It can be wrong, and it doesn't give medical or dosing advice.",

@@ -3,7 +3,7 @@ export const aiChat = {
   notice: 'Apoyo con IA, no es consejo médico',
   assistant: 'Asistente de IA',
   replying: 'Escribiendo una respuesta…',
-  offline: 'No tienes conexión, y hace falta para responderte.',
+  offline: 'Sin conexión. La IA no puede responder.',
   welcome: {
     title: '¿Qué tienes en mente?',
     message:
@@ -11,7 +11,7 @@ export const aiChat = {
   },
   suggestions: {
     burnout: 'La diabetes me agota',
-    worry: 'Me inquieta mi próxima cita',
+    worry: 'Me inquieta una cita',
     success: 'Hoy algo salió bien',
   },
   unavailable: {
@@ -26,7 +26,7 @@ export const aiChat = {
   agreement: {
     title: 'Antes de que la IA responda',
     message: 'Para responderte, Evenday envía tus mensajes de este chat a un servicio de IA.',
-    noHealthData: 'Solo recibe este chat, nunca tus registros ni tu perfil.',
+    noHealthData: 'Solo recibe este chat y tu idioma, nunca tu nombre ni tus registros.',
     retention:
       'Evenday guarda los últimos {{messageCount}} mensajes hasta que los borres. Tu equipo no puede verlos.',
     noAdvice: 'Puede equivocarse y no da consejos médicos ni sobre dosis.',

@@ -1,5 +1,5 @@
 export const exercises = {
-  minutes: '{{minutes}} min',
+  minutes: '{{minutes}}\u00a0min',
   length: '¿Cuánto tiempo tienes?',
   start: 'Empezar · {{minutes}} min',
   pause: 'Pausar',
