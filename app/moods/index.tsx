@@ -13,6 +13,11 @@ export default function MoodHistoryRoute(): ReactNode {
   const { t } = useTranslation();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const moodLogsQuery = useRecentMoodLogs(limit);
+
+  function loadNextPage(): void {
+    if (moodLogsQuery.data?.length === limit) setLimit(limit + PAGE_SIZE);
+  }
+
   return (
     <Screen
       layout="fixed"
@@ -22,9 +27,7 @@ export default function MoodHistoryRoute(): ReactNode {
       }
     >
       <QueryContent query={moodLogsQuery} isFullScreen>
-        {(moodLogs) => (
-          <MoodHistoryList moodLogs={moodLogs} onEndReached={() => setLimit(moodLogs.length + PAGE_SIZE)} />
-        )}
+        {(moodLogs) => <MoodHistoryList moodLogs={moodLogs} onEndReached={loadNextPage} />}
       </QueryContent>
     </Screen>
   );

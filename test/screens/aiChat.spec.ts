@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { AiChat, AiChatMessage } from '@/lib/api/generated';
 import { getTimestamp } from '@/test/factories/records';
 import { fakeApi } from '@/test/fakes/api';
+import { setNetworkState } from '@/test/fakes/networkMonitor';
 import { enterText, pressButton, pressControl, setOnline } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
@@ -40,15 +41,15 @@ beforeEach(() => {
 });
 
 describe.each([
-  { state: 'empty', arrange: () => serveChat() },
-  { state: 'loading', arrange: () => fakeApi.setPending('GET /ai/chat') },
-  { state: 'failed', arrange: () => fakeApi.setError('GET /ai/chat', 'internal_error') },
-  { state: 'offline', arrange: () => setOnline(false) },
-  { state: 'unavailable', arrange: () => serveChat({ isAvailable: false }) },
-  { state: 'ongoing', arrange: () => serveChat({ messages: [buildMessage()] }) },
-])('$state chat', ({ arrange }) => {
+  { state: 'empty', arrangeState: () => serveChat() },
+  { state: 'loading', arrangeState: () => fakeApi.setPending('GET /ai/chat') },
+  { state: 'failed', arrangeState: () => fakeApi.setError('GET /ai/chat', 'internal_error') },
+  { state: 'offline', arrangeState: () => setNetworkState(false) },
+  { state: 'unavailable', arrangeState: () => serveChat({ isAvailable: false }) },
+  { state: 'ongoing', arrangeState: () => serveChat({ messages: [buildMessage()] }) },
+])('$state chat', ({ arrangeState }) => {
   beforeEach(async () => {
-    await arrange();
+    arrangeState();
     await renderApp(CHAT_PATH);
   });
 
