@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { ResponseType } from '@/domain/screening/categories';
 import { findCrisisLine } from '@/domain/screening/crisisLines';
-import { openPhoneApp } from '@/lib/crisisHelp/openPhoneApp';
 import { useFormatOptions } from '@/lib/format/useFormatter';
 import type { Tone } from '@/lib/theme/tokens';
+import { PhoneButton } from './PhoneButton';
 
 export type HelpType = Exclude<ResponseType, 'reply'>;
 
@@ -32,26 +31,29 @@ export function HelpActions({ type }: { type: HelpType }): ReactNode {
           <ThemedText variant="caption" weight="semibold" align="center">
             {name}
           </ThemedText>
-          <Button
+          <PhoneButton
             label={t('crisisHelp.call', { phoneNumber })}
             icon="call"
-            onPress={() => void openPhoneApp('tel', phoneNumber)}
+            scheme="tel"
+            phoneNumber={phoneNumber}
           />
           {textNumber !== null && (
-            <Button
+            <PhoneButton
               label={t('crisisHelp.text', { phoneNumber: textNumber })}
               icon="chatbubble"
               variant="tonal"
-              onPress={() => void openPhoneApp('sms', textNumber)}
+              scheme="sms"
+              phoneNumber={textNumber}
             />
           )}
         </>
       )}
-      <Button
+      <PhoneButton
         label={t('crisisHelp.callEmergency', { phoneNumber: emergencyNumber })}
         icon="medkit"
         variant="danger"
-        onPress={() => void openPhoneApp('tel', emergencyNumber)}
+        scheme="tel"
+        phoneNumber={emergencyNumber}
       />
     </>
   );

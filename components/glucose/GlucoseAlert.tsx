@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PhoneButton } from '@/components/crisisHelp/PhoneButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { openPhoneApp } from '@/lib/crisisHelp/openPhoneApp';
 import { usePatientProfile } from '@/lib/session/useSession';
 import { useTheme } from '@/lib/theme/useTheme';
 import { GLUCOSE_BAND_STYLES } from './glucoseBandStyles';
@@ -53,11 +53,12 @@ export function GlucoseAlert({ level, title, message, onClose, children }: Gluco
         />
       )}
       {emergencyContactPhone !== null && (
-        <Button
+        <PhoneButton
           label={t('entries.alert.call', { name: emergencyContactName ?? emergencyContactPhone })}
           icon="call"
           variant="tonal"
-          onPress={() => void openPhoneApp('tel', emergencyContactPhone)}
+          scheme="tel"
+          phoneNumber={emergencyContactPhone}
         />
       )}
       {children}

@@ -91,7 +91,7 @@ function MoodPlot({ days, plotHeight, hasGridLines, width }: PlotProps): ReactNo
           barWidth={barWidth}
           barBorderRadius={barWidth / 3}
           spacing={dayWidth - barWidth}
-          // The parent's offset replaces this, because gifted-charts can apply it twice.
+          // The parent's offset replaces this, because a browser applies it twice.
           initialSpacing={0}
           endSpacing={0}
           yAxisExtraHeight={0}
