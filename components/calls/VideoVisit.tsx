@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getJoinWindow, isClosedStatus } from '@/domain/appointments';
+import { isClosedStatus } from '@/domain/appointments';
 import { SECOND_MS } from '@/domain/calendar';
 import type { Appointment } from '@/lib/api/generated';
 import { getJoinStatus } from '@/lib/appointments/joinStatus';
@@ -37,7 +37,7 @@ function BeforeJoining({
         />
       );
     case 'early': {
-      const time = formatter.formatDateTime(getJoinWindow(new Date(start)).opensAt.getTime(), nowMs);
+      const time = formatter.formatDateTime(start, nowMs);
       return (
         <CallNotice
           icon="time-outline"

@@ -51,9 +51,10 @@ export function getCallPhase(
 ): CallPhase {
   if (mediaStatus === 'connected') return 'connected';
   if (!serverState) return 'connecting';
-  if (!isSocketConnected || mediaStatus === 'interrupted') return 'reconnecting';
+  if (!isSocketConnected) return 'reconnecting';
   if (!serverState.peer) return 'waiting';
-  return serverState.peer.presence === 'connected' ? 'connecting' : 'peerLeft';
+  if (serverState.peer.presence !== 'connected') return 'peerLeft';
+  return mediaStatus === 'interrupted' ? 'reconnecting' : 'connecting';
 }
 
 export function convertJoinError(error: unknown): CallExit {

@@ -14,6 +14,7 @@ import {
 import { buildClinician } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
 import { serveAppointments } from '@/test/fakes/appointmentServer';
+import { emitAppState } from '@/test/fakes/appState';
 import { fakeSocketServer } from '@/test/fakes/socketIo';
 import { advanceTime, pressButton, setOnline, triggerEvent } from '@/test/support/interactions';
 import { device, renderApp } from '@/test/support/renderApp';
@@ -62,6 +63,16 @@ describe('before joining', () => {
       expect(openSettings).toHaveBeenCalledTimes(1);
     },
   );
+
+  it('continues once the microphone is allowed in Settings', async () => {
+    device.camera.permissions.isMicrophoneGranted = false;
+    await openCall();
+    device.camera.permissions.isMicrophoneGranted = true;
+
+    await triggerEvent(() => emitAppState('active'));
+
+    expect(screen.getByRole('button', { name: 'Join now' })).toBeEnabled();
+  });
 
   it('joins without video when the camera does not start', async () => {
     await openCall();

@@ -10,7 +10,7 @@ const VISITS_PATH = '/patient/care?section=visits';
 
 test("a patient's visits", async ({ openApp }) => {
   const page = await openApp(await signIn('sam@evenday.test'));
-  await getText(page, /^Visit · /).waitFor();
+  await getText(page, 'Last 24 hours').waitFor();
   await captureScreen(page, 'appointments/home', 1200);
   await page.goto(VISITS_PATH);
   await getText(page, 'Join visit').waitFor();
