@@ -9,6 +9,7 @@ import { GLUCOSE_UNIT_LABELS } from '@/lib/format/patientFormatter';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { buildGlucoseSeries } from '@/lib/report/dailySeries';
 import { formatReadingCount } from '@/lib/report/reportText';
+import { useTheme } from '@/lib/theme/useTheme';
 import { DailyBarChart } from './DailyBarChart';
 import { ExplainedFigure } from './ExplainedFigure';
 import { LegendRow } from './LegendRow';
@@ -16,7 +17,8 @@ import { LegendRow } from './LegendRow';
 export function DailyAverageCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
-  const { glucoseUnit, formatGlucoseWithUnit } = formatter;
+  const { glucoseUnit, formatGlucose, formatGlucoseWithUnit } = formatter;
+  const formatAverage = useTheme().isCompact ? formatGlucose : formatGlucoseWithUnit;
   const series = useMemo(() => buildGlucoseSeries(report), [report]);
   return (
     <Card
@@ -37,7 +39,7 @@ export function DailyAverageCard({ report }: { report: Report }): ReactNode {
                 color={classifyGlucose(Math.round(averageMgdl), report.targetRange)}
                 label={t(`entries.contexts.${glucoseContext}`)}
                 detail={formatReadingCount(readingCount, formatter, t)}
-                value={formatGlucoseWithUnit(averageMgdl)}
+                value={formatAverage(averageMgdl)}
               />
             ))}
           </ExplainedFigure>

@@ -66,7 +66,7 @@ export function DailyTotalsCard({ report }: { report: Report }): ReactNode {
       <SegmentedControl
         label={t('report.totals.label')}
         options={TOTAL_TYPES}
-        getOptionLabel={(option) => t(`entries.types.${option}`)}
+        getOptionLabel={(option) => t(`report.totals.options.${option}`)}
         value={type}
         onChange={setType}
       />

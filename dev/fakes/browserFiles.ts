@@ -11,7 +11,6 @@ function storeFile(fileName: string, content: BlobPart): Promise<string> {
 
 /** Sharing is a download. A page cannot create a PDF, so the preview downloads the HTML that the phone prints. */
 export const browserExportedFiles: ExportedFiles = {
-  writeFile: storeFile,
   async downloadFile(fileName, { url, accessToken, signal }) {
     const response = await fetch(url, { headers: { Authorization: `Bearer ${accessToken}` }, signal });
     if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);

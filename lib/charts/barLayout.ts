@@ -21,7 +21,8 @@ export interface BarLayout {
 }
 
 const BAR_WIDTH_RATIO = 0.72;
-const TICK_COUNT = 2;
+/** The axis ends on a round value, chosen as if it had this many steps. */
+const AXIS_STEP_COUNT = 4;
 /** Leaves room for half of the top label. */
 const TOP_INSET = 8;
 
@@ -40,8 +41,9 @@ export function calculateBarLayout(
   const highestValue = Math.max(1, ...targetValues, ...bars.map((bar) => sumStacks(bar.stacks)));
   const getY = scaleLinear([0, highestValue], [height, TOP_INSET]);
   const isTarget = targetValues.length > 0;
-  if (!isTarget) getY.nice(TICK_COUNT);
-  const tickValues = isTarget ? targetValues : getY.ticks(TICK_COUNT).filter((value) => value > 0);
+  if (!isTarget) getY.nice(AXIS_STEP_COUNT);
+  const axisMaximum = Math.max(...getY.domain());
+  const tickValues = isTarget ? targetValues : [axisMaximum / 2, axisMaximum];
   return {
     barWidth: step * BAR_WIDTH_RATIO,
     spacing: step * (1 - BAR_WIDTH_RATIO),

@@ -19,7 +19,6 @@ export interface DownloadRequest {
 
 /** Creates files in one cache directory. Each creating function replaces `fileName` and resolves with its URI. */
 export interface ExportedFiles {
-  writeFile: (fileName: string, content: string) => Promise<string>;
   /** Streams the response to disk, so that a large export never enters JavaScript memory. */
   downloadFile: (fileName: string, request: DownloadRequest) => Promise<string>;
   printPdf: (fileName: string, html: string, page: PageLayout) => Promise<string>;
@@ -50,11 +49,6 @@ export async function moveToExportDirectory(sourceUri: string, fileName: string)
 }
 
 export const exportedFiles: ExportedFiles = {
-  writeFile(fileName, content) {
-    const file = prepareFile(fileName);
-    file.write(content);
-    return Promise.resolve(file.uri);
-  },
   async downloadFile(fileName, { url, accessToken, signal }) {
     const headers = { Authorization: `Bearer ${accessToken}` };
     const file = await File.downloadFileAsync(url, prepareFile(fileName), {

@@ -23,7 +23,8 @@ export async function listRecords<Name extends CollectionName>(
   const conditions = Object.entries({
     'collection = ?': collection,
     'id = ?': filter.id,
-    'type = ?': filter.type,
+    // Without this hint, a query with both time bounds uses the time index and visits every sensor reading.
+    'unlikely(type = ?)': filter.type,
     'occurred_at >= ?': filter.startMs,
     'occurred_at < ?': filter.endMs,
   }).flatMap(([clause, value]) => (value === undefined ? [] : [{ clause, value }]));

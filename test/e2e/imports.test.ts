@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { getPatientReport } from '@/lib/api/generated';
 import { AMBIGUOUS_LIBREVIEW_FILE, buildClarityFile, buildSensorEvents } from '@/test/factories/importFiles';
 import { createPatient, postSync, signIn, type Account } from './support/accounts';
-import { getText, openTab, pressButton } from './support/actions';
+import { getText, pressButton } from './support/actions';
 import { pickFile, readSharedFile } from './support/files';
 import { test } from './support/fixtures';
 

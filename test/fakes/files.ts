@@ -5,7 +5,6 @@ const resolveUri = (fileName: string) => Promise.resolve(`file:///exports/${file
 
 export function createFakeExportedFiles() {
   return {
-    writeFile: jest.fn((fileName: string, _content: string) => resolveUri(fileName)),
     downloadFile: jest.fn((fileName: string, _request: DownloadRequest) => resolveUri(fileName)),
     printPdf: jest.fn((fileName: string, _html: string, _page: PageLayout) => resolveUri(fileName)),
     shareFile: jest.fn((_uri: string, _fileType: FileType) => Promise.resolve()),

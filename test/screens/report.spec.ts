@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import type { Entry } from '@/lib/api/generated';
 import * as reportLoader from '@/lib/report/loadReport';
+import { buildMoodLog } from '@/test/factories/moodLogs';
 import { buildEntry } from '@/test/factories/records';
 import { buildPatient } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
@@ -104,6 +105,14 @@ describe('figures', () => {
     await renderReport([buildEntry({ type: 'medication', value: 500, medicationName: 'Metformin' })]);
 
     expect(screen.getByText('Metformin 500 mg')).toBeOnTheScreen();
+  });
+
+  it('counts mood check-ins by score', async () => {
+    serveSync({ moodLogs: [buildMoodLog({ score: 4 }), buildMoodLog({ score: 4 })] });
+
+    await renderApp('/patient/report');
+
+    expect(screen.getByRole('img', { name: 'Good: 2' })).toBeOnTheScreen();
   });
 
   it('shows long-acting insulin apart from mealtime insulin', async () => {

@@ -100,6 +100,12 @@ export const PDF_STYLES = html`<style>
   .figures b {
     font-size: 17px;
   }
+  .figures small,
+  .legend {
+    display: inline-block;
+    margin-right: 4px;
+    font-size: 10px;
+  }
   .chart {
     display: block;
     width: 100%;

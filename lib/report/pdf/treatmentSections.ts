@@ -15,7 +15,7 @@ function renderDailyTotals(type: TotalType, context: PdfContext): Html {
 
   const amount = formatEntryAmount({ value: average, unit }, formatter, t);
   const legend = (type === 'insulin' ? listInsulinAverages(report, formatter, t) : []).map(
-    ({ color, label, value }) => html`<p>${renderSwatch(color)} ${label} <b>${value}</b></p>`,
+    ({ color, label, value }) => html`<p class="legend">${renderSwatch(color)} ${label} <b>${value}</b></p>`,
   );
   return html`<p><b>${t('report.totals.dailyAverage', { amount })}</b></p>
     <small>${t('report.totals.loggedDays', { loggedDayCount, dayCount: report.period.dayCount })}</small>
@@ -33,7 +33,8 @@ function renderMedications({ report, formatter, t }: PdfContext): Html | Html[] 
 function renderMoodCounts({ report: { moodCounts }, t }: PdfContext): Html {
   if (moodCounts.every(({ count }) => count === 0)) return html`<small>${t('report.mood.empty')}</small>`;
   const cells = moodCounts.map(
-    ({ score, count }) => html`<td><b>${count}</b><br /><small>${t(`moods.scores.${score}`)}</small></td>`,
+    ({ score, count }) =>
+      html`<td width="20%"><b>${count}</b><br /><small>${t(`moods.scores.${score}`)}</small></td>`,
   );
   return html`<table>
     <tr>

@@ -101,6 +101,11 @@ export const report = {
     longActingInsulinUnits: 'Long-acting',
     mealtimeInsulinUnits: 'Mealtime',
     otherInsulinUnits: 'Other',
+    options: {
+      carbs: 'Carbs',
+      insulin: 'Insulin',
+      activity: 'Activity',
+    },
   },
   findings: {
     title: 'What stands out',

@@ -103,6 +103,11 @@ export const report = {
     longActingInsulinUnits: 'Prolongada',
     mealtimeInsulinUnits: 'De comidas',
     otherInsulinUnits: 'Otra',
+    options: {
+      carbs: 'Hidratos',
+      insulin: 'Insulina',
+      activity: 'Actividad',
+    },
   },
   findings: {
     title: 'Lo que destaca',
