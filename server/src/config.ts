@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { StartupError } from './startupError';
 
 const commaSeparatedListSchema = z
   .string()
@@ -55,15 +56,27 @@ const configSchema = z.object({
 
 export type Config = z.output<typeof configSchema>;
 
-/** A failure that the operator fixes in the environment. Entry points print its message without a stack. */
-export class StartupError extends Error {}
+type Environment = Record<string, string | undefined>;
 
-export function parseConfig(environment: Record<string, string | undefined>): Config {
+function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment,
+): z.output<Schema> {
   // An empty variable counts as unset; otherwise `HOST=` would listen on every interface.
   const nonEmptyVariables = Object.entries(environment).filter(([, value]) => value !== '');
-  const result = configSchema.safeParse(Object.fromEntries(nonEmptyVariables));
+  const result = schema.safeParse(Object.fromEntries(nonEmptyVariables));
   if (!result.success) throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-  if (result.data.TURN_URLS.length > 0 && !result.data.TURN_SECRET)
-    throw new StartupError('Invalid configuration: TURN_URLS requires TURN_SECRET');
   return result.data;
+}
+
+export function parseConfig(environment: Environment): Config {
+  const config = parseEnvironment(configSchema, environment);
+  if (config.TURN_URLS.length > 0 && !config.TURN_SECRET)
+    throw new StartupError('Invalid configuration: TURN_URLS requires TURN_SECRET');
+  return config;
+}
+
+/** For commands that need no other variable. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(configSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import type { Server } from 'node:net';
 import type { App } from './app';
-import { StartupError } from './config';
 import { scheduleJob } from './jobs';
 import { serverModules } from './modules';
 
@@ -27,9 +26,4 @@ export async function serveApp({ context, httpServer, close }: App): Promise<voi
   await Promise.all([close(), ...stopJobCallbacks.map((stopJob) => stopJob())]);
   await context.database.$client.end();
   process.exit(0);
-}
-
-export function exitOnStartupError(error: unknown): never {
-  console.error(error instanceof StartupError ? error.message : error);
-  process.exit(1);
 }

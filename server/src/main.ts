@@ -3,9 +3,10 @@ import { parseConfig } from './config';
 import { connectDatabase } from './database/client';
 import { createHttpAiModel } from './integrations/httpAiModel';
 import { createSmtpMailer } from './integrations/mailer';
-import { exitOnStartupError, serveApp } from './lifecycle';
+import { serveApp } from './lifecycle';
 import { createLogger } from './logger';
 import { createSocketPushSender } from './modules/notifications/socketPushSender';
+import { exitOnStartupError } from './startupError';
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);

@@ -6,7 +6,7 @@ import { addLocalDays, DAY_MS, getLocalDate, getWeekday, resolveLocalTime } from
 import { areSlotsOverlapping, generateSlots } from '@domain/slots';
 import type { AppContext } from '../../src/context';
 import { appointments, slots, type AppointmentRow } from '../../src/database/schema/appointments';
-import { isOpenAppointment } from '../../src/modules/appointments/repository';
+import { openAppointmentCondition } from '../../src/modules/appointments/repository';
 import type { ScheduleSlot } from '../../src/modules/appointments/schemas';
 import { createSlots, listSlots } from '../../src/modules/appointments/slots';
 import { findActiveCareLink } from '../../src/modules/careLinks/repository';
@@ -86,7 +86,7 @@ function buildPastVisits(now: Date): SeedVisit[] {
 async function seedUpcomingVisit(context: AppContext): Promise<void> {
   const isUpcomingVisit = and(
     eq(appointments.patientId, SENSOR_PATIENT.id),
-    isOpenAppointment,
+    openAppointmentCondition,
     ne(appointments.id, JOINABLE_VISIT_ID),
   );
   if ((await context.database.$count(appointments, isUpcomingVisit)) > 0) return;

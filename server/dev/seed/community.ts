@@ -3,8 +3,8 @@ import { REACTION_KINDS, type PostTopic, type ReactionKind } from '@domain/commu
 import type { AppContext } from '../../src/context';
 import { communityMembers, postReactions, posts } from '../../src/database/schema/community';
 import { findPost } from '../../src/modules/community/repository';
+import { setModeratorFlag } from '../../src/modules/moderation/moderators';
 import { reportPost } from '../../src/modules/moderation/reports';
-import { setModeratorFlag } from '../../src/modules/moderation/service';
 import { createSeedId, defineSeedAccount, seedAccount, type SeedAccount } from './accounts';
 import { COMMUNITY_THREADS, type SeedPost, type SeedThread } from './communityThreads';
 import { createRandomSource } from './random';

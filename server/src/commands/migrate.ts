@@ -1,10 +1,9 @@
-import { StartupError } from '../config';
+import { parseDatabaseUrl } from '../config';
 import { connectDatabase, migrateDatabase } from '../database/client';
-import { exitOnStartupError } from '../lifecycle';
+import { exitOnStartupError } from '../startupError';
 
 async function runMigrations(): Promise<void> {
-  if (!process.env.DATABASE_URL) throw new StartupError('DATABASE_URL is required');
-  const database = await connectDatabase(process.env.DATABASE_URL);
+  const database = await connectDatabase(parseDatabaseUrl(process.env));
   await migrateDatabase(database);
   await database.$client.end();
 }

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { StartupError } from '../config';
+import { parseDatabaseUrl } from '../config';
 import { connectDatabase } from '../database/client';
 import { emailSchema } from '../http/schemas';
-import { exitOnStartupError } from '../lifecycle';
-import { setModeratorFlag } from '../modules/moderation/service';
+import { setModeratorFlag } from '../modules/moderation/moderators';
+import { exitOnStartupError, StartupError } from '../startupError';
 
 const argumentsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
 
@@ -11,11 +11,10 @@ async function runModeratorCommand(): Promise<void> {
   const commandArguments = argumentsSchema.safeParse(process.argv.slice(2)).data;
   if (!commandArguments)
     throw new StartupError('Usage: npm run moderator -- <grant|revoke> <e-mail address>');
-  if (!process.env.DATABASE_URL) throw new StartupError('DATABASE_URL is required');
   const [action, email] = commandArguments;
   const isModerator = action === 'grant';
 
-  const database = await connectDatabase(process.env.DATABASE_URL);
+  const database = await connectDatabase(parseDatabaseUrl(process.env));
   const hasAccount = await setModeratorFlag(database, email, isModerator);
   await database.$client.end();
   if (!hasAccount) throw new StartupError(`No account has the address ${email}`);

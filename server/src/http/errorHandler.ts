@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import { getDatabaseErrorCode, isConnectionError } from '../database/client';
+import { getDatabaseErrorCode, isConnectionError } from '../database/errors';
 import { ApiError } from './errors';
 
 /** `expose` distinguishes the body parser's 4xx errors from those of an HTTP client, which have `status` too. */

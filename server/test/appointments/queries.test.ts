@@ -2,13 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '@domain/calendar';
 import { USER_ROLES } from '@domain/profile';
 import { appointmentPageSchema } from '../../src/modules/appointments/schemas';
-import {
-  createAppointment,
-  getAppointment,
-  parseResponse,
-  postCancellation,
-} from '../factories/appointments';
+import { createAppointment, getAppointment, postCancellation } from '../factories/appointments';
 import { createCareTeam, type TestUser } from '../factories/users';
+import { parseResponse } from '../support/parseResponse';
 import { sendRequest } from '../support/requests';
 
 async function listAppointmentIds(user: TestUser, query: string) {

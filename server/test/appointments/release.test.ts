@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS } from '@domain/calendar';
 import { USER_ROLES } from '@domain/profile';
+import { deleteAccount } from '../account/requests';
 import {
   createAppointment,
   createBookedCareTeam,
@@ -17,10 +18,6 @@ import { waitForEvent } from '../support/sockets';
 
 function removeCareLink(user: TestUser, careLink: { id: string }) {
   return sendRequest(user, 'delete', `/care-links/${careLink.id}`);
-}
-
-function deleteAccount(user: TestUser) {
-  return sendRequest(user, 'delete', '/me', { confirmation: 'DELETE' });
 }
 
 describe('care link removal', () => {

@@ -1,6 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
 import { INVITATION_LIMIT, REPEATED_INVITATION_LIMIT } from '../../src/modules/careLinks/invitations';
-import { createInvitation, getItems, getStoredCareLink, postInvitation } from '../factories/careLinks';
+import {
+  createInvitation,
+  getItems,
+  getStoredCareLink,
+  postInvitation,
+  putReportConsent,
+} from '../factories/careLinks';
 import { createCareTeam, createClinician, createEmailAddress, createPatient } from '../factories/users';
 import { getError, sendRequest } from '../support/requests';
 import { context, sentEmails, sentPushes } from '../support/testServer';
@@ -46,6 +52,23 @@ describe('POST /care-links', () => {
     expect(sentPushes).toEqual([
       { userId: clinician.id, payload: { type: 'care_invitation', resourceId: id } },
     ]);
+  });
+
+  it('sends no further push when the patient sets the consent of a pending invitation', async () => {
+    const { patient, id } = await createPendingInvitation();
+
+    await putReportConsent(patient, id, false);
+
+    expect(sentPushes).toHaveLength(1);
+  });
+
+  it('succeeds when the push fails', async () => {
+    const clinician = await createClinician();
+    vi.spyOn(context.pushSender, 'send').mockRejectedValue(new Error('Push failed'));
+
+    const response = await postInvitation(await createPatient(), clinician.email);
+
+    expect(response.status).toBe(200);
   });
 
   it("rejects the patient's own address", async () => {

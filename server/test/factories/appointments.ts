@@ -1,5 +1,4 @@
 import { assert } from 'vitest';
-import { z } from 'zod';
 import { DAY_MS, MINUTE_MS } from '@domain/calendar';
 import {
   appointmentSchema,
@@ -9,22 +8,12 @@ import {
   type ScheduleSlot,
   type Slot,
 } from '../../src/modules/appointments/schemas';
+import { parseResponse } from '../support/parseResponse';
 import { sendRequest, type TestResponse } from '../support/requests';
 import { clock } from '../support/testServer';
 import { createCareLink, createCareTeam, createPatient, type TestUser } from './users';
 
 export const SLOT_DURATION_MS = 30 * MINUTE_MS;
-
-/** Revives ISO 8601 strings, because response schemas declare instants as `z.date()`. */
-export function parseResponse<Schema extends z.ZodType>(
-  schema: Schema,
-  { text }: TestResponse,
-): z.output<Schema> {
-  const isoDateSchema = z.iso.datetime().pipe(z.coerce.date());
-  return schema.parse(
-    JSON.parse(text, (_key, value: unknown) => isoDateSchema.safeParse(value).data ?? value),
-  );
-}
 
 export function buildSlot(
   startOffsetMs = DAY_MS,

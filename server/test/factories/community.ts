@@ -11,8 +11,8 @@ import {
   type PostDetail,
   type PostRequest,
 } from '../../src/modules/community/schemas';
+import { setModeratorFlag } from '../../src/modules/moderation/moderators';
 import { queuePageSchema, type QueueItem } from '../../src/modules/moderation/schemas';
-import { setModeratorFlag } from '../../src/modules/moderation/service';
 import { parseResponse } from '../support/parseResponse';
 import { sendRequest, type Caller, type TestResponse } from '../support/requests';
 import { database } from '../support/testServer';

@@ -2,7 +2,7 @@ import { eq, inArray } from 'drizzle-orm';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MODERATION_ACTIONS } from '@domain/community';
 import { users } from '../../src/database/schema/users';
-import { setModeratorFlag } from '../../src/modules/moderation/service';
+import { setModeratorFlag } from '../../src/modules/moderation/moderators';
 import {
   createModerator,
   createPost,

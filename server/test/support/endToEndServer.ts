@@ -2,7 +2,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createTemporaryDatabaseUrl, dropDatabase } from '../../dev/databases';
-import { exitOnStartupError } from '../../src/lifecycle';
+import { exitOnStartupError } from '../../src/startupError';
 
 const databaseUrl = createTemporaryDatabaseUrl('e2e');
 const serverProcess = fork('dev/main.ts', { env: { ...process.env, DATABASE_URL: databaseUrl } });

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNull, ne, notExists, or } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import type { Transaction } from '../../database/client';
+import { READ_COMMITTED, type Transaction } from '../../database/client';
 import { signInCodes } from '../../database/schema/auth';
 import { careLinks } from '../../database/schema/careLinks';
 import { postReports, posts } from '../../database/schema/community';
@@ -66,19 +66,16 @@ async function dequeueReportedPosts(transaction: Transaction, reporterId: string
 export async function deleteAccount(context: AppContext, userId: string): Promise<void> {
   const user = await getUser(context.database, userId);
   const now = context.getNow();
-  const changes = await context.database.transaction(
-    async (transaction) => {
-      const closedAppointments = await releaseUserAppointments(transaction, user, now);
-      const endedLinks = await deleteCareLinks(transaction, user, now);
-      await dequeueReportedPosts(transaction, userId);
-      await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
-      // Sync locks patient_profiles before users; the same order here prevents a deadlock.
-      if (user.role === 'patient') await lockSyncRevision(transaction, userId);
-      await transaction.delete(users).where(eq(users.id, userId));
-      return { closedAppointments, endedLinks };
-    },
-    { isolationLevel: 'read committed' },
-  );
+  const changes = await context.database.transaction(async (transaction) => {
+    const closedAppointments = await releaseUserAppointments(transaction, user, now);
+    const endedLinks = await deleteCareLinks(transaction, user, now);
+    await dequeueReportedPosts(transaction, userId);
+    await transaction.delete(signInCodes).where(eq(signInCodes.email, user.email));
+    // Sync locks patient_profiles before users; the same order here prevents a deadlock.
+    if (user.role === 'patient') await lockSyncRevision(transaction, userId);
+    await transaction.delete(users).where(eq(users.id, userId));
+    return { closedAppointments, endedLinks };
+  }, READ_COMMITTED);
 
   context.realtime.disconnect(userId);
   await publishAppointmentChanges(context, changes.closedAppointments);

@@ -1,6 +1,6 @@
 import { eq, inArray } from 'drizzle-orm';
 import { MAX_AI_CHAT_MESSAGE_COUNT } from '@domain/aiChat';
-import type { Database, QueryExecutor } from '../../database/client';
+import { READ_COMMITTED, type Database, type QueryExecutor } from '../../database/client';
 import { aiChatAgreements, aiChatMessages } from '../../database/schema/aiChat';
 import { patientProfiles } from '../../database/schema/users';
 
@@ -25,29 +25,26 @@ export async function appendMessages(
   patientId: string,
   newMessages: NewMessage[],
 ): Promise<void> {
-  await database.transaction(
-    async (transaction) => {
-      // The row lock serializes concurrent messages of one patient, so that the limit holds.
-      await transaction
-        .select({ userId: patientProfiles.userId })
-        .from(patientProfiles)
-        .where(eq(patientProfiles.userId, patientId))
-        .for('update');
-      const history = await listMessages(transaction, patientId);
-      if (history.some(({ id }) => id === newMessages[0]?.id)) return;
+  await database.transaction(async (transaction) => {
+    // The row lock serializes concurrent messages of one patient, so that the limit holds.
+    await transaction
+      .select({ userId: patientProfiles.userId })
+      .from(patientProfiles)
+      .where(eq(patientProfiles.userId, patientId))
+      .for('update');
+    const history = await listMessages(transaction, patientId);
+    if (history.some(({ id }) => id === newMessages[0]?.id)) return;
 
-      await transaction
-        .insert(aiChatMessages)
-        .values(newMessages.map((message) => ({ ...message, patientId })));
-      const excessCount = history.length + newMessages.length - MAX_AI_CHAT_MESSAGE_COUNT;
-      if (excessCount <= 0) return;
-      const excessSequenceNumbers = history.slice(0, excessCount).map((row) => row.sequenceNumber);
-      await transaction
-        .delete(aiChatMessages)
-        .where(inArray(aiChatMessages.sequenceNumber, excessSequenceNumbers));
-    },
-    { isolationLevel: 'read committed' },
-  );
+    await transaction
+      .insert(aiChatMessages)
+      .values(newMessages.map((message) => ({ ...message, patientId })));
+    const excessCount = history.length + newMessages.length - MAX_AI_CHAT_MESSAGE_COUNT;
+    if (excessCount <= 0) return;
+    const excessSequenceNumbers = history.slice(0, excessCount).map((row) => row.sequenceNumber);
+    await transaction
+      .delete(aiChatMessages)
+      .where(inArray(aiChatMessages.sequenceNumber, excessSequenceNumbers));
+  }, READ_COMMITTED);
 }
 
 export async function deleteMessages(database: Database, patientId: string): Promise<void> {

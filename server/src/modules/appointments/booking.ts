@@ -4,7 +4,7 @@ import { canCancelAppointment, getCancellationDeadline } from '@domain/appointme
 import { HOUR_MS } from '@domain/calendar';
 import type { SlotInterval } from '@domain/slots';
 import type { AppContext } from '../../context';
-import type { Transaction } from '../../database/client';
+import { READ_COMMITTED, type Transaction } from '../../database/client';
 import { appointments, slots } from '../../database/schema/appointments';
 import { ApiError } from '../../http/errors';
 import type { RateLimit } from '../../http/rateLimiter';
@@ -14,10 +14,9 @@ import { getAppointment } from './queries';
 import {
   findActiveAppointment,
   getPartyRole,
-  isOpenAppointment,
   lockCareLinks,
   lockOwnAppointment,
-  READ_COMMITTED,
+  openAppointmentCondition,
   requireOpenAppointment,
   updateAppointment,
 } from './repository';
@@ -38,7 +37,7 @@ async function requireNoOverlappingAppointment(
     .where(
       and(
         eq(appointments.patientId, patientId),
-        isOpenAppointment,
+        openAppointmentCondition,
         lt(appointments.start, end),
         gt(appointments.end, start),
       ),

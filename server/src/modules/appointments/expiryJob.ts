@@ -2,18 +2,13 @@ import { and, lt } from 'drizzle-orm';
 import { isAppointmentExpired } from '@domain/appointments';
 import { SECOND_MS } from '@domain/calendar';
 import type { AppContext } from '../../context';
+import { READ_COMMITTED } from '../../database/client';
 import { appointments } from '../../database/schema/appointments';
 import type { Job } from '../../jobs';
 import { disconnectOrphanedParticipants } from '../calls/presence';
 import { listConnectedParticipants } from '../calls/state';
 import { publishAppointmentChange } from './notifications';
-import {
-  haveBothJoined,
-  isOpenAppointment,
-  lockAppointment,
-  READ_COMMITTED,
-  updateAppointment,
-} from './repository';
+import { haveBothJoined, lockAppointment, openAppointmentCondition, updateAppointment } from './repository';
 
 /** Checks again under the row lock, so that a concurrent join or job run cannot be overwritten. */
 async function closeExpiredAppointment(context: AppContext, id: string): Promise<void> {
@@ -36,7 +31,7 @@ export const appointmentExpiryJob: Job = {
     const startedAppointments = await context.database
       .select()
       .from(appointments)
-      .where(and(isOpenAppointment, lt(appointments.start, now)));
+      .where(and(openAppointmentCondition, lt(appointments.start, now)));
     for (const { id } of startedAppointments.filter((appointment) =>
       isAppointmentExpired(appointment, now),
     )) {

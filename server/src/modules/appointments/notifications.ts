@@ -1,7 +1,9 @@
+import { eq } from 'drizzle-orm';
 import { isClosedStatus } from '@domain/appointments';
 import type { AppContext } from '../../context';
 import type { AppointmentRow } from '../../database/schema/appointments';
-import { getUser } from '../profile/repository';
+import { users } from '../../database/schema/users';
+import { sendPush } from '../notifications/delivery';
 import { composeAppointmentEmail, type AppointmentNotificationType } from './emails';
 import { appointmentChangedEvent, callEndedEvent } from './events';
 
@@ -10,23 +12,20 @@ type ChangedAppointment = Pick<
   'id' | 'status' | 'start' | 'patientId' | 'clinicianId' | 'cancelledBy'
 >;
 
-/** The change is already committed, so a delivery failure is logged and does not fail the request. */
 async function notifyUser(
-  { database, logger, mailer, pushSender }: AppContext,
+  context: AppContext,
   userId: string,
   type: AppointmentNotificationType,
   { id, start }: ChangedAppointment,
 ): Promise<void> {
-  const logFailure = (error: unknown): void =>
-    logger.error({ error, type }, 'Appointment notification failed');
-  try {
-    const recipient = await getUser(database, userId);
-    // Not awaited, so that a slow SMTP server does not delay the response.
-    mailer.sendEmail(composeAppointmentEmail(type, recipient, start)).catch(logFailure);
-    await pushSender.send(userId, { type, resourceId: id });
-  } catch (error) {
-    logFailure(error);
-  }
+  const [recipient] = await context.database.select().from(users).where(eq(users.id, userId));
+  // The recipient can delete their account after the commit.
+  if (!recipient) return;
+  // Not awaited, so that a slow or unreachable SMTP server neither delays nor fails the request.
+  context.mailer
+    .sendEmail(composeAppointmentEmail(type, recipient, start))
+    .catch((error: unknown) => context.logger.error({ error }, 'Sending the appointment e-mail failed'));
+  await sendPush(context, userId, { type, resourceId: id });
 }
 
 /** Call after the commit. Emits the new status to both parties; a booking or cancellation also notifies the other party. */

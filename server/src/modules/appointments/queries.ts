@@ -6,13 +6,13 @@ import { appointments } from '../../database/schema/appointments';
 import { careLinks } from '../../database/schema/careLinks';
 import { clinicianProfiles, users } from '../../database/schema/users';
 import { buildKeyset, createPage, type Page } from '../../http/pagination';
-import { createMissingAppointmentError, hasParty, isOpenAppointment } from './repository';
+import { createMissingAppointmentError, matchParty, openAppointmentCondition } from './repository';
 import type { Appointment, AppointmentQuery } from './schemas';
 
 const patients = alias(users, 'patients');
 const clinicians = alias(users, 'clinicians');
 
-const isConsentingCareLink = and(
+const consentingCareLinkCondition = and(
   eq(careLinks.clinicianId, appointments.clinicianId),
   eq(careLinks.patientId, appointments.patientId),
   eq(careLinks.status, 'active'),
@@ -37,7 +37,7 @@ async function selectAppointments(
     .innerJoin(patients, eq(patients.id, appointments.patientId))
     .leftJoin(clinicians, eq(clinicians.id, appointments.clinicianId))
     .leftJoin(clinicianProfiles, eq(clinicianProfiles.userId, appointments.clinicianId))
-    .leftJoin(careLinks, isConsentingCareLink)
+    .leftJoin(careLinks, consentingCareLinkCondition)
     .where(condition)
     .orderBy(...orderBy)
     .limit(limit);
@@ -58,7 +58,7 @@ export async function getAppointment(
 ): Promise<Appointment> {
   const [appointment] = await selectAppointments(
     database,
-    and(eq(appointments.id, id), hasParty(userId)),
+    and(eq(appointments.id, id), matchParty(userId)),
     [],
     1,
   );
@@ -79,8 +79,8 @@ export async function listAppointments(
     isUpcoming ? 'asc' : 'desc',
   );
   const condition = and(
-    hasParty(userId),
-    isUpcoming ? isOpenAppointment : not(isOpenAppointment),
+    matchParty(userId),
+    isUpcoming ? openAppointmentCondition : not(openAppointmentCondition),
     keyset.condition,
   );
   const rows = await selectAppointments(database, condition, keyset.orderBy, keyset.limit);

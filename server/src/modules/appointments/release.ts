@@ -6,9 +6,9 @@ import { appointments, type AppointmentRow } from '../../database/schema/appoint
 import type { CareLinkRow } from '../careLinks/repository';
 import {
   haveBothJoined,
-  isOpenAppointment,
   lockAppointment,
   lockCareLinks,
+  openAppointmentCondition,
   updateAppointment,
 } from './repository';
 
@@ -32,7 +32,7 @@ async function releaseAppointments(
   const rows = await transaction
     .select({ id: appointments.id })
     .from(appointments)
-    .where(and(condition, isOpenAppointment));
+    .where(and(condition, openAppointmentCondition));
   const releasedAppointments: AppointmentRow[] = [];
   for (const { id } of rows) {
     // Locks by primary key, because locking through a secondary index can deadlock with a cancellation.

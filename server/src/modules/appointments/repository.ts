@@ -1,5 +1,4 @@
 import { and, eq, inArray, or, type SQL } from 'drizzle-orm';
-import type { MySqlTransactionConfig } from 'drizzle-orm/mysql-core';
 import { isClosedStatus, OPEN_APPOINTMENT_STATUSES } from '@domain/appointments';
 import type { UserRole } from '@domain/profile';
 import type { Transaction } from '../../database/client';
@@ -8,12 +7,9 @@ import { careLinks } from '../../database/schema/careLinks';
 import { ApiError } from '../../http/errors';
 import { lockCareLink } from '../careLinks/repository';
 
-/** Takes no gap locks, and a read that follows a row lock sees what the lock's previous holder committed. */
-export const READ_COMMITTED: MySqlTransactionConfig = { isolationLevel: 'read committed' };
+export const openAppointmentCondition = inArray(appointments.status, OPEN_APPOINTMENT_STATUSES);
 
-export const isOpenAppointment = inArray(appointments.status, OPEN_APPOINTMENT_STATUSES);
-
-export function hasParty(userId: string): SQL | undefined {
+export function matchParty(userId: string): SQL | undefined {
   return or(eq(appointments.patientId, userId), eq(appointments.clinicianId, userId));
 }
 

@@ -9,13 +9,13 @@ import {
   type SlotInterval,
 } from '@domain/slots';
 import type { AppContext } from '../../context';
-import type { Transaction } from '../../database/client';
+import { READ_COMMITTED, type Transaction } from '../../database/client';
 import { appointments, slots } from '../../database/schema/appointments';
 import { clinicianProfiles, users } from '../../database/schema/users';
 import { ApiError } from '../../http/errors';
 import { requireActiveCareLink } from '../careLinks/repository';
 import { getUser } from '../profile/repository';
-import { findActiveAppointment, READ_COMMITTED } from './repository';
+import { findActiveAppointment } from './repository';
 import type { Availability, ScheduleSlot, Slot, SlotQuery } from './schemas';
 
 const MAX_SLOT_QUERY_SPAN_MS = MAX_SLOT_QUERY_DAY_COUNT * DAY_MS;

@@ -6,6 +6,7 @@ import type { AppContext } from '../../context';
 import { signInCodes } from '../../database/schema/auth';
 import { users } from '../../database/schema/users';
 import { ApiError } from '../../http/errors';
+import { sendRequiredEmail } from '../notifications/delivery';
 import { composeSignInEmail } from './emails';
 import { createKeyedHash } from './keyedHash';
 import type { SignInResult, VerifyCodeRequest } from './schemas';
@@ -46,15 +47,10 @@ export async function sendSignInCode(
     .values({ email, ...codeColumns })
     .onDuplicateKeyUpdate({ set: codeColumns });
 
-  try {
-    await context.mailer.sendEmail({
-      to: email,
-      ...composeSignInEmail(language, code, CODE_LIFETIME_MINUTES),
-    });
-  } catch (error) {
-    context.logger.error({ error }, 'Sending the sign-in code failed');
-    throw new ApiError('email_unavailable', 'The SMTP server did not accept the message');
-  }
+  await sendRequiredEmail(context, {
+    to: email,
+    ...composeSignInEmail(language, code, CODE_LIFETIME_MINUTES),
+  });
 }
 
 /** Each statement is atomic, so concurrent requests can neither exceed the attempt limit nor share a code. */

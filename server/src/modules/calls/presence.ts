@@ -1,12 +1,13 @@
 import { isClosedStatus } from '@domain/appointments';
 import type { AppContext } from '../../context';
+import { READ_COMMITTED } from '../../database/client';
 import { callParticipants } from '../../database/schema/appointments';
-import { lockAppointment, READ_COMMITTED } from '../appointments/repository';
+import { lockAppointment } from '../appointments/repository';
 import {
   createCallRevision,
   emitCallState,
-  isConnectedSocket,
   listConnectedParticipants,
+  matchConnectedSocket,
   updateParticipant,
 } from './state';
 
@@ -25,7 +26,7 @@ export async function disconnectSocket(context: AppContext, socketId: string): P
   const participants = await context.database
     .select()
     .from(callParticipants)
-    .where(isConnectedSocket(socketId));
+    .where(matchConnectedSocket(socketId));
   for (const { appointmentId } of participants) await disconnectParticipant(context, appointmentId, socketId);
 }
 

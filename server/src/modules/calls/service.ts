@@ -6,7 +6,7 @@ import {
   type AppointmentStatus,
 } from '@domain/appointments';
 import type { AppContext } from '../../context';
-import type { Transaction } from '../../database/client';
+import { READ_COMMITTED, type Transaction } from '../../database/client';
 import { callParticipants, type AppointmentRow } from '../../database/schema/appointments';
 import { ApiError } from '../../http/errors';
 import type { SocketUser } from '../../realtime/events';
@@ -15,7 +15,6 @@ import {
   getPartyRole,
   haveBothJoined,
   lockOwnAppointment,
-  READ_COMMITTED,
   requireOpenAppointment,
   updateAppointment,
 } from '../appointments/repository';

@@ -26,7 +26,7 @@ export function createNotJoinedError(callId: string): ApiError {
   return new ApiError('call_not_joined', `This socket is not in call ${callId}; emit call:join`);
 }
 
-export function isConnectedSocket(socketId: string): SQL | undefined {
+export function matchConnectedSocket(socketId: string): SQL | undefined {
   return and(eq(callParticipants.socketId, socketId), eq(callParticipants.presence, 'connected'));
 }
 
@@ -51,7 +51,7 @@ export async function updateParticipant(
   const [result] = await transaction
     .update(callParticipants)
     .set(changes)
-    .where(and(eq(callParticipants.appointmentId, callId), isConnectedSocket(socketId)));
+    .where(and(eq(callParticipants.appointmentId, callId), matchConnectedSocket(socketId)));
   return result.affectedRows > 0;
 }
 

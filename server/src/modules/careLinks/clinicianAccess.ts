@@ -3,7 +3,7 @@ import { and, eq, gt, type SQL } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { MINUTE_MS } from '@domain/calendar';
 import type { AppContext } from '../../context';
-import type { QueryExecutor } from '../../database/client';
+import { READ_COMMITTED, type QueryExecutor } from '../../database/client';
 import { accessEvents } from '../../database/schema/careLinks';
 import { consentedPatientProfiles } from '../../database/schema/consentViews';
 import { ApiError } from '../../http/errors';
@@ -61,13 +61,10 @@ export async function authorizeClinicianRead(
   if (await isAccessRecorded(database, access)) return profile;
 
   // The check is repeated under the link's lock, so that concurrent requests record one event.
-  await database.transaction(
-    async (transaction) => {
-      await lockActiveCareLink(transaction, parties);
-      if (await isAccessRecorded(transaction, access)) return;
-      await transaction.insert(accessEvents).values({ ...access, id: randomUUID() });
-    },
-    { isolationLevel: 'read committed' },
-  );
+  await database.transaction(async (transaction) => {
+    await lockActiveCareLink(transaction, parties);
+    if (await isAccessRecorded(transaction, access)) return;
+    await transaction.insert(accessEvents).values({ ...access, id: randomUUID() });
+  }, READ_COMMITTED);
   return profile;
 }

@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { DAY_MS } from '@domain/calendar';
 import type { AppContext } from '../../context';
-import { getDatabaseErrorCode, type QueryExecutor, type Transaction } from '../../database/client';
+import type { QueryExecutor, Transaction } from '../../database/client';
+import { isDuplicateKeyError } from '../../database/errors';
 import { careLinks } from '../../database/schema/careLinks';
 import { ApiError } from '../../http/errors';
 import type { RateLimit } from '../../http/rateLimiter';
 import { getUser } from '../profile/repository';
 import type { User } from '../profile/schemas';
-import { publishCareLinkChange, sendInvitationEmail } from './notifications';
+import { publishCareLinkChange, sendInvitation } from './notifications';
 import { lockCareLink, matchPendingInvitations, updateCareLink, type CareLinkRow } from './repository';
 
 export const INVITATION_LIMIT: RateLimit = { name: 'care_invitation', maxCount: 20, windowMs: DAY_MS };
@@ -35,7 +36,7 @@ async function insertInvitation(
   try {
     await executor.insert(careLinks).values(invitation);
   } catch (error) {
-    if (getDatabaseErrorCode(error) !== 'ER_DUP_ENTRY') throw error;
+    if (!isDuplicateKeyError(error)) throw error;
     throw new ApiError('already_invited', 'inviteEmail already has an invited or active care link');
   }
   return invitation;
@@ -60,7 +61,7 @@ export async function inviteClinician(
     createdAt: context.getNow(),
   });
   try {
-    await sendInvitationEmail(context, patient, inviteEmail);
+    await sendInvitation(context, patient, invitation);
   } catch (error) {
     // An unsent invitation would make the retry fail as a duplicate.
     await database

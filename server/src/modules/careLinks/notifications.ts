@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { AppContext } from '../../context';
 import type { QueryExecutor } from '../../database/client';
 import { users } from '../../database/schema/users';
-import { ApiError } from '../../http/errors';
+import { sendPush, sendRequiredEmail } from '../notifications/delivery';
 import type { User } from '../profile/schemas';
 import { composeInvitationEmail } from './emails';
 import type { CareLinkRow } from './repository';
@@ -19,32 +19,29 @@ async function findClinicianByEmail(
   return clinician;
 }
 
-/** A recipient without an account gets the e-mail in the patient's language. */
-export async function sendInvitationEmail(
-  { database, logger, mailer }: AppContext,
+/** An existing clinician also gets a push. Any other recipient gets the e-mail in the patient's language. */
+export async function sendInvitation(
+  context: AppContext,
   patient: User,
-  inviteEmail: string,
+  { id, inviteEmail }: CareLinkRow,
 ): Promise<void> {
-  const { language } = (await findClinicianByEmail(database, inviteEmail)) ?? patient;
-  try {
-    await mailer.sendEmail({ to: inviteEmail, ...composeInvitationEmail(language, patient.displayName) });
-  } catch (error) {
-    logger.error({ error }, 'Sending the invitation failed');
-    throw new ApiError('email_unavailable', 'The SMTP server did not accept the invitation');
-  }
+  const clinician = await findClinicianByEmail(context.database, inviteEmail);
+  const { language } = clinician ?? patient;
+  await sendRequiredEmail(context, {
+    to: inviteEmail,
+    ...composeInvitationEmail(language, patient.displayName),
+  });
+  if (clinician) await sendPush(context, clinician.id, { type: 'care_invitation', resourceId: id });
 }
 
 /** Notifies both parties. Call it after the commit, so that the refetch it triggers reads the new state. */
 export async function publishCareLinkChange(
-  { database, pushSender, realtime }: AppContext,
+  { database, realtime }: AppContext,
   careLink: CareLinkRow,
 ): Promise<void> {
   realtime.emit(careLink.patientId, careLinkChangedEvent, careLink);
 
   const clinicianId =
     careLink.clinicianId ?? (await findClinicianByEmail(database, careLink.inviteEmail))?.id;
-  if (!clinicianId) return;
-  realtime.emit(clinicianId, careLinkChangedEvent, careLink);
-  if (careLink.status === 'invited')
-    await pushSender.send(clinicianId, { type: 'care_invitation', resourceId: careLink.id });
+  if (clinicianId) realtime.emit(clinicianId, careLinkChangedEvent, careLink);
 }

@@ -6,7 +6,7 @@ import type { SessionUser } from '../auth/access';
 import { buildPostViews } from './postViews';
 import { findPost, requirePost } from './repository';
 import type { FeedQuery, Post, PostDetail } from './schemas';
-import { buildReadCondition, loadViewer, type Viewer } from './visibility';
+import { loadViewer, matchReadablePosts, type Viewer } from './visibility';
 
 async function loadPostPage(
   database: Database,
@@ -19,7 +19,7 @@ async function loadPostPage(
   const rows = await database
     .select()
     .from(posts)
-    .where(and(condition, buildReadCondition(viewer), keyset.condition))
+    .where(and(condition, matchReadablePosts(viewer), keyset.condition))
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit);
   const { items, nextCursor } = createPage(rows, query, ({ createdAt, id }) => ({ time: createdAt, id }));
@@ -42,7 +42,7 @@ export async function getPostDetail(
   replyQuery: PageQuery,
 ): Promise<PostDetail> {
   const viewer = await loadViewer(database, user);
-  const row = await findPost(database, postId, and(isNull(posts.parentId), buildReadCondition(viewer)));
+  const row = await findPost(database, postId, and(isNull(posts.parentId), matchReadablePosts(viewer)));
   const [[post], replies] = await Promise.all([
     buildPostViews(database, viewer, [requirePost(row, postId)]),
     loadPostPage(database, viewer, eq(posts.parentId, postId), replyQuery, 'asc'),

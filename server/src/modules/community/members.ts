@@ -3,7 +3,8 @@ import { and, desc, eq, ne } from 'drizzle-orm';
 import { MAX_ALIAS_LENGTH, MIN_ALIAS_LENGTH } from '@domain/community';
 import { findAliasError, type AliasError } from '@domain/communityAlias';
 import type { AppContext } from '../../context';
-import { getDatabaseErrorCode, type Database } from '../../database/client';
+import type { Database } from '../../database/client';
+import { isDuplicateKeyError } from '../../database/errors';
 import { communityMembers, posts } from '../../database/schema/community';
 import { clinicianProfiles } from '../../database/schema/users';
 import { ApiError } from '../../http/errors';
@@ -89,7 +90,7 @@ export async function updateMembership(
       .set({ alias, guidelinesAcceptedAt })
       .where(eq(communityMembers.userId, userId));
   } catch (error) {
-    if (getDatabaseErrorCode(error) !== 'ER_DUP_ENTRY') throw error;
+    if (!isDuplicateKeyError(error)) throw error;
     throw new ApiError('alias_taken', 'alias belongs to another member');
   }
   return getMembership(database, userId);

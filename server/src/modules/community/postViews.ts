@@ -6,7 +6,7 @@ import { clinicianProfiles } from '../../database/schema/users';
 import { memberColumns } from './members';
 import type { PostRow } from './repository';
 import type { CommunityMember, Post } from './schemas';
-import { buildReadCondition, type Viewer } from './visibility';
+import { matchReadablePosts, type Viewer } from './visibility';
 
 interface ReactionTotal {
   postId: string;
@@ -32,7 +32,7 @@ async function countReplies(
   const rows = await database
     .select({ parentId: posts.parentId, replyCount: count() })
     .from(posts)
-    .where(and(inArray(posts.parentId, postIds), buildReadCondition(viewer)))
+    .where(and(inArray(posts.parentId, postIds), matchReadablePosts(viewer)))
     .groupBy(posts.parentId);
   return new Map(rows.map(({ parentId, replyCount }) => [parentId, replyCount]));
 }

@@ -6,6 +6,7 @@ import type { ServerModule } from '../serverModule';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { getPostDetail, listPosts } from './feed';
 import { getMembership, updateMembership } from './members';
+import { addReaction, removeReaction } from './reactions';
 import {
   createdPostSchema,
   feedQuerySchema,
@@ -18,7 +19,7 @@ import {
   reactionParamsSchema,
   replyRequestSchema,
 } from './schemas';
-import { addReaction, createPost, deletePost, removeReaction } from './service';
+import { createPost, deletePost } from './service';
 
 export const communityModule: ServerModule = {
   routes: [

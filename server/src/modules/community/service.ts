@@ -1,25 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { HOUR_MS } from '@domain/calendar';
 import { getResponseType } from '@domain/screening/categories';
 import { screenMessage } from '@domain/screening/screenMessage';
 import type { AppContext } from '../../context';
-import { getDatabaseErrorCode, type Database, type Transaction } from '../../database/client';
-import { postReactions, posts } from '../../database/schema/community';
+import type { Database } from '../../database/client';
+import { isDuplicateKeyError } from '../../database/errors';
+import { posts } from '../../database/schema/community';
 import { ApiError } from '../../http/errors';
 import type { SessionUser } from '../auth/access';
+import { sendPush } from '../notifications/delivery';
 import { ensureMember } from './members';
-import { notifyAuthor } from './notifications';
 import { buildPostViews } from './postViews';
-import { findPost, lockPost, requirePost, type PostRow } from './repository';
-import type { CreatedPost, PostRequest, ReactionParams } from './schemas';
-import { buildReadCondition, loadViewer, type Viewer } from './visibility';
-
-/** Only a visible post in the feed accepts replies and reactions, from moderators too. */
-function lockVisiblePost(transaction: Transaction, viewer: Viewer, postId: string): Promise<PostRow> {
-  const condition = and(isNull(posts.parentId), eq(posts.status, 'visible'), buildReadCondition(viewer));
-  return lockPost(transaction, postId, condition);
-}
+import { findPost, requirePost } from './repository';
+import type { CreatedPost, PostRequest } from './schemas';
+import { loadViewer, lockVisiblePost, type Viewer } from './visibility';
 
 async function insertPost(
   context: AppContext,
@@ -41,10 +36,11 @@ async function insertPost(
       await transaction.insert(posts).values(values);
       return lockedParent;
     });
-    if (parent && parent.authorId !== author.id) await notifyAuthor(context, parent, 'community_reply');
+    if (parent && parent.authorId !== author.id)
+      await sendPush(context, parent.authorId, { type: 'community_reply', resourceId: parent.id });
   } catch (error) {
     // A duplicate key means that a concurrent retry inserted the post and sent the push.
-    if (getDatabaseErrorCode(error) !== 'ER_DUP_ENTRY') throw error;
+    if (!isDuplicateKeyError(error)) throw error;
   }
 }
 
@@ -80,26 +76,4 @@ export async function deletePost(database: Database, userId: string, postId: str
   if (!post) return;
   if (post.authorId !== userId) throw new ApiError('forbidden', `Only the author can delete post ${postId}`);
   await database.delete(posts).where(eq(posts.id, postId));
-}
-
-export async function addReaction(
-  database: Database,
-  user: SessionUser,
-  { id, kind }: ReactionParams,
-): Promise<void> {
-  const viewer = await loadViewer(database, user);
-  await database.transaction(async (transaction) => {
-    await lockVisiblePost(transaction, viewer, id);
-    await transaction.insert(postReactions).ignore().values({ postId: id, kind, userId: viewer.id });
-  });
-}
-
-export async function removeReaction(
-  database: Database,
-  userId: string,
-  { id, kind }: ReactionParams,
-): Promise<void> {
-  await database
-    .delete(postReactions)
-    .where(and(eq(postReactions.postId, id), eq(postReactions.kind, kind), eq(postReactions.userId, userId)));
 }

@@ -1,7 +1,8 @@
-import { and, eq, inArray, notInArray, type SQL } from 'drizzle-orm';
-import type { Database } from '../../database/client';
+import { and, eq, inArray, isNull, notInArray, type SQL } from 'drizzle-orm';
+import type { Database, Transaction } from '../../database/client';
 import { communityBlocks, posts } from '../../database/schema/community';
 import type { SessionUser } from '../auth/access';
+import { lockPost, type PostRow } from './repository';
 
 export interface Viewer {
   id: string;
@@ -21,9 +22,15 @@ export async function loadViewer(database: Database, { id, isModerator }: Sessio
 }
 
 /** Matches the posts that `viewer` can read. Only moderators can read hidden ones. */
-export function buildReadCondition(viewer: Viewer): SQL | undefined {
+export function matchReadablePosts(viewer: Viewer): SQL | undefined {
   return and(
     inArray(posts.status, viewer.isModerator ? ['visible', 'hidden'] : ['visible']),
     notInArray(posts.authorId, viewer.blockedUserIds),
   );
+}
+
+/** Only a visible post in the feed accepts replies and reactions, from moderators too. */
+export function lockVisiblePost(transaction: Transaction, viewer: Viewer, postId: string): Promise<PostRow> {
+  const condition = and(isNull(posts.parentId), eq(posts.status, 'visible'), matchReadablePosts(viewer));
+  return lockPost(transaction, postId, condition);
 }

@@ -3,6 +3,7 @@ import { unescape as decodePercentEncoding } from 'node:querystring';
 import { and, eq } from 'drizzle-orm';
 import { MAX_IMPORT_FILE_NAME_LENGTH } from '@domain/imports';
 import type { AppContext } from '../../context';
+import { READ_COMMITTED } from '../../database/client';
 import { imports } from '../../database/schema/imports';
 import { ApiError } from '../../http/errors';
 import { buildKeyset, createPage, type Page, type PageQuery } from '../../http/pagination';
@@ -12,9 +13,6 @@ import { parseFile, type ParsedEntry } from './parseFile';
 import { deleteImportedEntries, filterNewEntries, insertImportedEntries } from './repository';
 import type { ImportOptions, ImportResult, ImportSummary } from './schemas';
 import { countEntries, findResemblances, getTimeSpan } from './summary';
-
-/** Read committed takes no gap locks, which a long transaction would hold against other patients' inserts. */
-const TRANSACTION_CONFIG = { isolationLevel: 'read committed' } as const;
 
 /** Duplicates are filtered under the sync lock, so that concurrent uploads of one file store it once. */
 function storeImport(
@@ -38,7 +36,7 @@ function storeImport(
     await insertImportedEntries(transaction, { patientId, importId: id, lockedRevision, now }, newEntries);
     await saveSyncRevision(transaction, patientId, lockedRevision + newEntries.length);
     return { id, newEntries };
-  }, TRANSACTION_CONFIG);
+  }, READ_COMMITTED);
 }
 
 export async function importFile(
@@ -105,5 +103,5 @@ export function undoImport(
     const write = { patientId, importId, lockedRevision, now: getNow() };
     const deletedCount = await deleteImportedEntries(transaction, write);
     await saveSyncRevision(transaction, patientId, lockedRevision + deletedCount);
-  }, TRANSACTION_CONFIG);
+  }, READ_COMMITTED);
 }

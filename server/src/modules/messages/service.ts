@@ -6,6 +6,8 @@ import { ApiError } from '../../http/errors';
 import type { RateLimit } from '../../http/rateLimiter';
 import type { SessionUser } from '../auth/access';
 import { requireActiveCareLink } from '../careLinks/repository';
+import { sendPush } from '../notifications/delivery';
+import { getOtherMemberId, getThreadRow, runWithThreadLock } from './repository';
 import {
   newMessageEvent,
   readReceiptEvent,
@@ -15,7 +17,7 @@ import {
   type ReadMessagesRequest,
   type SendMessageRequest,
 } from './schemas';
-import { getOtherMemberId, getThread, getThreadRow, runWithThreadLock } from './threads';
+import { getThread } from './threads';
 import { UNREAD_EMAIL_DELAY_MS } from './unreadEmailJob';
 
 export const MESSAGE_RATE_LIMIT: RateLimit = { name: 'message_send', maxCount: 60, windowMs: MINUTE_MS };
@@ -83,10 +85,7 @@ export async function sendMessage(
 
   const recipientId = getOtherMemberId(thread, senderId);
   for (const userId of [recipientId, senderId]) context.realtime.emit(userId, newMessageEvent, message);
-  // The message is stored, so a failed push must not be acknowledged as a failed send.
-  await context.pushSender
-    .send(recipientId, { type: 'message', resourceId: thread.id })
-    .catch((error: unknown) => context.logger.error({ error }, 'Sending the message push failed'));
+  await sendPush(context, recipientId, { type: 'message', resourceId: thread.id });
   return message;
 }
 

@@ -1,22 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { and, count, eq, exists, isNotNull, isNull, ne, or, type SQL } from 'drizzle-orm';
+import { and, count, eq, exists, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 import type { AppContext } from '../../context';
-import type { Database, QueryExecutor, Transaction } from '../../database/client';
+import type { Database } from '../../database/client';
 import { careLinks } from '../../database/schema/careLinks';
 import { messages, threads } from '../../database/schema/messages';
 import { clinicianProfiles, users } from '../../database/schema/users';
-import { ApiError } from '../../http/errors';
 import { buildKeyset, createPage, type Page, type PageQuery } from '../../http/pagination';
 import type { SessionUser } from '../auth/access';
 import { requireActiveCareLink } from '../careLinks/repository';
+import { matchMember, requireThread } from './repository';
 import type { Thread } from './schemas';
 
-export type ThreadRow = typeof threads.$inferSelect;
 type Member = Pick<SessionUser, 'id' | 'role'>;
-
-function matchMember(userId: string): SQL | undefined {
-  return or(eq(threads.patientId, userId), eq(threads.clinicianId, userId));
-}
 
 function matchUnreadMessages(readerId: string): SQL | undefined {
   return and(eq(messages.threadId, threads.id), isNull(messages.readAt), ne(messages.senderId, readerId));
@@ -35,12 +30,6 @@ function matchActiveCareLink(database: Database): SQL {
         ),
       ),
   );
-}
-
-/** A thread of other users is reported as absent, so that its existence is not revealed. */
-function requireThread<Row>([thread]: Row[]): Row {
-  if (!thread) throw new ApiError('not_found', 'The thread does not exist');
-  return thread;
 }
 
 async function selectThreads(
@@ -76,41 +65,6 @@ async function selectThreads(
     isReadOnly: !isLinked,
     unreadCount: isLinked ? unreadCount : 0,
   }));
-}
-
-export function getOtherMemberId({ patientId, clinicianId }: ThreadRow, memberId: string): string {
-  return memberId === patientId ? clinicianId : patientId;
-}
-
-export async function getThreadRow(
-  executor: QueryExecutor,
-  memberId: string,
-  id: string,
-): Promise<ThreadRow> {
-  return requireThread(
-    await executor
-      .select()
-      .from(threads)
-      .where(and(eq(threads.id, id), matchMember(memberId))),
-  );
-}
-
-/**
- * Serializes the writers of one thread's messages.
- * Read committed lets `write` see the previous writer's rows, and takes no gap locks in adjacent threads.
- */
-export function runWithThreadLock<Result>(
-  database: Database,
-  id: string,
-  write: (transaction: Transaction, thread: ThreadRow) => Promise<Result>,
-): Promise<Result> {
-  return database.transaction(
-    async (transaction) => {
-      const rows = await transaction.select().from(threads).where(eq(threads.id, id)).for('update');
-      return write(transaction, requireThread(rows));
-    },
-    { isolationLevel: 'read committed' },
-  );
 }
 
 export async function getThread({ database }: AppContext, member: Member, id: string): Promise<Thread> {

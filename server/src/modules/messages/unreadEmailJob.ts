@@ -9,7 +9,7 @@ import { findActiveCareLink } from '../careLinks/repository';
 import { getUser } from '../profile/repository';
 import type { User } from '../profile/schemas';
 import { UNREAD_MESSAGE_EMAILS } from './emails';
-import { getOtherMemberId, runWithThreadLock } from './threads';
+import { getOtherMemberId, runWithThreadLock } from './repository';
 
 export const UNREAD_EMAIL_DELAY_MS = 15 * MINUTE_MS;
 export const EMAIL_RETRY_DELAY_MS = 5 * MINUTE_MS;
@@ -83,7 +83,7 @@ async function sendUnreadEmail(context: AppContext, group: MessageGroup): Promis
 }
 
 export const unreadEmailJob: Job = {
-  name: 'unread_message_emails',
+  name: 'sendUnreadEmails',
   intervalMs: MINUTE_MS,
   async run(context) {
     const dueGroups = await context.database

@@ -5,7 +5,7 @@ import { postReports, posts } from '../../database/schema/community';
 import { buildKeyset, createPage, type Page } from '../../http/pagination';
 import { buildPostViews } from '../community/postViews';
 import type { Post } from '../community/schemas';
-import { buildActiveReportCondition } from './reports';
+import { matchActiveReports } from './reports';
 import type { QueueItem, QueueQuery } from './schemas';
 
 const QUEUE_DEFINITIONS = {
@@ -52,7 +52,7 @@ export async function listQueue(
     database
       .select()
       .from(postReports)
-      .where(buildActiveReportCondition(page.items.map((row) => row.id))),
+      .where(matchActiveReports(page.items.map((row) => row.id))),
   ]);
   return { items: postViews.map((post) => buildQueueItem(post, reports)), nextCursor: page.nextCursor };
 }

@@ -4,11 +4,11 @@ import { AUTO_HIDE_REPORT_COUNT, REPORT_REASONS } from '@domain/community';
 import type { AppContext } from '../../context';
 import { postReports, posts } from '../../database/schema/community';
 import { ApiError } from '../../http/errors';
-import { notifyAuthor } from '../community/notifications';
 import { lockPost } from '../community/repository';
+import { sendPush } from '../notifications/delivery';
 
 /** Matches the reports that count, which are those that no restore has dismissed. */
-export function buildActiveReportCondition(postIds: string[]): SQL | undefined {
+export function matchActiveReports(postIds: string[]): SQL | undefined {
   return and(inArray(postReports.postId, postIds), isNull(postReports.dismissedAt));
 }
 
@@ -44,7 +44,7 @@ export async function reportPost(
       });
     if (result.affectedRows === 0) return null;
 
-    const reportCount = await transaction.$count(postReports, buildActiveReportCondition([postId]));
+    const reportCount = await transaction.$count(postReports, matchActiveReports([postId]));
     const status = reportCount >= AUTO_HIDE_REPORT_COUNT ? 'hidden' : 'visible';
     await transaction
       .update(posts)
@@ -52,5 +52,6 @@ export async function reportPost(
       .where(eq(posts.id, postId));
     return status === 'hidden' ? post : null;
   });
-  if (hiddenPost) await notifyAuthor(context, hiddenPost, 'community_hidden');
+  if (hiddenPost)
+    await sendPush(context, hiddenPost.authorId, { type: 'community_hidden', resourceId: hiddenPost.id });
 }

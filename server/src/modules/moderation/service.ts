@@ -4,13 +4,12 @@ import type { ModerationAction, PostStatus } from '@domain/community';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
 import { communityMembers, moderationActions, postReports, posts } from '../../database/schema/community';
-import { users } from '../../database/schema/users';
 import { ApiError } from '../../http/errors';
 import { buildKeyset, createPage, type Page, type PageQuery } from '../../http/pagination';
 import { ensureMember } from '../community/members';
-import { notifyAuthor } from '../community/notifications';
 import { lockPost } from '../community/repository';
-import { buildActiveReportCondition } from './reports';
+import { sendPush } from '../notifications/delivery';
+import { matchActiveReports } from './reports';
 import type { ActionRecord, ActionRequest } from './schemas';
 
 const STATUS_BY_ACTION: Record<ModerationAction, PostStatus> = {
@@ -38,7 +37,7 @@ export async function moderatePost(
     if (post.status === 'removed')
       throw new ApiError('post_removed', `Post ${postId} was permanently removed`);
 
-    const activeReportCondition = buildActiveReportCondition([postId]);
+    const activeReportCondition = matchActiveReports([postId]);
     const reportCount = await transaction.$count(postReports, activeReportCondition);
     if (action === 'restore')
       await transaction.update(postReports).set({ dismissedAt: getNow() }).where(activeReportCondition);
@@ -49,7 +48,7 @@ export async function moderatePost(
     return post;
   });
   if (status !== 'visible' && status !== previousPost.status)
-    await notifyAuthor(context, previousPost, 'community_hidden');
+    await sendPush(context, previousPost.authorId, { type: 'community_hidden', resourceId: previousPost.id });
 }
 
 export async function listActions(database: Database, query: PageQuery): Promise<Page<ActionRecord>> {
@@ -63,14 +62,4 @@ export async function listActions(database: Database, query: PageQuery): Promise
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit);
   return createPage(rows, query, (row) => ({ time: row.createdAt, id: row.id }));
-}
-
-/** Returns false when no account has the address. No route calls this, so only an operator can set the flag. */
-export async function setModeratorFlag(
-  database: Database,
-  email: string,
-  isModerator: boolean,
-): Promise<boolean> {
-  const [result] = await database.update(users).set({ isModerator }).where(eq(users.email, email));
-  return result.affectedRows > 0;
 }

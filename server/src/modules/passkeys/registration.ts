@@ -4,7 +4,7 @@ import { isoUint8Array } from '@simplewebauthn/server/helpers';
 import { and, desc, eq } from 'drizzle-orm';
 import { HOUR_MS } from '@domain/calendar';
 import type { AppContext } from '../../context';
-import { getDatabaseErrorCode } from '../../database/client';
+import { isDuplicateKeyError } from '../../database/errors';
 import { passkeys } from '../../database/schema/passkeys';
 import { ApiError } from '../../http/errors';
 import type { RateLimit } from '../../http/rateLimiter';
@@ -93,7 +93,7 @@ export async function registerPasskey(
   try {
     await context.database.insert(passkeys).values({ ...passkey, ...verification.credential, userId });
   } catch (error) {
-    if (getDatabaseErrorCode(error) !== 'ER_DUP_ENTRY') throw error;
+    if (!isDuplicateKeyError(error)) throw error;
     throw new ApiError('invalid_attestation', 'credential.id is already registered');
   }
   return passkey;
