@@ -42,7 +42,6 @@ export function RecoveryStep({
     <VoiceLayout
       actions={actions}
       inputMethod="text"
-      notice={'error' in state && <ErrorBanner error={state.error} />}
       primaryButton={
         hasRecording ? (
           <Button label={t(`voice.${state.status}.submit`)} onPress={state.submit} />
@@ -58,6 +57,7 @@ export function RecoveryStep({
       >
         {hasRecording && recordButton}
       </EmptyState>
+      {'error' in state && <ErrorBanner error={state.error} />}
     </VoiceLayout>
   );
 }

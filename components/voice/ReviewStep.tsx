@@ -10,12 +10,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { validateEntryForm, type EntryFormValues } from '@/lib/entries/entryForm';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
+import { useTheme } from '@/lib/theme/useTheme';
 import {
   changeDraftType,
   isUnanswered,
   type Conversation,
   type EditableDraft,
 } from '@/lib/voice/conversation';
+import { useConfirmDelay } from '@/lib/voice/useConfirmDelay';
 import { DraftCard } from './DraftCard';
 import { DraftEditor } from './DraftEditor';
 import { QuestionCard } from './QuestionCard';
@@ -38,7 +40,9 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
+  const { isCompact } = useTheme();
   const nowMs = useNow();
+  const isConfirmDelayed = useConfirmDelay();
   const [editedDraftId, setEditedDraftId] = useState<string | null>(null);
   const { sentences, drafts, isLastSentenceUnrecognized } = conversation;
   const answeredDrafts = drafts.filter((draft) => !isUnanswered(draft));
@@ -99,13 +103,13 @@ export function ReviewStep({
       }
       primaryButton={
         <Button
-          icon="checkmark"
+          icon={isCompact ? undefined : 'checkmark'}
           label={
             answeredDrafts.length > 0
               ? t('voice.confirm', { count: answeredDrafts.length })
               : t('voice.confirmEmpty')
           }
-          isDisabled={isBlocked || answeredDrafts.length === 0}
+          isDisabled={isConfirmDelayed || isBlocked || answeredDrafts.length === 0}
           isLoading={confirmEntries.isPending || confirmEntries.data === 'saved'}
           onPress={confirmDrafts}
         />

@@ -1,4 +1,5 @@
 import type { GlucoseUnit } from '@/domain/glucose';
+import { i18n } from '@/lib/i18n/i18n';
 import { buildFormatter } from '@/test/factories/formatters';
 import { addSentence, EMPTY_CONVERSATION } from './conversation';
 
@@ -49,4 +50,15 @@ it('converts a reading in the other unit only once', () => {
 
 it('does not round a spoken value', () => {
   expect(listDraftValues(['took 0.625 units'])).toMatchObject([{ valueText: '0.625' }]);
+});
+
+it.each([
+  ['en', 'mgdl', '120'],
+  ['en', 'mmoll', '6.5'],
+  ['es', 'mgdl', '120'],
+  ['es', 'mmoll', '6.5'],
+] as const)('parses the example that the screen shows for %s and %s', (language, unit, expectedReading) => {
+  const drafts = listDraftValues([i18n.getFixedT(language)(`voice.examples.${unit}`)], unit);
+
+  expect(drafts.map(({ valueText }) => valueText)).toEqual([expectedReading, '45', '20']);
 });

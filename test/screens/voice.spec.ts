@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { SECOND_MS } from '@/domain/calendar';
 import { MAX_RECORDING_DURATION_MS } from '@/domain/voice/limits';
+import { CONFIRM_DELAY_MS } from '@/lib/voice/useConfirmDelay';
 import { fakeApi } from '@/test/fakes/api';
 import { listUploadedRecords } from '@/test/fakes/syncServer';
 import { advanceTime, pressButton, pressControl, setOnline, triggerEvent } from '@/test/support/interactions';
@@ -32,6 +33,7 @@ describe('recording', () => {
 
     await pressButton('Speak');
     await pressButton('Stop');
+    await advanceTime(CONFIRM_DELAY_MS);
     await pressButton('Confirm 1 entry');
 
     expect(listUploadedRecords('entries')).toMatchObject([{ type: 'glucose', value: 120, source: 'voice' }]);
@@ -99,6 +101,7 @@ describe('recording', () => {
     setServerTranscript('Forty.');
     await pressButton('Use the microphone');
     await pressButton('Stop');
+    await advanceTime(CONFIRM_DELAY_MS);
     await pressButton('Confirm 1 entry');
 
     expect(listUploadedRecords('entries')).toMatchObject([{ activityKind: 'walk', value: 40 }]);

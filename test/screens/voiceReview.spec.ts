@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_NOTE_LENGTH } from '@/domain/entries';
+import { CONFIRM_DELAY_MS } from '@/lib/voice/useConfirmDelay';
 import { buildPatient } from '@/test/factories/users';
 import { listUploadedRecords } from '@/test/fakes/syncServer';
-import { enterText, pickDate, pressButton, selectOption } from '@/test/support/interactions';
+import { advanceTime, enterText, pickDate, pressButton, selectOption } from '@/test/support/interactions';
 import { launchApp, renderApp } from '@/test/support/renderApp';
 
 const PROMPT = 'What would you like to log?';
@@ -10,6 +11,7 @@ const PROMPT = 'What would you like to log?';
 async function typeSentence(sentence: string, label = PROMPT) {
   await enterText(label, sentence);
   await pressButton('Continue');
+  await advanceTime(CONFIRM_DELAY_MS);
 }
 
 async function renderReview(sentence: string, patient = buildPatient()) {
@@ -115,6 +117,15 @@ describe('a follow-up question', () => {
 });
 
 describe('safeguards', () => {
+  it('ignores the second tap of a double tap that lands on Confirm', async () => {
+    await renderApp('/voice');
+    await enterText(PROMPT, 'sugar 120');
+
+    await pressButton('Continue');
+
+    expect(await confirmEntries()).toEqual([]);
+  });
+
   it("shows the range message in the patient's unit", async () => {
     await renderReview('sugar 700 mg/dL', buildPatient({ unit: 'mmoll' }));
 
