@@ -45,6 +45,20 @@ it.each([
   });
 });
 
+it('cancels a trigger without dismissing its displayed notification', async () => {
+  const triggerOnlyType = 2;
+
+  await notifications.cancelTrigger('trigger-1');
+
+  if (Platform.OS === 'ios') expect(nativeModule.cancelTriggerNotification).toHaveBeenCalledWith('trigger-1');
+  else
+    expect(nativeModule.cancelAllNotificationsWithIds).toHaveBeenCalledWith(
+      ['trigger-1'],
+      triggerOnlyType,
+      null,
+    );
+});
+
 it('lists a trigger as it was created', async () => {
   const createdTrigger = buildTrigger();
   await notifications.createTriggers([createdTrigger]);

@@ -23,7 +23,8 @@ export function startNotificationRuntime(
   async function handleEvent({ type, notification }: NotificationEvent): Promise<void> {
     switch (type) {
       case 'opened':
-        return openedNotification.setState(notification, true);
+        openedNotification.setState(notification, true);
+        return;
       case 'snoozed':
         return addOneOffReminder(reminderScheduler, createSnooze(notification, Date.now()));
       case 'delivered':

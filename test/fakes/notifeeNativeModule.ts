@@ -8,6 +8,7 @@ const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 function createMethods() {
   return {
     cancelAllNotifications: jest.fn(() => Promise.resolve()),
+    cancelAllNotificationsWithIds: jest.fn(() => Promise.resolve()),
     cancelDisplayedNotification: jest.fn(() => Promise.resolve()),
     cancelTriggerNotification: jest.fn(() => Promise.resolve()),
     createChannels: jest.fn(() => Promise.resolve()),
@@ -47,7 +48,10 @@ export function emitForegroundEvent(event: Event): void {
 }
 
 export async function emitBackgroundEvent(event: Event): Promise<void> {
-  if (Platform.OS === 'ios') return DeviceEventEmitter.emit(`${EVENT_NAME}-background`, event);
+  if (Platform.OS === 'ios') {
+    DeviceEventEmitter.emit(`${EVENT_NAME}-background`, event);
+    return;
+  }
   const provideTask = registerHeadlessTask.mock.calls.find(([taskName]) => taskName === EVENT_NAME)?.[1];
   await provideTask?.()(event);
 }

@@ -8,6 +8,7 @@ import { getTimestamp } from '@/test/factories/records';
 import { buildNotification, buildReminder } from '@/test/factories/reminders';
 import { buildClinician, buildPatient, buildUser } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
+import { phoneLocale } from '@/test/fakes/localization';
 import { fakeSocketServer } from '@/test/fakes/socketIo';
 import { serveSync } from '@/test/fakes/syncServer';
 import { pressButton, setOnline, triggerEvent } from '@/test/support/interactions';
@@ -96,6 +97,28 @@ describe('actions', () => {
     });
 
     expect(device.notifications.getTriggers()).toMatchObject([{ timestampMs: Date.now() + 10 * MINUTE_MS }]);
+  });
+});
+
+describe('a change of zone', () => {
+  beforeEach(async () => {
+    serveSync({ reminders: [buildReminder({ time: '09:00' })] });
+    await renderApp();
+    await triggerEvent(() => focusManager.setFocused(false));
+    phoneLocale.timeZone = 'Asia/Tokyo';
+  });
+  afterEach(() => triggerEvent(() => focusManager.setFocused(true)));
+
+  it.each([
+    ['the app returns to the foreground', () => focusManager.setFocused(true)],
+    [
+      'a notification is delivered',
+      () => void device.notifications.emitEvent({ type: 'delivered', notification: buildNotification() }),
+    ],
+  ])('moves the triggers when %s', async (_description, emitEvent) => {
+    await triggerEvent(emitEvent);
+
+    expect(device.notifications.getTriggers()[0]?.timestampMs).toBe(Date.parse('2027-01-09T00:00Z'));
   });
 });
 
