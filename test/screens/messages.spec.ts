@@ -3,12 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { DAY_MS } from '@/domain/calendar';
 import type { Message, SendMessageRequest, Thread } from '@/lib/api/generated';
+import { createSettingsStore } from '@/lib/settings/settingsStore';
 import { buildMessage, buildThread } from '@/test/factories/messages';
 import { getTimestamp } from '@/test/factories/records';
 import { fakeApi } from '@/test/fakes/api';
 import { fakeSocketServer } from '@/test/fakes/socketIo';
 import { advanceTime, enterText, pressButton, setOnline, triggerEvent } from '@/test/support/interactions';
-import { renderApp } from '@/test/support/renderApp';
+import { device, renderApp } from '@/test/support/renderApp';
 
 const HISTORY_ROUTE = 'GET /threads/thread-1/messages';
 const INPUT_LABEL = 'Your message';
@@ -167,6 +168,25 @@ describe('unread messages', () => {
     await receiveMessage(buildMessage());
 
     expect(listPayloads('message:read')).toEqual([]);
+  });
+
+  it('stay unread behind the app lock', async () => {
+    await createSettingsStore(device.keyValueStorage).update({ isAppLockEnabled: true });
+    device.appLock.authenticateOwner.mockResolvedValue('failed');
+
+    await renderConversation([buildMessage()]);
+
+    expect(listPayloads('message:read')).toEqual([]);
+  });
+
+  it('raise no notification in a conversation that was opened by participant', async () => {
+    fakeApi.setResponse('POST /threads', buildThread());
+    serveHistory([]);
+    await renderApp('/messages/with/clinician-1');
+
+    await triggerEvent(() => fakeSocketServer.emit('push:new', { type: 'message', resourceId: 'thread-1' }));
+
+    expect(device.notifications.getDisplayedNotifications()).toEqual([]);
   });
 
   it('are counted on the Care tab as they arrive', async () => {
