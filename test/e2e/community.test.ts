@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { createReply } from '@/lib/api/generated';
 import { createPatient, signIn } from './support/accounts';
 import { getText, openTab, pressButton } from './support/actions';
 import {
@@ -147,4 +148,32 @@ test('scrolling reaches a post on the second page after a new post arrives', asy
 
   await getPostCard(page, secondPagePost).evaluate((card) => card.scrollIntoView({ block: 'end' }));
   await expect(getText(page, 'Post 0')).toHaveCount(1);
+});
+
+test('a scrolled feed returns to the top for an own new post', async ({ openApp }) => {
+  const page = await openApp(await createMember(), { path: '/community' });
+  await page
+    .getByTestId(/^post-/)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 1200);
+
+  await pressButton(page, 'Write a post');
+  await page.getByLabel('Your post').fill('Back at the top.');
+  await pressButton(page, 'Post');
+
+  await expect(page.getByRole('button', { name: 'Back at the top.' })).toBeInViewport();
+});
+
+test('a long thread scrolls to an own new reply', async ({ openApp }) => {
+  const author = await createMember();
+  const { id } = await publishPost(author, 'Share your snacks.');
+  for (let index = 0; index < 12; index++)
+    await createReply({ client: author.client, path: { id }, body: { text: `Snack ${index}` } });
+  const page = await openApp(author, { path: `/community/posts/${id}` });
+
+  await page.getByLabel('Your message').fill('Thank you all.');
+  await pressButton(page, 'Send');
+
+  await expect(page.getByTestId(/^post-/).filter({ hasText: 'Thank you all.' })).toBeInViewport();
 });
