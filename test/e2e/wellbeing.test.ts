@@ -1,8 +1,15 @@
 import { expect } from '@playwright/test';
-import { getAiChat } from '@/lib/api/generated';
+import {
+  getAiChat,
+  getPatient,
+  getPatientLogbook,
+  getPatientReport,
+  listPatients,
+} from '@/lib/api/generated';
+import { buildMoodLog } from '@/test/factories/moodLogs';
 import { createPatient, postSync, signIn } from './support/accounts';
 import { getText, pressButton } from './support/actions';
-import { sendMessage } from './support/careTeam';
+import { createCareTeam, sendMessage } from './support/careTeam';
 import { test } from './support/fixtures';
 
 test("an offline check-in syncs and appears in the Report's counts on a second phone", async ({
@@ -21,6 +28,25 @@ test("an offline check-in syncs and appears in the Report's counts on a second p
   await expect.poll(() => postSync(patient)).toMatchObject({ moodLogs: [{ score: 4 }] });
   const reportPage = await openApp(await signIn(patient.user.email), { path: '/patient/report' });
   await expect(getText(reportPage, '1 check-in')).toBeVisible();
+});
+
+test('a clinician with consent receives the count of a check-in, but not its note or tags', async () => {
+  const { patient, clinician } = await createCareTeam({ reportConsent: true });
+  await postSync(patient, {
+    moodLogs: [buildMoodLog({ score: 2, tags: ['lonely'], note: 'Argument at home' })],
+  });
+  const request = { client: clinician.client, path: { patientId: patient.user.id } };
+
+  const responses = await Promise.all([
+    listPatients({ client: clinician.client }),
+    getPatient(request),
+    getPatientLogbook(request),
+    getPatientReport(request),
+  ]);
+
+  const responseText = JSON.stringify(responses.map(({ data }) => data));
+  expect(responseText).toContain('{"score":2,"count":1}');
+  expect(responseText).not.toMatch(/lonely|Argument/);
 });
 
 test('everyday diabetes talk gets a reply after the agreement', async ({ openApp }) => {
