@@ -41,7 +41,7 @@ test('a clinician with consent receives the count of a check-in, but not its not
     listPatients({ client: clinician.client }),
     getPatient(request),
     getPatientLogbook(request),
-    getPatientReport(request),
+    getPatientReport({ ...request, query: { dayCount: 7 } }),
   ]);
 
   const responseText = JSON.stringify(responses.map(({ data }) => data));

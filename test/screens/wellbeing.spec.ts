@@ -156,7 +156,7 @@ describe('crisis help', () => {
     ['GB', 'Call 116 123', 'tel:116123'],
     ['ES', 'Emergency: call 112', 'tel:112'],
   ])('in %s, "%s" opens %s while offline', async (regionCode, buttonName, expectedUrl) => {
-    const openUrl = jest.spyOn(Linking, 'openURL');
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     phoneLocale.regionCode = regionCode;
     await renderApp('/wellbeing');
     await setOnline(false);

@@ -10,7 +10,7 @@ import { ScalingDisc } from './ScalingDisc';
 /** The figure is symmetric about x = 0, so a marker appears at both `x` and `-x`. */
 const MARKER_POSITIONS: Record<MuscleGroup, { x: number; y: number }> = {
   face: { x: 0, y: 25 },
-  shoulders: { x: 11, y: 41 },
+  shoulders: { x: 14, y: 38.5 },
   arms: { x: 18, y: 54 },
   stomach: { x: 0, y: 58 },
   hands: { x: 29, y: 65 },
