@@ -9,6 +9,9 @@ import { useStartup } from '@/lib/runtime/useStartup';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/runtime/RecoveryScreen';
 
+// A screen that a link opens directly gets the index route beneath it, and with that a back button.
+export const unstable_settings = { anchor: 'index' };
+
 void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
