@@ -8,6 +8,8 @@ const MICROPHONE_PERMISSION_TEXT =
   'Evenday uses the microphone when you log by voice and during video visits.';
 const SPEECH_PERMISSION_TEXT = 'Evenday turns what you say into log entries, on this phone.';
 const FACE_ID_PERMISSION_TEXT = 'Evenday uses Face ID to unlock the app.';
+const LOCAL_NETWORK_PERMISSION_TEXT =
+  'Evenday uses the local network to connect video visits and to reach a server at your clinic.';
 
 const SPANISH_PERMISSION_TEXTS = {
   NSCameraUsageDescription: 'Evenday usa la cámara para que te vean en las videoconsultas.',
@@ -15,9 +17,19 @@ const SPANISH_PERMISSION_TEXTS = {
     'Evenday usa el micrófono cuando registras con tu voz y en las videoconsultas.',
   NSSpeechRecognitionUsageDescription: 'Evenday convierte lo que dices en registros, en este teléfono.',
   NSFaceIDUsageDescription: 'Evenday usa Face ID para desbloquear la app.',
+  NSLocalNetworkUsageDescription:
+    'Evenday usa la red local para conectar las videoconsultas y acceder al servidor de tu clínica.',
 };
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const buildProfile = process.env.EAS_BUILD_PROFILE ?? 'development';
+
+// Such a build would succeed and then exit at launch.
+if (buildProfile !== 'development' && !apiUrl?.startsWith('https://')) {
+  throw new Error(
+    `EXPO_PUBLIC_API_URL (${String(apiUrl)}) must be an HTTPS URL for the ${buildProfile} profile`,
+  );
+}
 
 const config: ExpoConfig = {
   name: 'Evenday',
@@ -34,7 +46,12 @@ const config: ExpoConfig = {
     // Passkeys belong to the server's host, which lists this app in apple-app-site-association.
     associatedDomains: apiUrl ? [`webcredentials:${new URL(apiUrl).hostname}`] : undefined,
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: LOCAL_NETWORK_PERMISSION_TEXT,
+      RCTAsyncStorageExcludeFromBackup: true,
+      // Without it, iOS suspends a video visit when the user opens another app.
+      UIBackgroundModes: ['audio'],
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -49,7 +66,11 @@ const config: ExpoConfig = {
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
     ],
+    // Libraries declare these for features that the app does not use.
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.FOREGROUND_SERVICE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -67,7 +88,7 @@ const config: ExpoConfig = {
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
     ],
     '@react-native-community/datetimepicker',
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
     'expo-secure-store',
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION_TEXT }],
     ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION_TEXT, enableBackgroundPlayback: false }],
