@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import type { ToastAction } from '@/lib/feedback/toasts';
@@ -57,12 +58,14 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and Android's edge-to-edge window does not resize for it.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-      keyboardOffset={BOTTOM_OFFSET}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+      avoidKeyboard={false}
     />
   );
 }
