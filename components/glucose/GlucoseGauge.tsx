@@ -1,12 +1,16 @@
-import { scaleLinear } from 'd3-scale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/ui/ThemedText';
+import { createLinearScale } from '@/lib/charts/linearScale';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { RADIUS } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 
-const getPositionPercent = scaleLinear([40, 300], [0, 100]).clamp(true);
+const convertToPercent = createLinearScale([40, 300], [0, 100]);
+
+function getPositionPercent(valueMgdl: number): number {
+  return Math.min(100, Math.max(0, convertToPercent(valueMgdl)));
+}
 
 /** Shows where a reading lies relative to the target range. */
 export function GlucoseGauge({ valueMgdl }: { valueMgdl: number | null }): ReactNode {

@@ -1,7 +1,7 @@
-import { scaleLinear } from 'd3-scale';
 import type { LocalDate } from '@/domain/calendar';
 import { calculateSum } from '@/domain/numbers';
 import type { ColorName } from '@/lib/theme/tokens';
+import { createLinearScale, roundAxisMaximum } from './linearScale';
 import type { PlotSize } from './patternLayout';
 
 export interface DailyBar {
@@ -21,8 +21,6 @@ export interface BarLayout {
 }
 
 const BAR_WIDTH_RATIO = 0.72;
-/** The axis ends on a round value, chosen as if it had this many steps. */
-const AXIS_STEP_COUNT = 4;
 /** Leaves room for half of the top label. */
 const TOP_INSET = 8;
 
@@ -39,15 +37,15 @@ export function calculateBarLayout(
   const step = width / dailyBars.length;
   const bars = dailyBars.map((bar, index) => ({ ...bar, x: (index + 0.5) * step }));
   const highestValue = Math.max(1, ...targetValues, ...bars.map((bar) => sumStacks(bar.stacks)));
-  const getY = scaleLinear([0, highestValue], [height, TOP_INSET]);
   const isTarget = targetValues.length > 0;
-  if (!isTarget) getY.nice(AXIS_STEP_COUNT);
-  const axisMaximum = Math.max(...getY.domain());
+  const axisMaximum = isTarget ? highestValue : roundAxisMaximum(highestValue);
+  const getY = createLinearScale([0, axisMaximum], [height, TOP_INSET]);
+  const getValue = createLinearScale([height, TOP_INSET], [0, axisMaximum]);
   const tickValues = isTarget ? targetValues : [axisMaximum / 2, axisMaximum];
   return {
     barWidth: step * BAR_WIDTH_RATIO,
     spacing: step * (1 - BAR_WIDTH_RATIO),
-    maxValue: getY.invert(0),
+    maxValue: getValue(0),
     getY,
     bars,
     ticks: tickValues.map((value) => ({ value, y: getY(value), isTarget })),

@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import { area, curveMonotoneX, line } from 'd3-shape';
 import {
   classifyGlucose,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/glucose';
 import type { DailyPattern, PatternPercentiles, PatternPoint } from '@/domain/report/dailyPattern';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/report/localDays';
+import { createLinearScale } from './linearScale';
 
 export interface PlotSize {
   width: number;
@@ -70,8 +70,8 @@ export function calculatePatternLayout(
     ...intervals.flatMap(({ p5Mgdl, p95Mgdl }) => [p5Mgdl, p95Mgdl]),
     ...points.map((point) => point.valueMgdl),
   ];
-  const getX = scaleLinear([0, MINUTES_PER_DAY], [HORIZONTAL_INSET, width - HORIZONTAL_INSET]);
-  const getY = scaleLinear(
+  const getX = createLinearScale([0, MINUTES_PER_DAY], [HORIZONTAL_INSET, width - HORIZONTAL_INSET]);
+  const getY = createLinearScale(
     [Math.min(...valuesMgdl) - VERTICAL_MARGIN_MGDL, Math.max(...valuesMgdl) + VERTICAL_MARGIN_MGDL],
     [height, 0],
   );

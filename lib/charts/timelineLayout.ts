@@ -1,4 +1,3 @@
-import { scaleLinear } from 'd3-scale';
 import {
   getLocalDate,
   HOUR_MS,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/calendar';
 import type { TargetRange } from '@/domain/glucose';
 import type { Entry } from '@/lib/api/generated';
+import { createLinearScale } from './linearScale';
 
 export interface TimelinePoint {
   entry: Entry;
@@ -53,7 +53,10 @@ export function calculateTimelineLayout(
   entries: Entry[],
   { window, timeZone, targetRange, width, height }: TimelineOptions,
 ): TimelineLayout {
-  const getX = scaleLinear([window.startMs, window.endMs], [HORIZONTAL_INSET, width - HORIZONTAL_INSET]);
+  const getX = createLinearScale(
+    [window.startMs, window.endMs],
+    [HORIZONTAL_INSET, width - HORIZONTAL_INSET],
+  );
   const isVisible = ({ timeMs }: { timeMs: number }): boolean =>
     timeMs >= window.startMs && timeMs < window.endMs;
 
@@ -70,7 +73,7 @@ export function calculateTimelineLayout(
   return {
     minMgdl,
     maxMgdl,
-    getY: scaleLinear([minMgdl, maxMgdl], [height, 0]),
+    getY: createLinearScale([minMgdl, maxMgdl], [height, 0]),
     readings,
     treatments: points.filter(({ entry }) => entry.type === 'carbs' || entry.type === 'insulin'),
     gapIndexes: readings.flatMap(({ entry }, index) => {
