@@ -8,11 +8,14 @@ export default defineConfig(({ mode }) => ({
     dedupe: ['date-fns', '@date-fns/tz'],
   },
   test: {
-    // The audio tests need ffmpeg, flite and pocketsphinx on PATH, so only `npm run test:audio` runs them.
-    include: [mode === 'audio' ? 'test/**/*.audio.ts' : 'test/**/*.test.ts'],
+    // `mode` is `test` by default. The `audio` and `cluster` tests need further programs on PATH.
+    include: [`test/**/*.${mode}.ts`],
     globalSetup: 'test/support/globalSetup.ts',
+    setupFiles: 'test/support/hooks.ts',
+    // A worker loads and starts the server once. The hooks reset its state between tests and files.
+    isolate: false,
     maxWorkers: 3,
-    testTimeout: 30_000,
+    testTimeout: mode === 'cluster' ? 120_000 : 30_000,
     hookTimeout: 60_000,
   },
 }));

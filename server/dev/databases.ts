@@ -15,6 +15,11 @@ async function executeDatabaseStatement(databaseUrl: string, statement: string):
   }
 }
 
+/** Throws a StartupError unless the development MySQL server accepts a connection. */
+export function checkDatabaseServer(): Promise<void> {
+  return executeDatabaseStatement(DEV_DATABASE_URL, 'select 1');
+}
+
 export async function createMigratedDatabase(
   databaseUrl: string,
   migrationsDirectory?: string,

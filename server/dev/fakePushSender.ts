@@ -1,6 +1,6 @@
 import type { PushPayload, PushSender } from '../src/integrations/pushSender';
 
-export interface FakePushSender extends PushSender {
+interface FakePushSender extends PushSender {
   devicesByToken: Map<string, { userId: string; platform: string }>;
 }
 

@@ -3,7 +3,7 @@ import { SMTPServer } from 'smtp-server';
 import type { Email } from '../src/integrations/mailer';
 import { startListening } from '../src/lifecycle';
 
-export interface InMemorySmtpServer {
+interface InMemorySmtpServer {
   url: string;
   close: () => Promise<void>;
 }
@@ -20,6 +20,8 @@ export async function startSmtpServer(onEmail: (email: Email) => void): Promise<
       }, callback);
     },
   });
+  // A client that is killed resets its connection, which would be an uncaught exception without a listener.
+  smtpServer.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
   const port = await startListening(smtpServer.server, 0, '127.0.0.1');
   return {
     url: `smtp://127.0.0.1:${port}`,

@@ -47,7 +47,7 @@ export async function createApp({ createPushSender, ...dependencies }: AppDepend
     httpServer,
     async close() {
       await socketServer.close();
-      await closeRedis?.();
+      closeRedis?.();
     },
   };
 }

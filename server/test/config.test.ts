@@ -31,6 +31,12 @@ describe('parseConfig', () => {
     expect(() => parseConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);
   });
 
+  it('names TURN_SECRET when TURN_URLS is set without it', () => {
+    expect(() => parseConfig({ ...REQUIRED_VARIABLES, TURN_URLS: 'turn:turn.example.test' })).toThrow(
+      'TURN_SECRET',
+    );
+  });
+
   it('does not quote an invalid value, which can hold a password', () => {
     const environment = { ...REQUIRED_VARIABLES, DATABASE_URL: 'postgres://evenday:hunter2@database.test' };
 

@@ -1,10 +1,11 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '@domain/calendar';
 import { scheduleJob, type Job } from '../src/jobs';
+import { purgeJob } from '../src/modules/account/purge';
 import { context } from './support/testServer';
 
 function scheduleEveryMinute(run: Job['run']) {
-  return scheduleJob(context, { name: 'test', intervalMs: MINUTE_MS, run });
+  return scheduleJob(context, { ...purgeJob, intervalMs: MINUTE_MS, run });
 }
 
 beforeEach(() => void vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] }));

@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createLogger } from '../src/logger';
 import { tokenPairSchema } from '../src/modules/auth/schemas';
 import { extractCode, requestCode, verifyCode } from './auth/requests';
 import { buildEntry, postSync } from './factories/records';
 import { createPatient } from './factories/users';
+import { findUnsafeLogLines } from './support/logPrivacy';
 import { sendRequest } from './support/requests';
 import { context, database, logLines, sentEmails } from './support/testServer';
 
@@ -31,7 +33,7 @@ describe('the request log', () => {
 
 describe('the error log', () => {
   function logError(error: unknown) {
-    context.logger.error({ error }, 'Failed');
+    context.logger.error({ error }, 'Unhandled error');
     return logLines.join('');
   }
 
@@ -42,6 +44,18 @@ describe('the error log', () => {
 
   it('omits query parameters', async () => {
     expect(await logFailedQuery()).not.toContain(PRIVATE_TEXT);
+  });
+
+  it('omits the rows of a failed bulk insert', async () => {
+    const patient = await createPatient();
+    await database.execute(sql`alter table entries rename column note to renamed_note`);
+    onTestFinished(async () => {
+      await database.execute(sql`alter table entries rename column renamed_note to note`);
+    });
+
+    await sendRequest(patient, 'post', '/sync', { entries: [buildEntry({ note: PRIVATE_TEXT })] });
+
+    expect(logLines.find((line) => line.includes('ER_BAD_FIELD_ERROR'))).not.toContain(PRIVATE_TEXT);
   });
 
   it.each(['ER_PARSE_ERROR', 'select from ?'])('keeps %s for a failed query', async (expectedText) => {
@@ -58,5 +72,24 @@ describe('the error log', () => {
     ['a thrown string', PRIVATE_TEXT],
   ])('omits %s', (_title, error) => {
     expect(logError(error)).not.toContain(PRIVATE_TEXT);
+  });
+});
+
+describe('the log check that follows every test', () => {
+  it.each([
+    ['an unknown field', { valueMgdl: 120 }, 'Request'],
+    ['an interpolated message', {}, 'Request by sam@example.test'],
+    ['an error under the unredacted key', { err: new Error(PRIVATE_TEXT) }, 'Unhandled error'],
+    [
+      'user text in an error code',
+      { error: Object.assign(new Error(), { code: PRIVATE_TEXT }) },
+      'Unhandled error',
+    ],
+  ])('reports %s', (_title, fields, message) => {
+    const lines: string[] = [];
+
+    createLogger('info', { write: (line) => lines.push(line) }).info(fields, message);
+
+    expect(findUnsafeLogLines(lines)).toHaveLength(1);
   });
 });

@@ -84,12 +84,12 @@ function buildPastVisits(now: Date): SeedVisit[] {
 }
 
 async function seedUpcomingVisit(context: AppContext): Promise<void> {
-  const isUpcomingVisit = and(
+  const upcomingVisitCondition = and(
     eq(appointments.patientId, SENSOR_PATIENT.id),
     openAppointmentCondition,
     ne(appointments.id, JOINABLE_VISIT_ID),
   );
-  if ((await context.database.$count(appointments, isUpcomingVisit)) > 0) return;
+  if ((await context.database.$count(appointments, upcomingVisitCondition)) > 0) return;
   const start = getVisitStart(context.getNow(), 4);
   await insertVisit(context, {
     id: randomUUID(),

@@ -18,6 +18,8 @@ export function createRealtime(socketServer: Server): Realtime {
       socketServer.to(room).emit(event.name, event.payload.parse(payload));
     },
     disconnect(room) {
+      // The Redis adapter reaches even this instance's sockets through Redis, which can be down.
+      socketServer.local.in(room).disconnectSockets(true);
       socketServer.in(room).disconnectSockets(true);
     },
     async isConnected(room) {

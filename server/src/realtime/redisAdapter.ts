@@ -8,7 +8,7 @@ export async function attachRedisAdapter(
   socketServer: Server,
   redisUrl: string,
   logger: Logger,
-): Promise<() => Promise<void>> {
+): Promise<() => void> {
   const publisher = createClient({ url: redisUrl });
   const subscriber = publisher.duplicate();
   for (const client of [publisher, subscriber]) {
@@ -16,7 +16,14 @@ export async function attachRedisAdapter(
     await client.connect();
   }
   socketServer.adapter(createAdapter(publisher, subscriber));
-  return async () => {
-    await Promise.all([publisher.close(), subscriber.close()]);
+  // Events from other instances were lost during the outage. A closed transport makes a client reconnect and refetch.
+  subscriber.on('ready', () => {
+    for (const socket of socketServer.of('/').sockets.values()) socket.conn.close();
+  });
+
+  // Unlike `close`, `destroy` does not wait for commands that an unreachable Redis cannot answer.
+  return () => {
+    publisher.destroy();
+    subscriber.destroy();
   };
 }

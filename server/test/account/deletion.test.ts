@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DELETION_CONFIRMATION } from '@domain/account';
+import { extractCode } from '../auth/requests';
 import { createPasskey, createAssertion, postAssertion } from '../factories/passkeys';
 import { createPopulatedAccounts } from '../factories/populatedAccounts';
 import { buildEntry, postSync } from '../factories/records';
@@ -113,7 +114,7 @@ describe('after an account is deleted', () => {
   it('signing in with the same address starts onboarding', async () => {
     const { email } = await createDeletedPatient();
     await sendRequest(null, 'post', '/auth/code', { email });
-    const code = sentEmails.at(-1)?.text.match(/\d{6}/)?.[0];
+    const code = extractCode(sentEmails);
 
     const response = await sendRequest(null, 'post', '/auth/verify', { email, code });
 

@@ -4,7 +4,7 @@ import { appointmentExpiryJob } from '../../src/modules/appointments/expiryJob';
 import { createBookedCareTeam, getAppointment, SLOT_DURATION_MS } from '../factories/appointments';
 import { createActiveCall, joinCall } from '../factories/calls';
 import { emitEvent } from '../support/sockets';
-import { clock, context } from '../support/testServer';
+import { clock, context, START_TIME_MS } from '../support/testServer';
 
 async function runJobAfter(durationMs: number): Promise<void> {
   clock.advance(durationMs);
@@ -39,16 +39,18 @@ describe('appointment expiry job', () => {
     expect(await getAppointment(patient, appointment.id)).toMatchObject({ status: 'in_progress' });
   });
 
-  it('closes an empty call with one attendee as missed and shows who attended', async () => {
+  it.each([
+    ['closes an empty call with one attendee as missed', { status: 'missed' }],
+    [
+      'keeps who attended a missed call',
+      { patientJoinedAt: new Date(START_TIME_MS), clinicianJoinedAt: null },
+    ],
+  ])('%s', async (_title, expectedFields) => {
     const { patient, appointment } = await createCallLeftByPatient();
 
     await runJobAfter(SLOT_DURATION_MS + 1);
 
-    expect(await getAppointment(patient, appointment.id)).toMatchObject({
-      status: 'missed',
-      patientJoinedAt: appointment.start,
-      clinicianJoinedAt: null,
-    });
+    expect(await getAppointment(patient, appointment.id)).toMatchObject(expectedFields);
   });
 
   it('keeps a call with connected participants open after its slot ends', async () => {

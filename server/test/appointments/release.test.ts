@@ -32,7 +32,7 @@ describe('care link removal', () => {
     });
   });
 
-  it("reopens the link's slot and keeps another patient's booking", async () => {
+  it("reopens only the removed link's slot", async () => {
     const { patient, clinician, careLink } = await createBookedCareTeam(HOUR_MS);
     await createAppointment({ patient: await createLinkedPatient(clinician), clinician });
 

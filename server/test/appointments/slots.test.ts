@@ -67,16 +67,22 @@ describe('POST /slots', () => {
     expect(getError(response)).toEqual({ status: 409, code: 'slot_overlap' });
   });
 
-  it('creates nothing and names the slot that overlaps an existing one', async () => {
+  it('names the slot that overlaps an existing one', async () => {
     const clinician = await createClinician();
     await createSlot(clinician, HOUR_MS);
     const overlappingSlot = buildSlot(HOUR_MS - MINUTE_MS);
 
     const response = await postSlots(clinician, [buildSlot(DAY_MS), overlappingSlot]);
 
-    expect(response.body).toMatchObject({
-      error: { details: { overlappingStarts: [overlappingSlot.start] } },
-    });
+    expect(response.body).toHaveProperty('error.details.overlappingStarts', [overlappingSlot.start]);
+  });
+
+  it('creates no slot when one overlaps an existing one', async () => {
+    const clinician = await createClinician();
+    await createSlot(clinician, HOUR_MS);
+
+    await postSlots(clinician, [buildSlot(DAY_MS), buildSlot(HOUR_MS - MINUTE_MS)]);
+
     expect(await listSlots(clinician)).toHaveLength(1);
   });
 

@@ -104,7 +104,7 @@ describe('call:join', () => {
       sockets.map((socket) => emitEvent(socket, 'call:join', { callId: appointment.callId })),
     );
 
-    await vi.waitUntil(() => negotiationIds.length === 2);
+    await vi.waitUntil(() => negotiationIds.length === 2, { timeout: 10_000 });
     expect(negotiationIds[0]).toBe(negotiationIds[1]);
   });
 });

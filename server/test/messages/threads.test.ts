@@ -120,7 +120,10 @@ describe('GET /threads', () => {
     expect((await sendRequest(patient, 'get', '/threads')).body).toEqual({ items: [], nextCursor: null });
   });
 
-  it('shows the last message and counts only received messages as unread', async () => {
+  it.each([
+    ['shows the last message', { lastMessage: { text: 'Thank you' } }],
+    ['counts only received messages as unread', { unreadCount: 2 }],
+  ])('%s', async (_title, expectedFields) => {
     const { patient, clinician, threadId } = await createThread();
     await createMessage(clinician, threadId);
     await createMessage(clinician, threadId);
@@ -128,7 +131,7 @@ describe('GET /threads', () => {
 
     const response = await sendRequest(patient, 'get', '/threads');
 
-    expect(response.body).toMatchObject({ items: [{ unreadCount: 2, lastMessage: { text: 'Thank you' } }] });
+    expect(response.body).toMatchObject({ items: [expectedFields] });
   });
 
   describe('GET /messages/unread-count', () => {

@@ -1,5 +1,6 @@
 import type { TestProject } from 'vitest/node';
-import { createTemporaryDatabaseUrl, dropDatabase } from '../../dev/databases';
+import { checkDatabaseServer, createTemporaryDatabaseUrl, dropDatabase } from '../../dev/databases';
+import { exitOnStartupError } from '../../src/startupError';
 
 declare module 'vitest' {
   interface ProvidedContext {
@@ -8,7 +9,8 @@ declare module 'vitest' {
   }
 }
 
-export default function provideDatabaseUrls(project: TestProject): () => Promise<void> {
+export default async function provideDatabaseUrls(project: TestProject): Promise<() => Promise<void>> {
+  await checkDatabaseServer().catch(exitOnStartupError);
   const databaseUrls = Array.from({ length: project.config.maxWorkers }, () =>
     createTemporaryDatabaseUrl('test'),
   );

@@ -17,7 +17,7 @@ import { callStateEvent } from './schemas';
 export const OFFERER_ROLE: UserRole = 'clinician';
 export const ANSWERER_ROLE: UserRole = 'patient';
 
-export interface CallSnapshot {
+interface CallSnapshot {
   appointment: AppointmentRow;
   participants: CallParticipantRow[];
 }

@@ -12,7 +12,7 @@ import { lockActiveCareLink, type CareLinkParties } from './repository';
 /** Further pages and refetches within this window count as the same access. */
 export const ACCESS_LOG_WINDOW_MS = 30 * MINUTE_MS;
 
-export type ConsentedPatientProfile = typeof consentedPatientProfiles.$inferSelect;
+type ConsentedPatientProfile = typeof consentedPatientProfiles.$inferSelect;
 type Access = CareLinkParties & Pick<typeof accessEvents.$inferSelect, 'resource' | 'at'>;
 
 /** The filter for one clinician and one patient on a consent view or a log table. */

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
 import { MAX_ALIAS_LENGTH, MIN_ALIAS_LENGTH } from '@domain/community';
 import { findAliasError, type AliasError } from '@domain/communityAlias';
 import type { AppContext } from '../../context';
@@ -73,25 +73,29 @@ export async function getMembership(database: Database, userId: string): Promise
   };
 }
 
+async function setAlias(database: Database, userId: string, alias: string): Promise<void> {
+  const aliasError = findAliasError(alias, await getUser(database, userId));
+  if (aliasError) throw new ApiError(aliasError, ALIAS_ERROR_MESSAGES[aliasError]);
+  try {
+    await database.update(communityMembers).set({ alias }).where(eq(communityMembers.userId, userId));
+  } catch (error) {
+    if (!isDuplicateKeyError(error)) throw error;
+    throw new ApiError('alias_taken', 'alias belongs to another member');
+  }
+}
+
+/** Writes only the given fields, so that concurrent updates of different fields do not overwrite each other. */
 export async function updateMembership(
   { database, getNow }: AppContext,
   userId: string,
   { alias, hasAcceptedGuidelines }: MembershipUpdate,
 ): Promise<Membership> {
-  if (alias !== undefined) {
-    const aliasError = findAliasError(alias, await getUser(database, userId));
-    if (aliasError) throw new ApiError(aliasError, ALIAS_ERROR_MESSAGES[aliasError]);
-  }
-  const member = await ensureMember(database, userId);
-  const guidelinesAcceptedAt = member.guidelinesAcceptedAt ?? (hasAcceptedGuidelines ? getNow() : null);
-  try {
+  await ensureMember(database, userId);
+  if (alias !== undefined) await setAlias(database, userId, alias);
+  if (hasAcceptedGuidelines)
     await database
       .update(communityMembers)
-      .set({ alias, guidelinesAcceptedAt })
-      .where(eq(communityMembers.userId, userId));
-  } catch (error) {
-    if (!isDuplicateKeyError(error)) throw error;
-    throw new ApiError('alias_taken', 'alias belongs to another member');
-  }
+      .set({ guidelinesAcceptedAt: getNow() })
+      .where(and(eq(communityMembers.userId, userId), isNull(communityMembers.guidelinesAcceptedAt)));
   return getMembership(database, userId);
 }

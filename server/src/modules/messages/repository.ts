@@ -3,7 +3,7 @@ import { READ_COMMITTED, type Database, type QueryExecutor, type Transaction } f
 import { threads } from '../../database/schema/messages';
 import { ApiError } from '../../http/errors';
 
-export type ThreadRow = typeof threads.$inferSelect;
+type ThreadRow = typeof threads.$inferSelect;
 
 export function matchMember(userId: string): SQL | undefined {
   return or(eq(threads.patientId, userId), eq(threads.clinicianId, userId));

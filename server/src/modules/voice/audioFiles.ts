@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@domain/calendar';
 
-export interface AudioFileInfo {
+interface AudioFileInfo {
   fileExtension: string;
   /** Null for a container whose header has no duration. Only the size limit bounds such a file. */
   durationMs: number | null;

@@ -1,3 +1,4 @@
+import { extractCode } from '../../auth/requests';
 import { createEmailAddress } from '../../factories/users';
 import { sendRequest } from '../../support/requests';
 import { sentEmails } from '../../support/testServer';
@@ -9,7 +10,7 @@ export const cases: AuthorizationCases = {
     expected: PUBLIC,
     async arrange({ caller: { email } }) {
       await sendRequest(null, 'post', '/auth/code', { email });
-      return { body: { email, code: sentEmails.at(-1)?.text.match(/\d{6}/)?.[0] } };
+      return { body: { email, code: extractCode(sentEmails) } };
     },
   },
   refreshTokens: {
