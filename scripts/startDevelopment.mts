@@ -1,10 +1,4 @@
-import { existsSync } from 'node:fs';
 import concurrently from 'concurrently';
-
-if (!existsSync('server/node_modules')) {
-  console.error("The server's packages are not installed. Run: npm ci --prefix server");
-  process.exit(1);
-}
 
 // Without these, Expo contacts its own services at start-up and fails on a machine without internet.
 const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' };
