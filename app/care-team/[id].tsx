@@ -6,10 +6,9 @@ import { MemberDetails } from '@/components/careLinks/MemberDetails';
 import { closeScreen } from '@/components/navigation/closeScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { isActiveMember, useCareTeam, useRemoveMember } from '@/lib/careLinks/useCareTeam';
 
 export default function MemberRoute(): ReactNode {
@@ -19,14 +18,14 @@ export default function MemberRoute(): ReactNode {
   const removal = useRemoveMember(id, t('careLinks.member.removed'));
   const member = teamQuery.data?.filter(isActiveMember).find((candidate) => candidate.id === id);
 
-  async function confirmRemoval(name: string): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRemoval(name: string): void {
+    confirmAction({
       title: t('careLinks.member.removeTitle', { name }),
       message: t('careLinks.member.removeMessage'),
       confirmLabel: t('careLinks.member.removeConfirm'),
       isDestructive: true,
+      onConfirm: () => removal.mutate(undefined, { onSuccess: closeScreen }),
     });
-    if (isConfirmed) removal.mutate(undefined, { onSuccess: closeScreen });
   }
 
   return (
@@ -41,12 +40,13 @@ export default function MemberRoute(): ReactNode {
                 icon="person-remove-outline"
                 variant="danger"
                 isLoading={removal.isPending}
-                onPress={() => void confirmRemoval(member.clinician.displayName)}
+                onPress={() => confirmRemoval(member.clinician.displayName)}
               />
             </>
           ) : (
             <EmptyState
-              illustration={<Illustration icon="person-remove-outline" tone="neutral" />}
+              icon="person-remove-outline"
+              tone="neutral"
               title={t('careLinks.member.missingTitle')}
               message={t('careLinks.member.missingMessage')}
             >

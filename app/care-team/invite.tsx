@@ -2,9 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormExit } from '@/components/navigation/useFormExit';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { TextField } from '@/components/ui/TextField';
 import { EMAIL_PATTERN, MAX_EMAIL_LENGTH } from '@/domain/profile';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
@@ -52,8 +51,7 @@ export default function InviteRoute(): ReactNode {
             autoCorrect={false}
             autoFocus
           />
-          <SectionHeader title={t('careLinks.invitation.stepsTitle')} />
-          <ListCard>
+          <ListSection title={t('careLinks.invitation.stepsTitle')}>
             {STEPS.map(({ name, icon }) => (
               <ListItem
                 key={name}
@@ -62,7 +60,7 @@ export default function InviteRoute(): ReactNode {
                 subtitle={t(`careLinks.invitation.steps.${name}.description`)}
               />
             ))}
-          </ListCard>
+          </ListSection>
         </>
       )}
     </FormScreen>

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockedMemberItem } from '@/components/community/BlockedMemberItem';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
-import { PagedListCard } from '@/components/ui/PagedListCard';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useBlockedMembers } from '@/lib/community/useBlocks';
 
@@ -13,12 +12,13 @@ export default function BlockedUsersRoute(): ReactNode {
 
   return (
     <Screen layout="fixed" title={t('community.blocks.title')}>
-      <PagedListCard
+      <PagedList
+        variant="rows"
         query={query}
         renderItem={(member) => <BlockedMemberItem member={member} />}
         emptyState={
           <EmptyState
-            illustration={<Illustration icon="ban" />}
+            icon="ban"
             title={t('community.blocks.emptyTitle')}
             message={t('community.blocks.emptyMessage')}
           />

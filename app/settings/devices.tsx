@@ -4,7 +4,6 @@ import { DeviceSessionItem } from '@/components/account/DeviceSessionItem';
 import { SignOutOtherDevicesButton } from '@/components/account/SignOutOtherDevicesButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -38,7 +37,7 @@ export default function DevicesRoute(): ReactNode {
             <SectionHeader title={t('account.devices.others')} />
             {items.every(({ isCurrent }) => isCurrent) ? (
               <EmptyState
-                illustration={<Illustration icon="shield-checkmark-outline" />}
+                icon="shield-checkmark-outline"
                 title={t('account.devices.emptyTitle')}
                 message={t('account.devices.emptyMessage')}
               />

@@ -5,7 +5,6 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -39,7 +38,7 @@ export default function PasskeysRoute(): ReactNode {
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState
-              illustration={<Illustration icon="finger-print" />}
+              icon="finger-print"
               title={t('passkeys.emptyTitle')}
               message={t('passkeys.explanation')}
             >

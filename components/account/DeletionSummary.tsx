@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Footnote } from '@/components/ui/Footnote';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import type { UserRole } from '@/domain/profile';
 
 const CATEGORY_ICONS = {
@@ -24,8 +23,7 @@ export function DeletionSummary({ userRole }: { userRole: UserRole }): ReactNode
   const { t } = useTranslation();
   return (
     <>
-      <SectionHeader title={t('account.deletion.summary')} />
-      <ListCard>
+      <ListSection title={t('account.deletion.summary')}>
         {CATEGORIES_BY_ROLE[userRole].map((category) => (
           <ListItem
             key={category}
@@ -35,7 +33,7 @@ export function DeletionSummary({ userRole }: { userRole: UserRole }): ReactNode
             subtitle={t(`account.deletion.categories.${category}.description`)}
           />
         ))}
-      </ListCard>
+      </ListSection>
       {userRole === 'clinician' && (
         <Footnote icon="information-circle-outline" text={t('account.deletion.retainedLogs')} />
       )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListItem } from '@/components/ui/ListItem';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { useRevokeDeviceSession } from '@/lib/account/useDeviceSessions';
 import type { DeviceSession } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/format/useFormatter';
@@ -19,14 +19,14 @@ export function DeviceSessionItem({ session, nowMs }: { session: DeviceSession; 
     t('account.devices.signedInOn', { date: formatDate(getDate(session.createdAt), 'withYear') }),
   ].join('\n');
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmSignOut(): void {
+    confirmAction({
       title: t('account.devices.signOutTitle', { name }),
       message: t('account.devices.signOutMessage'),
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
+      onConfirm: () => revokeSession.mutate(),
     });
-    if (isConfirmed) revokeSession.mutate();
   }
 
   if (session.isCurrent) return <ListItem icon="phone-portrait" title={name} subtitle={details} />;
@@ -39,7 +39,7 @@ export function DeviceSessionItem({ session, nowMs }: { session: DeviceSession; 
       aria-label={t('account.devices.signOutLabel', { name, details })}
       trailing={<Icon name="log-out-outline" color="lowText" />}
       isDisabled={revokeSession.isPending}
-      onPress={() => void confirmSignOut()}
+      onPress={confirmSignOut}
     />
   );
 }

@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { useRevokeOtherDeviceSessions } from '@/lib/account/useDeviceSessions';
 
 export function SignOutOtherDevicesButton(): ReactNode {
   const { t } = useTranslation();
   const revokeSessions = useRevokeOtherDeviceSessions();
 
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmSignOut(): void {
+    confirmAction({
       title: t('account.devices.signOutOthersTitle'),
       message: t('account.devices.signOutOthersMessage'),
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
+      onConfirm: () => revokeSessions.mutate(),
     });
-    if (isConfirmed) revokeSessions.mutate();
   }
 
   return (
@@ -23,7 +23,7 @@ export function SignOutOtherDevicesButton(): ReactNode {
       label={t('account.devices.signOutOthers')}
       variant="danger"
       isLoading={revokeSessions.isPending}
-      onPress={() => void confirmSignOut()}
+      onPress={confirmSignOut}
     />
   );
 }

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
+import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { PersonRow } from '@/components/ui/PersonRow';
 import { PressableArea } from '@/components/ui/PressableArea';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { HOUR_MS } from '@/domain/calendar';
@@ -14,8 +14,6 @@ import { formatOutcome, formatVisitKind } from '@/lib/appointments/appointmentTe
 import { usePeer } from '@/lib/appointments/usePeer';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useNow } from '@/lib/format/useNow';
-import { SPACING } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 import { JoinButton } from './JoinButton';
 
@@ -23,13 +21,12 @@ const JOIN_BUTTON_LEAD_TIME_MS = 2 * HOUR_MS;
 
 export function AppointmentCard({ appointment }: { appointment: Appointment }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
   const formatter = useFormatter();
   const nowMs = useNow();
   const peer = usePeer(appointment);
   const { id, start, status, reason } = appointment;
   return (
-    <Card style={styles.card}>
+    <Card>
       <PressableArea onPress={() => router.push(`/appointments/${id}`)} style={layoutStyles.column}>
         <View style={layoutStyles.spacedRow}>
           <ThemedText weight="bold" style={layoutStyles.shrink}>
@@ -37,16 +34,13 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
           </ThemedText>
           <AppointmentStatusBadge status={status} />
         </View>
-        <View style={layoutStyles.row}>
-          {!isCompact && <Avatar name={peer.name} />}
-          <View style={layoutStyles.fill}>
-            <ThemedText weight="semibold">{peer.name}</ThemedText>
-            <ThemedText variant="caption" numberOfLines={2}>
-              {formatOutcome(appointment, peer, t) ?? reason ?? formatVisitKind(appointment, t)}
-            </ThemedText>
-          </View>
+        <PersonRow
+          name={peer.name}
+          subtitle={formatOutcome(appointment, peer, t) ?? reason ?? formatVisitKind(appointment, t)}
+          subtitleLineCount={2}
+        >
           <Icon name="chevron-forward" color="textSecondary" size={20} />
-        </View>
+        </PersonRow>
       </PressableArea>
       {Date.parse(start) - nowMs <= JOIN_BUTTON_LEAD_TIME_MS && (
         <JoinButton appointment={appointment} size="small" />
@@ -54,7 +48,3 @@ export function AppointmentCard({ appointment }: { appointment: Appointment }): 
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { marginBottom: SPACING.gap },
-});

@@ -1,16 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Illustration } from '@/components/ui/Illustration';
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { QueryContent } from '@/components/ui/QueryContent';
-import { ListSkeleton } from '@/components/ui/Skeleton';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
-import { fetchNextPage } from '@/lib/api/fetchNextPage';
+import { PagedList } from '@/components/ui/PagedList';
 import {
   APPOINTMENT_PERIODS,
   useAppointments,
@@ -29,23 +22,6 @@ export function AppointmentList({ emptyMessage, emptyAction }: AppointmentListPr
   const { t } = useTranslation();
   const [period, setPeriod] = useState<AppointmentPeriod>('upcoming');
   const query = useAppointments(period);
-  const refreshControl = useRefreshControl(query.refetch);
-
-  const emptyState = (
-    <EmptyState
-      illustration={<Illustration icon="videocam-outline" />}
-      title={t(`appointments.emptyTitles.${period}`)}
-      message={period === 'upcoming' ? emptyMessage : t('appointments.emptyPast')}
-    >
-      {emptyAction}
-    </EmptyState>
-  );
-  const footer = query.isFetchingNextPage ? (
-    <ListSkeleton rowCount={1} />
-  ) : (
-    <ErrorBanner error={query.error} onRetry={() => void query.refetch()} />
-  );
-
   return (
     <>
       <View style={styles.filter}>
@@ -58,22 +34,21 @@ export function AppointmentList({ emptyMessage, emptyAction }: AppointmentListPr
           isScrollable
         />
       </View>
-      <QueryContent query={query} isFullScreen>
-        {(appointments) => (
-          <FlashList
-            key={period}
-            data={appointments}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <AppointmentCard appointment={item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListEmptyComponent={emptyState}
-            ListFooterComponent={footer}
-            onEndReached={() => void fetchNextPage(query)}
-            refreshControl={refreshControl}
-            contentContainerStyle={layoutStyles.listContent}
-          />
-        )}
-      </QueryContent>
+      <PagedList
+        key={period}
+        variant="cards"
+        query={query}
+        renderItem={(appointment) => <AppointmentCard appointment={appointment} />}
+        emptyState={
+          <EmptyState
+            icon="videocam-outline"
+            title={t(`appointments.emptyTitles.${period}`)}
+            message={period === 'upcoming' ? emptyMessage : t('appointments.emptyPast')}
+          >
+            {emptyAction}
+          </EmptyState>
+        }
+      />
     </>
   );
 }

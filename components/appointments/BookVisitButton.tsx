@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
-import { requestChoice, requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction, requestChoice } from '@/components/ui/sheets';
 import { RequestError } from '@/lib/api/errors';
 import { formatClinicianRole } from '@/lib/careLinks/clinicianText';
 import { isActiveMember, useCareTeam, type ActiveMember } from '@/lib/careLinks/useCareTeam';
@@ -13,14 +13,14 @@ export function BookVisitButton({ label, size }: { label: string; size?: 'small'
   const { t } = useTranslation();
   const query = useCareTeam();
 
-  async function offerInvitation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function offerInvitation(): void {
+    confirmAction({
       title: t('appointments.noTeamTitle'),
       message: t('appointments.noTeamMessage'),
       confirmLabel: t('appointments.inviteMember'),
       cancelLabel: t('common.notNow'),
+      onConfirm: () => router.push('/care-team/invite'),
     });
-    if (isConfirmed) router.push('/care-team/invite');
   }
 
   async function openBooking(members: ActiveMember[]): Promise<void> {
@@ -40,7 +40,7 @@ export function BookVisitButton({ label, size }: { label: string; size?: 'small'
   function handlePress(): void {
     const members = query.data?.filter(isActiveMember);
     if (!members) showErrorToast(query.error ?? new RequestError('unreachable'));
-    else if (members.length === 0) void offerInvitation();
+    else if (members.length === 0) offerInvitation();
     else void openBooking(members);
   }
 

@@ -7,7 +7,6 @@ import { closeScreen } from '@/components/navigation/closeScreen';
 import { RestrictionBanners } from '@/components/notifications/RestrictionBanners';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { Screen } from '@/components/ui/Screen';
@@ -41,7 +40,7 @@ export function BookingConfirmation({ appointment }: { appointment: Appointment 
   return (
     <Screen title={t('appointments.bookVisit')} footer={footer}>
       <EmptyState
-        illustration={<Illustration icon="checkmark-circle-outline" />}
+        icon="checkmark-circle-outline"
         title={title}
         message={t('appointments.bookedMessage', { name })}
       />

@@ -7,7 +7,6 @@ import { TimePicker } from '@/components/slots/TimePicker';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Illustration } from '@/components/ui/Illustration';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { CardSkeleton, ListSkeleton } from '@/components/ui/Skeleton';
@@ -46,7 +45,7 @@ function NoSlotsState({ clinician: { id, displayName } }: { clinician: Appointme
   const { t } = useTranslation();
   return (
     <EmptyState
-      illustration={<Illustration icon="calendar-outline" />}
+      icon="calendar-outline"
       title={t('appointments.noSlotsTitle')}
       message={t('appointments.noSlotsMessage', { name: displayName })}
     >

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { canCancelAppointment } from '@/domain/appointments';
 import { SECOND_MS } from '@/domain/calendar';
 import type { Appointment } from '@/lib/api/generated';
@@ -26,15 +26,15 @@ export function CancellationSection({ appointment }: { appointment: Appointment 
       ? formatCancellationDeadline(start, nowMs, formatter, t)
       : t('appointments.noDeadline');
 
-  async function requestCancellation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function requestCancellation(): void {
+    confirmAction({
       title: t('appointments.cancelTitle'),
       message: t(`appointments.cancelMessages.${role}`, { name: peer.name }),
       confirmLabel: t('appointments.confirmCancel'),
       cancelLabel: t('appointments.keep'),
       isDestructive: true,
+      onConfirm: () => mutation.mutate(id),
     });
-    if (isConfirmed) mutation.mutate(id);
   }
 
   if (!canCancelAppointment({ status, start: new Date(start) }, role, new Date(nowMs))) {
@@ -55,7 +55,7 @@ export function CancellationSection({ appointment }: { appointment: Appointment 
         subtitle={deadlineText}
         trailing={null}
         isDisabled={mutation.isPending}
-        onPress={() => void requestCancellation()}
+        onPress={requestCancellation}
       />
     </ListCard>
   );

@@ -9,7 +9,7 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListItem } from '@/components/ui/ListItem';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { fetchNextPage } from '@/lib/api/fetchNextPage';
 import type { CareInvitation } from '@/lib/api/generated';
 import { useRespondToInvitation } from '@/lib/careLinks/useCareInvitations';
@@ -26,14 +26,14 @@ function InvitationCard({ invitation }: { invitation: CareInvitation }): ReactNo
   const name = invitation.patientName;
   const submittedDecision = response.isError ? undefined : response.variables;
 
-  async function confirmDecline(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmDecline(): void {
+    confirmAction({
       title: t('careLinks.received.declineTitle'),
       message: t('careLinks.received.declineMessage', { name }),
       confirmLabel: t('careLinks.received.decline'),
       isDestructive: true,
+      onConfirm: () => response.mutate('decline'),
     });
-    if (isConfirmed) response.mutate('decline');
   }
 
   return (
@@ -54,7 +54,7 @@ function InvitationCard({ invitation }: { invitation: CareInvitation }): ReactNo
           isInRow
           isLoading={submittedDecision === 'decline'}
           isDisabled={submittedDecision === 'accept'}
-          onPress={() => void confirmDecline()}
+          onPress={confirmDecline}
         />
         <Button
           label={t('careLinks.received.accept')}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { ListItem } from '@/components/ui/ListItem';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import type { CareLink } from '@/lib/api/generated';
 import { useRemoveMember } from '@/lib/careLinks/useCareTeam';
 import { formatPastDate } from '@/lib/format/pastDate';
@@ -15,15 +15,15 @@ export function SentInvitationItem({ careLink }: { careLink: CareLink }): ReactN
   const nowMs = useNow();
   const withdrawal = useRemoveMember(careLink.id, t('careLinks.invitation.withdrawn'));
 
-  async function confirmWithdrawal(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmWithdrawal(): void {
+    confirmAction({
       title: t('careLinks.invitation.pendingTitle'),
       message: t('careLinks.invitation.pendingMessage', { email: careLink.inviteEmail }),
       confirmLabel: t('careLinks.invitation.withdraw'),
       cancelLabel: t('careLinks.invitation.keep'),
       isDestructive: true,
+      onConfirm: () => withdrawal.mutate(),
     });
-    if (isConfirmed) withdrawal.mutate();
   }
 
   return (
@@ -37,7 +37,7 @@ export function SentInvitationItem({ careLink }: { careLink: CareLink }): ReactN
       badge={<Badge label={t('careLinks.invitation.status')} />}
       trailing={null}
       isDisabled={withdrawal.isPending}
-      onPress={() => void confirmWithdrawal()}
+      onPress={confirmWithdrawal}
     />
   );
 }

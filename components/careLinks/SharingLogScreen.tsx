@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import type { IconName } from '@/components/ui/Icon';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListItem } from '@/components/ui/ListItem';
-import { PagedListCard } from '@/components/ui/PagedListCard';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import type { AccessEvent, ConsentEvent } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/format/useFormatter';
@@ -31,11 +30,12 @@ export function SharingLogScreen<LogEvent extends ConsentEvent | AccessEvent>({
   const nowMs = useNow();
   return (
     <Screen layout="fixed" title={t(`careLinks.${logName}.title`)}>
-      <PagedListCard
+      <PagedList
+        variant="rows"
         query={query}
         emptyState={
           <EmptyState
-            illustration={<Illustration icon={emptyIcon} />}
+            icon={emptyIcon}
             title={t(`careLinks.${logName}.emptyTitle`)}
             message={t(`careLinks.${logName}.emptyMessage`)}
           >

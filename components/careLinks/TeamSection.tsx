@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListCard } from '@/components/ui/ListCard';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenBody } from '@/components/ui/Screen';
@@ -18,7 +17,7 @@ function MemberList({ members }: { members: CareTeamMember[] }): ReactNode {
   if (members.length === 0) {
     return (
       <EmptyState
-        illustration={<Illustration icon="people-outline" />}
+        icon="people-outline"
         title={t('careLinks.emptyTitle')}
         message={t('careLinks.emptyMessage')}
       >
@@ -50,7 +49,7 @@ export function TeamSection(): ReactNode {
   const { t } = useTranslation();
   const teamQuery = useCareTeam();
   return (
-    <ScreenBody bottomInset={0} onRefresh={teamQuery.refetch}>
+    <ScreenBody onRefresh={teamQuery.refetch}>
       <QueryContent query={teamQuery}>{(members) => <MemberList members={members} />}</QueryContent>
       <Footnote icon="lock-closed" text={t('careLinks.privacyNote')} />
     </ScreenBody>

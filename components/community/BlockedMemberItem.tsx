@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { ListItem } from '@/components/ui/ListItem';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import type { CommunityMember } from '@/lib/api/generated';
 import { useUnblockMember } from '@/lib/community/useBlocks';
 
@@ -12,13 +12,13 @@ export function BlockedMemberItem({ member }: { member: CommunityMember }): Reac
   const unblock = useUnblockMember();
   const { alias } = member;
 
-  async function confirmUnblock(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmUnblock(): void {
+    confirmAction({
       title: t('community.blocks.unblockTitle', { alias }),
       message: t('community.blocks.unblockMessage'),
       confirmLabel: t('community.blocks.unblock'),
+      onConfirm: () => unblock.mutate(member),
     });
-    if (isConfirmed) unblock.mutate(member);
   }
 
   return (
@@ -29,7 +29,7 @@ export function BlockedMemberItem({ member }: { member: CommunityMember }): Reac
       badge={<Badge tone="primary" label={t('community.blocks.unblock')} />}
       trailing={null}
       isDisabled={unblock.isPending}
-      onPress={() => void confirmUnblock()}
+      onPress={confirmUnblock}
     />
   );
 }

@@ -7,10 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import { QueueLink } from '@/components/moderation/QueueLink';
 import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { Illustration } from '@/components/ui/Illustration';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { POST_TOPICS, type PostTopic } from '@/domain/community';
 import type { ModerationNotice, Post } from '@/lib/api/generated';
@@ -20,9 +21,8 @@ import { useUser } from '@/lib/session/useSession';
 import { SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { NoticeCard } from './NoticeCard';
-import { OfflineBanner } from './OfflineBanner';
 import { PostCard } from './PostCard';
-import { PostList } from './PostList';
+import { PostSkeleton } from './PostSkeleton';
 
 const FILTER_OPTIONS = ['all', ...POST_TOPICS] as const;
 
@@ -73,15 +73,19 @@ export function FeedScreen({ notices }: { notices: ModerationNotice[] }): ReactN
           value={topic ?? 'all'}
           onChange={(option) => setTopic(option === 'all' ? undefined : option)}
         />
-        {query.data && <OfflineBanner />}
+        {query.data && <ConnectionBanner message={t('community.offline')} />}
       </View>
-      <PostList
+      <PagedList
         // Each topic starts at its newest post.
         key={topic}
         ref={listRef}
+        variant="cards"
         query={query}
-        renderPost={(post) => <PostCard post={post} isPreview />}
-        onRefresh={() => queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY })}
+        skeleton={<PostSkeleton />}
+        renderItem={(post) => <PostCard post={post} isPreview />}
+        onRefresh={() =>
+          queryClient.invalidateQueries({ queryKey: COMMUNITY_QUERY_KEY }, { throwOnError: true })
+        }
         header={
           <View style={(isModerator || notices.length > 0) && styles.section}>
             {isModerator && <QueueLink />}
@@ -92,7 +96,7 @@ export function FeedScreen({ notices }: { notices: ModerationNotice[] }): ReactN
         }
         emptyState={
           <EmptyState
-            illustration={<Illustration icon="chatbubbles-outline" />}
+            icon="chatbubbles-outline"
             title={t('community.emptyTitle')}
             message={t(`community.prompts.${topic ?? 'all'}`)}
           >

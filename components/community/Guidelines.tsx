@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CrisisHelpButton } from '@/components/crisisHelp/CrisisHelpButton';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 
 const GUIDELINES = [
   { name: 'respect', icon: 'heart', color: 'activity' },
@@ -16,8 +15,7 @@ export function Guidelines(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
-      <SectionHeader title={t('community.guidelines.title')} />
-      <ListCard>
+      <ListSection title={t('community.guidelines.title')}>
         {GUIDELINES.map(({ name, ...iconProps }) => (
           <ListItem
             key={name}
@@ -26,7 +24,7 @@ export function Guidelines(): ReactNode {
             subtitle={t(`community.guidelines.${name}.description`)}
           />
         ))}
-      </ListCard>
+      </ListSection>
       <CrisisHelpButton />
     </>
   );

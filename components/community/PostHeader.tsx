@@ -1,20 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/ui/Avatar';
 import { Badge } from '@/components/ui/Badge';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { ThemedText } from '@/components/ui/ThemedText';
+import { PersonRow } from '@/components/ui/PersonRow';
 import type { Post } from '@/lib/api/generated';
 import { formatPostCaption } from '@/lib/community/postText';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useNow } from '@/lib/format/useNow';
 import { SPACING } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
 
 export function PostHeader({ post, action }: { post: Post; action: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
   const formatter = useFormatter();
   const nowMs = useNow();
   const { alias, selfDeclaredSpecialty } = post.author;
@@ -22,10 +19,8 @@ export function PostHeader({ post, action }: { post: Post; action: ReactNode }):
   return (
     <View style={styles.header}>
       <View style={[layoutStyles.row, styles.author]}>
-        {!isCompact && <Avatar name={alias} />}
         <View accessible style={layoutStyles.fill}>
-          <ThemedText weight="semibold">{alias}</ThemedText>
-          <ThemedText variant="caption">{formatPostCaption(post, nowMs, formatter, t)}</ThemedText>
+          <PersonRow name={alias} subtitle={formatPostCaption(post, nowMs, formatter, t)} />
         </View>
         {action}
       </View>

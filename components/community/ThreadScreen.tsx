@@ -6,10 +6,11 @@ import { Composer } from '@/components/conversation/Composer';
 import { useFormExit } from '@/components/navigation/useFormExit';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Footnote } from '@/components/ui/Footnote';
-import { Illustration } from '@/components/ui/Illustration';
+import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MAX_POST_LENGTH } from '@/domain/community';
@@ -17,9 +18,8 @@ import { hasErrorCode } from '@/lib/api/errors';
 import type { Post } from '@/lib/api/generated';
 import { usePostDraft } from '@/lib/community/usePostDraft';
 import { usePostThread } from '@/lib/community/usePosts';
-import { OfflineBanner } from './OfflineBanner';
 import { PostCard } from './PostCard';
-import { PostList } from './PostList';
+import { PostSkeleton } from './PostSkeleton';
 import { usePublishPost } from './usePublishPost';
 
 function UnavailablePostScreen(): ReactNode {
@@ -27,7 +27,8 @@ function UnavailablePostScreen(): ReactNode {
   return (
     <Screen title={t('community.post.title')}>
       <EmptyState
-        illustration={<Illustration icon="eye-off-outline" tone="neutral" />}
+        icon="eye-off-outline"
+        tone="neutral"
         title={t('community.thread.unavailableTitle')}
         message={t('community.thread.unavailableMessage')}
       >
@@ -76,7 +77,11 @@ export function ThreadScreen({ postId }: { postId: string }): ReactNode {
     <Banner icon="lock-closed-outline" message={t('community.thread.closed')} />
   ) : (
     <>
-      {publication.isError ? <ErrorBanner error={publication.error} /> : <OfflineBanner />}
+      {publication.isError ? (
+        <ErrorBanner error={publication.error} />
+      ) : (
+        <ConnectionBanner message={t('community.offline')} />
+      )}
       <Composer
         placeholder={t('community.thread.placeholder')}
         value={draft.text}
@@ -90,10 +95,12 @@ export function ThreadScreen({ postId }: { postId: string }): ReactNode {
 
   return (
     <Screen layout="fixed" title={t('community.post.title')} footer={post && footer}>
-      <PostList
+      <PagedList
         ref={listRef}
+        variant="cards"
         query={query}
-        renderPost={(item) => (
+        skeleton={<PostSkeleton />}
+        renderItem={(item) => (
           <>
             <PostCard post={item} />
             {item.parentId === null && <RepliesHeader replyCount={item.replyCount} />}

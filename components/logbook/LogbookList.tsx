@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListCardRow } from '@/components/ui/ListCardRow';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useRefreshControl, type RefreshHandler } from '@/components/ui/useRefreshControl';
 import type { LocalDate } from '@/domain/calendar';
 import type { Entry } from '@/lib/api/generated';
 import { useNow } from '@/lib/format/useNow';
@@ -18,16 +18,18 @@ interface LogbookListProps {
   /** Whole days, newest first. */
   entries: Entry[];
   emptyState: ReactElement;
+  footer?: ReactElement;
   syncQueue?: SyncQueue;
   /** Without it the list is read-only. */
   onPressEntry?: (entry: Entry) => void;
   onEndReached?: () => void;
-  onRefresh?: () => Promise<unknown>;
+  onRefresh?: RefreshHandler;
 }
 
 export function LogbookList({
   entries,
   emptyState,
+  footer,
   syncQueue = {},
   onPressEntry,
   onEndReached,
@@ -75,6 +77,7 @@ export function LogbookList({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={layoutStyles.listContent}
       ListEmptyComponent={emptyState}
+      ListFooterComponent={footer}
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Composer } from '@/components/conversation/Composer';
 import { Banner } from '@/components/ui/Banner';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { MAX_MESSAGE_LENGTH } from '@/domain/messages';
 import { useSocketStatus } from '@/lib/api/useSocket';
 import { updateDraft, useDraft } from '@/lib/messages/drafts';
 import { useSendMessage } from '@/lib/messages/useSendMessage';
 import type { Conversation } from '@/lib/messages/useThreads';
-import { ConnectionBanner } from './ConnectionBanner';
 
 export function MessageComposer({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
-import { Illustration } from '@/components/ui/Illustration';
-import { PagedListCard } from '@/components/ui/PagedListCard';
+import { PagedList } from '@/components/ui/PagedList';
 import type { UserRole } from '@/domain/profile';
 import { useNow } from '@/lib/format/useNow';
 import { useThreads } from '@/lib/messages/useThreads';
@@ -18,12 +17,13 @@ export function ThreadList({ userRole }: { userRole: UserRole }): ReactNode {
   const nowMs = useNow();
   const threadsQuery = useThreads();
   return (
-    <PagedListCard
+    <PagedList
+      variant="rows"
       query={threadsQuery}
       renderItem={(thread) => <ThreadItem thread={thread} nowMs={nowMs} />}
       emptyState={
         <EmptyState
-          illustration={<Illustration icon="chatbubbles-outline" />}
+          icon="chatbubbles-outline"
           title={t('messages.emptyTitle')}
           message={t(`messages.emptyList.${userRole}.message`)}
         >

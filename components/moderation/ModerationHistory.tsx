@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { ListItem } from '@/components/ui/ListItem';
-import { PagedListCard } from '@/components/ui/PagedListCard';
+import { PagedList } from '@/components/ui/PagedList';
 import type { ModerationAction } from '@/domain/community';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useNow } from '@/lib/format/useNow';
@@ -24,7 +23,8 @@ export function ModerationHistory(): ReactNode {
   const nowMs = useNow();
 
   return (
-    <PagedListCard
+    <PagedList
+      variant="rows"
       query={query}
       renderItem={({ action, moderatorAlias, reportCount, createdAt }) => (
         <ListItem
@@ -38,7 +38,7 @@ export function ModerationHistory(): ReactNode {
       )}
       emptyState={
         <EmptyState
-          illustration={<Illustration icon="time-outline" />}
+          icon="time-outline"
           title={t('moderation.sections.history.emptyTitle')}
           message={t('moderation.sections.history.emptyMessage')}
         />

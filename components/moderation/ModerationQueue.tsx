@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PostList } from '@/components/community/PostList';
+import { PostSkeleton } from '@/components/community/PostSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
+import { PagedList } from '@/components/ui/PagedList';
 import { useModerationQueue, type QueueState } from '@/lib/moderation/useModeration';
 import { QueueItemCard } from './QueueItemCard';
 
@@ -11,12 +11,14 @@ export function ModerationQueue({ state }: { state: QueueState }): ReactNode {
   const query = useModerationQueue(state);
 
   return (
-    <PostList
+    <PagedList
+      variant="cards"
       query={query}
-      renderPost={(item) => <QueueItemCard item={item} state={state} />}
+      skeleton={<PostSkeleton />}
+      renderItem={(item) => <QueueItemCard item={item} state={state} />}
       emptyState={
         <EmptyState
-          illustration={<Illustration icon={state === 'pending' ? 'checkmark-done' : 'eye-off-outline'} />}
+          icon={state === 'pending' ? 'checkmark-done' : 'eye-off-outline'}
           title={t(`moderation.sections.${state}.emptyTitle`)}
           message={t(`moderation.sections.${state}.emptyMessage`)}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ListItem } from '@/components/ui/ListItem';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import type { Passkey } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useDeletePasskey } from '@/lib/passkeys/usePasskeys';
@@ -19,14 +19,14 @@ export function PasskeyItem({ passkey, nowMs }: { passkey: Passkey; nowMs: numbe
       : t('passkeys.neverUsed'),
   ].join('\n');
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmRemoval(): void {
+    confirmAction({
       title: t('passkeys.removeTitle'),
       message: t('passkeys.removeMessage', { name }),
       confirmLabel: t('passkeys.remove'),
       isDestructive: true,
+      onConfirm: () => deletePasskey.mutate(),
     });
-    if (isConfirmed) deletePasskey.mutate();
   }
 
   return (
@@ -37,7 +37,7 @@ export function PasskeyItem({ passkey, nowMs }: { passkey: Passkey; nowMs: numbe
       aria-label={t('passkeys.removeLabel', { name, details })}
       trailing={<Icon name="trash-outline" color="lowText" />}
       isDisabled={deletePasskey.isPending}
-      onPress={() => void confirmRemoval()}
+      onPress={confirmRemoval}
     />
   );
 }

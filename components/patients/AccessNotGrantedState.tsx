@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { ScreenBody } from '@/components/ui/Screen';
 import type { PatientListItem } from '@/lib/api/generated';
 
@@ -11,9 +10,10 @@ import type { PatientListItem } from '@/lib/api/generated';
 export function AccessNotGrantedState({ patient }: { patient: PatientListItem | undefined }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ScreenBody bottomInset={0}>
+    <ScreenBody>
       <EmptyState
-        illustration={<Illustration icon="lock-closed-outline" tone="neutral" />}
+        icon="lock-closed-outline"
+        tone="neutral"
         title={t('errors.access_not_granted')}
         message={
           patient

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import type { PatientListItem } from '@/lib/api/generated';
 import { useLeaveCareTeam } from '@/lib/patients/usePatients';
 
@@ -12,14 +12,14 @@ export function PatientActions({ patient }: { patient: PatientListItem }): React
   const leaveCareTeam = useLeaveCareTeam(patient, () => router.dismissTo('/clinician'));
   const name = patient.displayName;
 
-  async function confirmLeaving(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmLeaving(): void {
+    confirmAction({
       title: t('patients.leave.title', { name }),
       message: t('patients.leave.message'),
       confirmLabel: t('patients.leave.confirm'),
       isDestructive: true,
+      onConfirm: () => leaveCareTeam.mutate(),
     });
-    if (isConfirmed) leaveCareTeam.mutate();
   }
 
   return (
@@ -33,7 +33,7 @@ export function PatientActions({ patient }: { patient: PatientListItem }): React
         icon="person-remove-outline"
         label={t('patients.leave.action')}
         isDisabled={leaveCareTeam.isPending}
-        onPress={() => void confirmLeaving()}
+        onPress={confirmLeaving}
       />
     </View>
   );

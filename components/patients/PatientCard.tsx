@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GlucoseBandBar } from '@/components/glucose/GlucoseBandBar';
-import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { PersonRow } from '@/components/ui/PersonRow';
 import { PressableArea } from '@/components/ui/PressableArea';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { hasEnoughReadings } from '@/domain/patientReview';
@@ -15,12 +15,10 @@ import type { PatientListItem } from '@/lib/api/generated';
 import { createFormatter } from '@/lib/format/formatter';
 import { formatPastDate } from '@/lib/format/pastDate';
 import { useFormatOptions, useFormatter } from '@/lib/format/useFormatter';
-import { useTheme } from '@/lib/theme/useTheme';
 import { ReviewFlagBadge } from './ReviewFlagBadge';
 
 export function PatientCard({ patient, nowMs }: { patient: PatientListItem; nowMs: number }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
   const { formatPercent } = useFormatter();
   const formatOptions = useFormatOptions();
   const { patientId, displayName, reviewStatus, glucose } = patient;
@@ -39,12 +37,11 @@ export function PatientCard({ patient, nowMs }: { patient: PatientListItem; nowM
   return (
     <PressableArea onPress={() => router.push(`/patients/${patientId}`)}>
       <Card style={styles.card}>
-        <View style={layoutStyles.row}>
-          {!isCompact && <Avatar name={displayName} color={isSharing ? undefined : 'textSecondary'} />}
-          <View style={layoutStyles.fill}>
-            <ThemedText weight="semibold">{displayName}</ThemedText>
-            <ThemedText variant="caption">{formatSubtitle()}</ThemedText>
-          </View>
+        <PersonRow
+          name={displayName}
+          subtitle={formatSubtitle()}
+          avatarColor={isSharing ? undefined : 'textSecondary'}
+        >
           {!isSharing && <Icon name="lock-closed" color="outline" size={20} />}
           {showsTimeInRange && (
             <View>
@@ -56,7 +53,7 @@ export function PatientCard({ patient, nowMs }: { patient: PatientListItem; nowM
               </ThemedText>
             </View>
           )}
-        </View>
+        </PersonRow>
         {showsTimeInRange && <GlucoseBandBar bandCounts={glucose.bandCounts} />}
         {isSharing && reviewStatus !== 'meetingTargets' && (
           <View style={layoutStyles.row}>

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PasskeyOfferCard } from '@/components/passkeys/PasskeyOfferCard';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useRefreshControl } from '@/components/ui/useRefreshControl';
+import { useRefreshControl, type RefreshHandler } from '@/components/ui/useRefreshControl';
 import type { PatientListItem } from '@/lib/api/generated';
 import { useNow } from '@/lib/format/useNow';
 import { buildPatientRows, searchPatients, type PatientRow } from '@/lib/patients/patientRows';
@@ -19,7 +18,7 @@ interface PatientListProps {
   patients: PatientListItem[];
   searchText: string;
   header: ReactElement | null;
-  onRefresh: () => Promise<unknown>;
+  onRefresh: RefreshHandler;
 }
 
 function NoPatientsState({ isSearching }: { isSearching: boolean }): ReactNode {
@@ -27,13 +26,14 @@ function NoPatientsState({ isSearching }: { isSearching: boolean }): ReactNode {
   const { email } = useUser();
   return isSearching ? (
     <EmptyState
-      illustration={<Illustration icon="search" tone="neutral" />}
+      icon="search"
+      tone="neutral"
       title={t('patients.noMatchTitle')}
       message={t('patients.noMatchMessage')}
     />
   ) : (
     <EmptyState
-      illustration={<Illustration icon="people-outline" />}
+      icon="people-outline"
       title={t('patients.emptyTitle')}
       message={t('patients.emptyMessage', { email })}
     />

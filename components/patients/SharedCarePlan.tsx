@@ -6,19 +6,20 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { ScreenBody } from '@/components/ui/Screen';
 import { ThemedText } from '@/components/ui/ThemedText';
+import type { RefreshHandler } from '@/components/ui/useRefreshControl';
 import type { SharedPatient } from '@/lib/api/generated';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 
 interface SharedCarePlanProps {
   patient: SharedPatient;
-  onRefresh: () => Promise<unknown>;
+  onRefresh: RefreshHandler;
 }
 
 export function SharedCarePlan({ patient, onRefresh }: SharedCarePlanProps): ReactNode {
   const { t } = useTranslation();
   const { formatGlucose, formatGlucoseWithUnit } = usePatientFormatter();
   return (
-    <ScreenBody bottomInset={0} onRefresh={onRefresh}>
+    <ScreenBody onRefresh={onRefresh}>
       <Card title={t('settings.carePlanLabel')}>
         {patient.carePlan !== null && <ThemedText selectable>{patient.carePlan}</ThemedText>}
         <ThemedText variant="caption">

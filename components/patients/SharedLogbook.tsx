@@ -5,8 +5,8 @@ import { EntryTypeFilter } from '@/components/logbook/EntryTypeFilter';
 import { LogbookList } from '@/components/logbook/LogbookList';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { layoutStyles } from '@/components/ui/layoutStyles';
+import { NextPageStatus } from '@/components/ui/NextPageStatus';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { fetchNextPage } from '@/lib/api/fetchNextPage';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
@@ -26,7 +26,7 @@ export function SharedLogbook({ patientId, filter, onChangeFilter }: SharedLogbo
   const logbookQuery = useSharedLogbook(patientId, filter);
   const emptyState = (
     <EmptyState
-      illustration={<Illustration icon="book-outline" />}
+      icon="book-outline"
       title={t(filter.type ? 'logbook.emptyFilterTitle' : 'patients.emptyLogbookTitle')}
       message={t('patients.emptyLogbookMessage')}
     />
@@ -51,6 +51,7 @@ export function SharedLogbook({ patientId, filter, onChangeFilter }: SharedLogbo
           <LogbookList
             entries={days.flatMap((day) => day.entries)}
             emptyState={emptyState}
+            footer={<NextPageStatus query={logbookQuery} />}
             onEndReached={() => void fetchNextPage(logbookQuery)}
             onRefresh={logbookQuery.refetch}
           />

@@ -37,7 +37,7 @@ export function SharedReport({
   }
 
   return (
-    <ScreenBody bottomInset={0} onRefresh={reportQuery.refetch}>
+    <ScreenBody onRefresh={reportQuery.refetch}>
       <PeriodSelector value={dayCount} onChange={onChangeDayCount} />
       <QueryContent query={reportQuery} skeleton={<CardSkeleton height={240} />}>
         {(report) => (

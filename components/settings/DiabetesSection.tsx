@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatTimeZoneName, useTimeZonePrompt } from '@/components/profile/useTimeZoneOffer';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 
 export function DiabetesSection(): ReactNode {
@@ -12,31 +11,28 @@ export function DiabetesSection(): ReactNode {
   const { targetRange, timeZone, formatGlucose, formatGlucoseWithUnit } = usePatientFormatter();
   const showTimeZonePrompt = useTimeZonePrompt();
   return (
-    <>
-      <SectionHeader title={t('settings.diabetesSection')} />
-      <ListCard>
-        <ListItem
-          icon="water"
-          color="inRange"
-          title={t('settings.glucose')}
-          subtitle={`${formatGlucose(targetRange.rangeLow)}–${formatGlucoseWithUnit(targetRange.rangeHigh)}`}
-          onPress={() => router.push('/settings/glucose')}
-        />
-        <ListItem
-          icon="medical"
-          color="low"
-          title={t('settings.carePlan')}
-          subtitle={t('settings.carePlanSubtitle')}
-          onPress={() => router.push('/settings/care-plan')}
-        />
-        <ListItem
-          icon="earth"
-          color="insulin"
-          title={t('settings.timeZone')}
-          subtitle={formatTimeZoneName(timeZone)}
-          onPress={showTimeZonePrompt && (() => void showTimeZonePrompt())}
-        />
-      </ListCard>
-    </>
+    <ListSection title={t('settings.diabetesSection')}>
+      <ListItem
+        icon="water"
+        color="inRange"
+        title={t('settings.glucose')}
+        subtitle={`${formatGlucose(targetRange.rangeLow)}–${formatGlucoseWithUnit(targetRange.rangeHigh)}`}
+        onPress={() => router.push('/settings/glucose')}
+      />
+      <ListItem
+        icon="medical"
+        color="low"
+        title={t('settings.carePlan')}
+        subtitle={t('settings.carePlanSubtitle')}
+        onPress={() => router.push('/settings/care-plan')}
+      />
+      <ListItem
+        icon="earth"
+        color="insulin"
+        title={t('settings.timeZone')}
+        subtitle={formatTimeZoneName(timeZone)}
+        onPress={showTimeZonePrompt && (() => void showTimeZonePrompt())}
+      />
+    </ListSection>
   );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '@/components/ui/ListCard';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { SelectItem } from '@/components/ui/SelectItem';
 import { ToggleItem } from '@/components/ui/ToggleItem';
 import { LANGUAGES } from '@/domain/profile';
@@ -16,32 +15,29 @@ export function DisplaySection(): ReactNode {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   return (
-    <>
-      <SectionHeader title={t('settings.displaySection')} />
-      <ListCard>
-        <SelectItem
-          icon="contrast"
-          label={t('settings.appearance')}
-          options={APPEARANCE_OPTIONS}
-          getOptionLabel={(option) => t(`settings.options.${option}`)}
-          value={settings.appearance}
-          onChange={(appearance) => updateSettings({ appearance })}
-        />
-        <SelectItem
-          icon="language"
-          label={t('settings.language')}
-          options={LANGUAGE_OPTIONS}
-          getOptionLabel={(option) => t(`settings.options.${option}`)}
-          value={settings.language}
-          onChange={(language) => updateSettings({ language })}
-        />
-        <ToggleItem
-          icon="text"
-          title={t('settings.largerText')}
-          isOn={settings.textScale > 1}
-          onChange={(isOn) => updateSettings({ textScale: isOn ? LARGER_TEXT_SCALE : 1 })}
-        />
-      </ListCard>
-    </>
+    <ListSection title={t('settings.displaySection')}>
+      <SelectItem
+        icon="contrast"
+        label={t('settings.appearance')}
+        options={APPEARANCE_OPTIONS}
+        getOptionLabel={(option) => t(`settings.options.${option}`)}
+        value={settings.appearance}
+        onChange={(appearance) => updateSettings({ appearance })}
+      />
+      <SelectItem
+        icon="language"
+        label={t('settings.language')}
+        options={LANGUAGE_OPTIONS}
+        getOptionLabel={(option) => t(`settings.options.${option}`)}
+        value={settings.language}
+        onChange={(language) => updateSettings({ language })}
+      />
+      <ToggleItem
+        icon="text"
+        title={t('settings.largerText')}
+        isOn={settings.textScale > 1}
+        onChange={(isOn) => updateSettings({ textScale: isOn ? LARGER_TEXT_SCALE : 1 })}
+      />
+    </ListSection>
   );
 }

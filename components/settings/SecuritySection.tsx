@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { ToggleItem } from '@/components/ui/ToggleItem';
 import { useSetAppLockEnabled } from '@/lib/appLock/useSetAppLockEnabled';
 import { useSettings } from '@/lib/settings/useSettings';
@@ -13,30 +12,27 @@ export function SecuritySection(): ReactNode {
   const { isAppLockEnabled } = useSettings();
   const setAppLockEnabled = useSetAppLockEnabled();
   return (
-    <>
-      <SectionHeader title={t('account.securitySection')} />
-      <ListCard>
-        <ToggleItem
-          icon="lock-closed"
-          title={t('appLock.title')}
-          subtitle={t('appLock.description')}
-          isOn={isAppLockEnabled}
-          isDisabled={setAppLockEnabled.isPending}
-          onChange={setAppLockEnabled.mutate}
-        />
-        <ListItem
-          icon="key"
-          title={t('passkeys.title')}
-          subtitle={t('passkeys.description')}
-          onPress={() => router.push('/settings/passkeys')}
-        />
-        <ListItem
-          icon="phone-portrait"
-          title={t('account.devices.title')}
-          subtitle={t('account.devices.description')}
-          onPress={() => router.push('/settings/devices')}
-        />
-      </ListCard>
-    </>
+    <ListSection title={t('account.securitySection')}>
+      <ToggleItem
+        icon="lock-closed"
+        title={t('appLock.title')}
+        subtitle={t('appLock.description')}
+        isOn={isAppLockEnabled}
+        isDisabled={setAppLockEnabled.isPending}
+        onChange={setAppLockEnabled.mutate}
+      />
+      <ListItem
+        icon="key"
+        title={t('passkeys.title')}
+        subtitle={t('passkeys.description')}
+        onPress={() => router.push('/settings/passkeys')}
+      />
+      <ListItem
+        icon="phone-portrait"
+        title={t('account.devices.title')}
+        subtitle={t('account.devices.description')}
+        onPress={() => router.push('/settings/devices')}
+      />
+    </ListSection>
   );
 }

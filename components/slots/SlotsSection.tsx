@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenBody } from '@/components/ui/Screen';
 import type { LocalDate } from '@/domain/calendar';
@@ -23,11 +22,7 @@ function SlotCalendar({ slots }: { slots: ScheduleSlot[] }): ReactNode {
 
   if (!day) {
     return (
-      <EmptyState
-        illustration={<Illustration icon="time-outline" />}
-        title={t('slots.emptyTitle')}
-        message={t('slots.emptyMessage')}
-      >
+      <EmptyState icon="time-outline" title={t('slots.emptyTitle')} message={t('slots.emptyMessage')}>
         <Button label={t('slots.add')} icon="add" onPress={() => router.push('/slots/new')} />
       </EmptyState>
     );
@@ -43,7 +38,7 @@ function SlotCalendar({ slots }: { slots: ScheduleSlot[] }): ReactNode {
 export function SlotsSection(): ReactNode {
   const query = useSchedule();
   return (
-    <ScreenBody bottomInset={0} onRefresh={query.refetch}>
+    <ScreenBody onRefresh={query.refetch}>
       <QueryContent query={query}>{({ items }) => <SlotCalendar slots={items} />}</QueryContent>
     </ScreenBody>
   );

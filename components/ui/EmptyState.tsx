@@ -2,19 +2,19 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/lib/theme/tokens';
 import { Card } from './Card';
+import { Illustration, type IllustrationProps } from './Illustration';
 import { ThemedText } from './ThemedText';
 
-interface EmptyStateProps extends PropsWithChildren {
-  illustration: ReactNode;
-  title: string;
-  message: string;
-}
+/** Either the standard illustration for an icon, or a drawing of the screen's own. */
+type PictureProps = IllustrationProps | { illustration: ReactNode };
+
+type EmptyStateProps = PropsWithChildren<{ title: string; message: string }> & PictureProps;
 
 /** `children` are the actions that fill the empty screen. */
-export function EmptyState({ illustration, title, message, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ title, message, children, ...pictureProps }: EmptyStateProps): ReactNode {
   return (
     <Card style={styles.card}>
-      {illustration}
+      {'icon' in pictureProps ? <Illustration {...pictureProps} /> : pictureProps.illustration}
       <View style={styles.text}>
         <ThemedText role="heading" variant="subtitle" align="center">
           {title}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/lib/api/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
-import { Illustration } from './Illustration';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
-      illustration={<Illustration icon="alert-circle-outline" tone="warning" />}
+      icon="alert-circle-outline"
+      tone="warning"
       title={t('common.loadFailed')}
       message={getErrorMessage(error, t)}
     >
@@ -22,7 +22,8 @@ export function OfflineState(): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
-      illustration={<Illustration icon="cloud-offline-outline" tone="neutral" />}
+      icon="cloud-offline-outline"
+      tone="neutral"
       title={t('common.offline')}
       message={t('common.offlineMessage')}
     />

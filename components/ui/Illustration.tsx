@@ -6,8 +6,13 @@ import { useTheme } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
 
+export interface IllustrationProps {
+  icon: IconName;
+  tone?: Tone;
+}
+
 /** An icon on a disc, with the sun and level lines of the logo around it. */
-export function Illustration({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactNode {
+export function Illustration({ icon, tone = 'primary' }: IllustrationProps): ReactNode {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (

@@ -10,14 +10,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { layoutStyles } from './layoutStyles';
-import { useRefreshControl } from './useRefreshControl';
+import { useRefreshControl, type RefreshHandler } from './useRefreshControl';
 
 export interface ScreenBodyProps extends PropsWithChildren {
   /** `scroll` adds margins, gaps and scrolling. `fixed` is for a screen whose child is its own list. */
   layout?: 'scroll' | 'fixed';
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
-  onRefresh?: () => Promise<unknown>;
+  onRefresh?: RefreshHandler;
 }
 
 interface ScreenProps extends ScreenBodyProps {
@@ -30,9 +30,9 @@ export function ScreenBody({
   layout = 'scroll',
   footer,
   onRefresh,
-  bottomInset,
+  bottomInset = 0,
   children,
-}: ScreenBodyProps & { bottomInset: number }): ReactNode {
+}: ScreenBodyProps & { bottomInset?: number }): ReactNode {
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);

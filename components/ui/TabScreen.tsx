@@ -29,7 +29,7 @@ export function TabScreen({ title, headerAction, header, ...bodyProps }: TabScre
         )}
         {header}
       </View>
-      <ScreenBody {...bodyProps} bottomInset={0} />
+      <ScreenBody {...bodyProps} />
     </View>
   );
 }

@@ -17,7 +17,7 @@ interface ToggleItemProps extends Pick<
 const THUMB_TRAVEL = 20;
 
 /** The picture of a switch. The pressable around it has the switch role. */
-export function ToggleIndicator({ isOn }: { isOn: boolean }): ReactNode {
+function ToggleIndicator({ isOn }: { isOn: boolean }): ReactNode {
   const { colors } = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 150 }) }],

@@ -62,6 +62,16 @@ export async function requestConfirmation({
   return isConfirmed ?? false;
 }
 
+/** For a press handler that has nothing to await. */
+export function confirmAction({
+  onConfirm,
+  ...options
+}: ConfirmationOptions & { onConfirm: () => void }): void {
+  void requestConfirmation(options).then((isConfirmed) => {
+    if (isConfirmed) onConfirm();
+  });
+}
+
 export function requestChoice<Value extends string | number>(
   header: SheetHeaderProps,
   options: SheetOption<Value>[],

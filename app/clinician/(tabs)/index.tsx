@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReceivedInvitations } from '@/components/careLinks/ReceivedInvitations';
-import { ConnectionBanner } from '@/components/messages/ConnectionBanner';
 import { PatientList } from '@/components/patients/PatientList';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { TabScreen } from '@/components/ui/TabScreen';
 import { TextField } from '@/components/ui/TextField';
@@ -50,7 +50,10 @@ export default function PatientsRoute(): ReactNode {
             patients={patients}
             searchText={searchText}
             header={searchText === '' ? <ReceivedInvitations query={invitationsQuery} /> : null}
-            onRefresh={() => Promise.all([patientsQuery.refetch(), invitationsQuery.refetch()])}
+            onRefresh={() => {
+              void invitationsQuery.refetch();
+              return patientsQuery.refetch();
+            }}
           />
         )}
       </QueryContent>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionBanner } from '@/components/messages/ConnectionBanner';
 import { ThreadList } from '@/components/messages/ThreadList';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { TabScreen } from '@/components/ui/TabScreen';
 
 export default function ClinicianMessagesRoute(): ReactNode {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppointmentList } from '@/components/appointments/AppointmentList';
 import { SlotsSection } from '@/components/slots/SlotsSection';
 import { Button } from '@/components/ui/Button';
+import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TabScreen } from '@/components/ui/TabScreen';
 
@@ -24,13 +25,16 @@ export default function ScheduleRoute(): ReactNode {
       layout="fixed"
       headerAction={<Button label={t('common.add')} icon="add" size="small" onPress={openSlotForm} />}
       header={
-        <SegmentedControl
-          label={t('slots.schedule')}
-          options={SECTIONS}
-          getOptionLabel={(option) => t(`slots.sections.${option}`)}
-          value={section}
-          onChange={setSection}
-        />
+        <>
+          <SegmentedControl
+            label={t('slots.schedule')}
+            options={SECTIONS}
+            getOptionLabel={(option) => t(`slots.sections.${option}`)}
+            value={section}
+            onChange={setSection}
+          />
+          <ConnectionBanner />
+        </>
       }
     >
       {section === 'visits' ? (

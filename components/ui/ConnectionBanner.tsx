@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Banner';
 import { useSocketStatus } from '@/lib/api/useSocket';
+import { Banner } from './Banner';
 
 /** Renders only while the socket is disconnected. */
 export function ConnectionBanner({ message }: { message?: string }): ReactNode {
