@@ -6,6 +6,7 @@ export const REMINDER_TYPES = [
   'appointment',
   'custom',
   'medication',
+  'a1c',
 ] as const;
 export type ReminderType = (typeof REMINDER_TYPES)[number];
 

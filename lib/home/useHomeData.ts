@@ -2,9 +2,11 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { DAY_MS, getDateWindow, getLocalDate } from '@/domain/calendar';
 import type { Entry } from '@/lib/api/generated';
 import { findLatestRecord, listRecords } from '@/lib/sync/recordQueries';
-import { useRecordQuery } from '@/lib/sync/useRecords';
+import { useRecordQuery, useSyncState } from '@/lib/sync/useRecords';
 
-export interface HomeData {
+interface HomeData {
+  /** False while the server may have entries that have not reached the cache. */
+  isComplete: boolean;
   lastReading: Entry | null;
   lastDose: Entry | null;
   todayValuesMgdl: number[];
@@ -15,15 +17,19 @@ export interface HomeData {
 export function useHomeData(nowMs: number, timeZone: string): UseQueryResult<HomeData> {
   const today = getLocalDate(nowMs, timeZone);
   const { startMs, endMs } = getDateWindow(today, today, timeZone);
-  return useRecordQuery(['home', startMs, endMs], async (recordStore) => {
+  const isComplete = useSyncState((state) => state.hasCompletedSync);
+  return useRecordQuery(['home', startMs, endMs, isComplete], async (recordStore) => {
+    const recentWindow = { startMs: startMs - DAY_MS, endMs };
+    // The first sync starts with the recent entries, so an older entry in the cache may not be the latest one yet.
+    const searchWindow = isComplete ? { endMs } : recentWindow;
     const [lastReading, lastDose, recentEntries] = await Promise.all([
-      findLatestRecord(recordStore, 'entries', { type: 'glucose', endMs }),
-      findLatestRecord(recordStore, 'entries', { type: 'insulin', endMs }),
-      listRecords(recordStore, 'entries', { startMs: startMs - DAY_MS, endMs }),
+      findLatestRecord(recordStore, 'entries', { type: 'glucose', ...searchWindow }),
+      findLatestRecord(recordStore, 'entries', { type: 'insulin', ...searchWindow }),
+      listRecords(recordStore, 'entries', recentWindow),
     ]);
     const todayValuesMgdl = recentEntries
       .filter((entry) => entry.type === 'glucose' && Date.parse(entry.occurredAt) >= startMs)
       .map((entry) => entry.value);
-    return { lastReading, lastDose, todayValuesMgdl, recentEntries };
+    return { isComplete, lastReading, lastDose, todayValuesMgdl, recentEntries };
   });
 }

@@ -169,6 +169,7 @@ it.each([
   ['meal', '/entries/new?type=carbs'],
   ['activity', '/entries/new?type=activity'],
   ['medication', '/entries/new?type=medication'],
+  ['a1c', '/entries/new?type=a1c'],
   ['appointment', '/patient/care?section=visits'],
   ['custom', '/reminders'],
 ] as const)('links a %s reminder to %s', (type, expectedPath) => {

@@ -5,7 +5,7 @@ import type { Reminder } from '@/lib/api/generated';
 import type { LocalNotification, NotificationAction } from '@/lib/notifications/notificationService';
 import { getReminderTitle } from './reminderText';
 
-export type NotificationContent = Omit<LocalNotification, 'id' | 'userId'>;
+type NotificationContent = Omit<LocalNotification, 'id' | 'userId'>;
 
 const ENTRY_TYPES_BY_REMINDER_TYPE: Partial<Record<ReminderType, EntryType>> = {
   glucose_check: 'glucose',
@@ -13,6 +13,7 @@ const ENTRY_TYPES_BY_REMINDER_TYPE: Partial<Record<ReminderType, EntryType>> = {
   meal: 'carbs',
   activity: 'activity',
   medication: 'medication',
+  a1c: 'a1c',
 };
 
 export function listReminderActions({ canLog }: { canLog: boolean }, t: TFunction): NotificationAction[] {

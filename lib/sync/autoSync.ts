@@ -36,6 +36,10 @@ export function startAutoSync(recordStore: RecordStore): () => void {
     recordStore.state.subscribe(({ queue }, previous) =>
       syncWhen(queue !== previous.queue && listPendingChanges(queue).length > 0),
     ),
+    // A sync that a screen started has failed, and needs the same backoff.
+    recordStore.state.subscribe(({ syncError }, previous) =>
+      syncWhen(syncError !== null && previous.syncError === null),
+    ),
   ];
   void runSync();
 

@@ -1,22 +1,13 @@
 import initSqlJs from 'sql.js';
 import type { SyncRequest, SyncResult } from '@/lib/api/generated';
-import { buildEntry } from '@/test/factories/records';
+import { buildEntry, buildSyncResult } from '@/test/factories/records';
 import { createMemorySqlite } from '@/test/fakes/memorySqlite';
 import { createMemoryStorage } from '@/test/fakes/memoryStorage';
 import { listRecords } from './recordQueries';
 import { openRecordStore, UPLOAD_BATCH_SIZE } from './recordStore';
 
-const EMPTY_RESULT: SyncResult = {
-  cursor: 1,
-  hasMore: false,
-  entries: [],
-  moodLogs: [],
-  reminders: [],
-  rejectedRecords: [],
-};
-
 async function openTestStore() {
-  const postSync = jest.fn<Promise<SyncResult>, [SyncRequest]>().mockResolvedValue(EMPTY_RESULT);
+  const postSync = jest.fn<Promise<SyncResult>, [SyncRequest]>().mockResolvedValue(buildSyncResult());
   const sqlite = createMemorySqlite(await initSqlJs());
   const store = await openRecordStore({
     userId: 'user-1',
@@ -34,7 +25,7 @@ it('uploads an edit that was made while a sync was in flight', async () => {
   const entry = buildEntry({ value: 100 });
   await store.saveRecords('entries', [entry]);
   postSync.mockImplementationOnce(() =>
-    store.saveRecords('entries', [{ ...entry, value: 200 }]).then(() => EMPTY_RESULT),
+    store.saveRecords('entries', [{ ...entry, value: 200 }]).then(() => buildSyncResult()),
   );
 
   await store.sync();
@@ -46,10 +37,11 @@ it('keeps only the rejected record in the queue', async () => {
   const { store, postSync } = await openTestStore();
   const rejectedEntry = buildEntry();
   await store.saveRecords('entries', [rejectedEntry, buildEntry()]);
-  postSync.mockResolvedValueOnce({
-    ...EMPTY_RESULT,
-    rejectedRecords: [{ id: rejectedEntry.id, code: 'invalid_record' }],
-  });
+  postSync.mockResolvedValueOnce(
+    buildSyncResult({
+      rejectedRecords: [{ id: rejectedEntry.id, code: 'invalid_record' }],
+    }),
+  );
 
   await store.sync();
 
@@ -71,7 +63,7 @@ it('uploads a long queue in batches', async () => {
 it('resumes an interrupted download from the last stored page', async () => {
   const { store, postSync } = await openTestStore();
   postSync
-    .mockResolvedValueOnce({ ...EMPTY_RESULT, cursor: 7, hasMore: true })
+    .mockResolvedValueOnce(buildSyncResult({ cursor: 7, hasMore: true }))
     .mockRejectedValueOnce(new Error('Timeout'));
   await Promise.allSettled([store.sync()]);
 
@@ -80,10 +72,19 @@ it('resumes an interrupted download from the last stored page', async () => {
   expect(postSync.mock.calls.map(([request]) => request.cursor)).toEqual([null, 7, 7]);
 });
 
+it('asks for the recent entries on the first page only', async () => {
+  const { store, postSync } = await openTestStore();
+  postSync.mockResolvedValueOnce(buildSyncResult({ hasMore: true }));
+
+  await store.sync();
+
+  expect(postSync.mock.calls.map(([request]) => request.includeRecentEntries)).toEqual([true, false]);
+});
+
 it('hides the synced version of an entry that a pending edit moved out of the window', async () => {
   const { store, postSync } = await openTestStore();
   const entry = buildEntry({ occurredAt: '2027-01-08T10:00:00.000Z' });
-  postSync.mockResolvedValueOnce({ ...EMPTY_RESULT, entries: [entry] });
+  postSync.mockResolvedValueOnce(buildSyncResult({ entries: [entry] }));
   await store.sync();
 
   await store.saveRecords('entries', [{ ...entry, occurredAt: '2027-01-01T10:00:00.000Z' }]);

@@ -108,6 +108,7 @@ export async function openRecordStore({
     requireOpenStore();
     const result = await postSync({
       cursor,
+      includeRecentEntries: cursor === null,
       clientTime: new Date(getNowMs()).toISOString(),
       entries: selectUploads(changes, 'entries'),
       moodLogs: selectUploads(changes, 'moodLogs'),
@@ -117,20 +118,35 @@ export async function openRecordStore({
     return result;
   }
 
-  async function syncBatch(onProgress?: SyncProgressListener): Promise<void> {
-    const changes = listPendingChanges(state.getState().queue).slice(0, UPLOAD_BATCH_SIZE);
-    const firstPage = await exchangePage(changes);
+  function incrementDataVersion(): void {
+    state.setState(({ dataVersion }) => ({ dataVersion: dataVersion + 1 }));
+  }
+
+  async function downloadRemainingPages(
+    firstPage: SyncResult,
+    onProgress?: SyncProgressListener,
+  ): Promise<void> {
     let downloadedEntryCount = 0;
     for (let page = firstPage; page.hasMore; page = await exchangePage([])) {
       downloadedEntryCount += page.entries.length;
       onProgress?.(downloadedEntryCount);
     }
+  }
+
+  async function syncBatch(onProgress?: SyncProgressListener): Promise<void> {
+    const changes = listPendingChanges(state.getState().queue).slice(0, UPLOAD_BATCH_SIZE);
+    const firstPage = await exchangePage(changes);
+    if (firstPage.hasMore) {
+      // Queries run again after the first and the last page only, which keeps a long download fast.
+      incrementDataVersion();
+      await downloadRemainingPages(firstPage, onProgress).finally(incrementDataVersion);
+    }
 
     // Changes leave the queue only now: the cache receives their stored versions with the last page.
     if (changes.length > 0) {
       await updateQueue((queue) => acknowledgeChanges(queue, changes, firstPage.rejectedRecords));
-    } else if (firstPage.hasMore || COLLECTION_NAMES.some((collection) => firstPage[collection].length > 0)) {
-      state.setState(({ dataVersion }) => ({ dataVersion: dataVersion + 1 }));
+    } else if (COLLECTION_NAMES.some((collection) => firstPage[collection].length > 0)) {
+      incrementDataVersion();
     }
   }
 

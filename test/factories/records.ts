@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { UNITS_BY_ENTRY_TYPE } from '@/domain/entries';
-import type { Entry } from '@/lib/api/generated';
+import type { Entry, SyncResult } from '@/lib/api/generated';
 
 /** Returns the time `offsetMs` from now in ISO 8601. */
 export function getTimestamp(offsetMs = 0): string {
@@ -25,6 +25,18 @@ export function buildEntry({ type = 'glucose', ...overrides }: Partial<Entry> = 
     insulinActionClass: null,
     activityKind: null,
     medicationName: null,
+    ...overrides,
+  };
+}
+
+export function buildSyncResult(overrides: Partial<SyncResult> = {}): SyncResult {
+  return {
+    cursor: 1,
+    hasMore: false,
+    entries: [],
+    moodLogs: [],
+    reminders: [],
+    rejectedRecords: [],
     ...overrides,
   };
 }

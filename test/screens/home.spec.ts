@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/calendar';
 import type { SyncRequest } from '@/lib/api/generated';
-import { buildEntry, getTimestamp } from '@/test/factories/records';
+import { buildEntry, buildSyncResult, getTimestamp } from '@/test/factories/records';
 import { fakeApi } from '@/test/fakes/api';
 import { listUploadedRecords, serveSync } from '@/test/fakes/syncServer';
 import { addReading, advanceTime, pressButton, selectOption, setOnline } from '@/test/support/interactions';
@@ -21,6 +21,24 @@ describe('Home', () => {
 
     expect(screen.getByText('Fetching your logbook')).toBeOnTheScreen();
   });
+
+  it.each([
+    { age: 'a recent', ageMs: HOUR_MS, expectedText: '111' },
+    { age: 'an old', ageMs: 30 * DAY_MS, expectedText: 'Fetching your logbook' },
+  ])(
+    'shows "$expectedText" when an unfinished first sync has brought $age reading',
+    async ({ ageMs, expectedText }) => {
+      const entries = [buildEntry({ value: 111, occurredAt: getTimestamp(-ageMs) })];
+      fakeApi.setHandler('POST /sync', () => {
+        fakeApi.setPending('POST /sync');
+        return buildSyncResult({ entries, hasMore: true });
+      });
+
+      await renderApp();
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it("shows today's share of readings in range", async () => {
     serveSync({ entries: [70, 180, 181, 100].map((value) => buildEntry({ value })) });
@@ -154,11 +172,10 @@ describe('sync', () => {
   it('leads from a rejected entry to the reason', async () => {
     await renderApp();
     fakeApi.setHandler('POST /sync', ({ body }) => {
-      const rejectedRecords = (body as SyncRequest).entries?.map(({ id }) => ({
-        id,
-        code: 'time_out_of_range',
-      }));
-      return { cursor: 9, hasMore: false, entries: [], moodLogs: [], reminders: [], rejectedRecords };
+      const { entries = [] } = body as SyncRequest;
+      return buildSyncResult({
+        rejectedRecords: entries.map(({ id }) => ({ id, code: 'time_out_of_range' })),
+      });
     });
     await addReading('120');
 

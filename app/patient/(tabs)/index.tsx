@@ -17,21 +17,20 @@ import { TabScreen } from '@/components/ui/TabScreen';
 import { useNow } from '@/lib/format/useNow';
 import { useHomeData } from '@/lib/home/useHomeData';
 import { useUser } from '@/lib/session/useSession';
-import { useRecordStore, useSyncState } from '@/lib/sync/useRecords';
+import { useRecordStore } from '@/lib/sync/useRecords';
 
 export default function HomeRoute(): ReactNode {
   const nowMs = useNow();
   const recordStore = useRecordStore();
   const homeQuery = useHomeData(nowMs, useUser().timezone);
-  const hasCompletedSync = useSyncState((state) => state.hasCompletedSync);
 
   return (
     <TabScreen header={<Greeting nowMs={nowMs} />} onRefresh={recordStore.sync}>
       <SyncBanner />
       <QueryContent query={homeQuery} skeleton={<CardSkeleton />}>
-        {({ lastReading, lastDose, todayValuesMgdl, recentEntries }) => (
+        {({ isComplete, lastReading, lastDose, todayValuesMgdl, recentEntries }) => (
           <>
-            {!lastReading && (hasCompletedSync ? <NoReadingsState /> : <HistoryPendingState />)}
+            {!lastReading && (isComplete ? <NoReadingsState /> : <HistoryPendingState />)}
             {lastReading && (
               <>
                 <TodayCard lastReading={lastReading} todayValuesMgdl={todayValuesMgdl} nowMs={nowMs} />
@@ -40,7 +39,7 @@ export default function HomeRoute(): ReactNode {
               </>
             )}
             <AgendaCard lastDose={lastDose} nowMs={nowMs} />
-            {!lastReading && hasCompletedSync && <GetStartedSection />}
+            {!lastReading && isComplete && <GetStartedSection />}
             <PasskeyOfferCard />
           </>
         )}

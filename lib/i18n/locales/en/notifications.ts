@@ -38,6 +38,7 @@ export const notifications = {
     activity: "Log it when you're done.",
     appointment: 'Tap to see your visits.',
     medication: "Log it once you've taken it.",
+    a1c: 'Log the result when you have it.',
     custom: "It's the time you chose.",
   },
   visit: {

@@ -44,6 +44,7 @@ export const reminders = {
     activity: 'Activity',
     appointment: 'Appointment',
     medication: 'Medication',
+    a1c: 'Lab A1c',
     custom: 'Custom',
   },
   defaultTitles: {
@@ -53,6 +54,7 @@ export const reminders = {
     activity: 'Time to move',
     appointment: 'Appointment',
     medication: 'Medication',
+    a1c: 'Lab A1c test',
     custom: 'Reminder',
   },
   errors: {

@@ -38,6 +38,7 @@ export const notifications = {
     activity: 'Anota tu actividad al terminar.',
     appointment: 'Toca para ver tus consultas.',
     medication: 'Anótala cuando la hayas tomado.',
+    a1c: 'Anota el resultado cuando lo tengas.',
     custom: 'Es la hora que elegiste.',
   },
   visit: {

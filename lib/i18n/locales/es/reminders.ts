@@ -44,6 +44,7 @@ export const reminders = {
     activity: 'Actividad',
     appointment: 'Cita',
     medication: 'Medicación',
+    a1c: 'A1c',
     custom: 'Otro',
   },
   defaultTitles: {
@@ -53,6 +54,7 @@ export const reminders = {
     activity: 'Hora de moverte',
     appointment: 'Cita',
     medication: 'Medicación',
+    a1c: 'Análisis de A1c',
     custom: 'Recordatorio',
   },
   errors: {

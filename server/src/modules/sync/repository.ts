@@ -1,11 +1,12 @@
-import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { ENTRY_TYPES } from '@domain/entries';
 import type { CollectionName } from '@domain/sync';
 import { bulkUpsertRows } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
 import {
+  entries,
   supersededVersions,
   tombstones,
-  type entries,
   type moodLogs,
   type reminders,
 } from '../../database/schema/records';
@@ -72,6 +73,24 @@ export function matchRevisionRange(
     gt(table.revision, range.afterRevision),
     lte(table.revision, range.throughRevision),
   );
+}
+
+export function selectRecentEntries(
+  executor: QueryExecutor,
+  range: RevisionRange,
+  occurredAfter: Date,
+): Promise<(typeof entries.$inferSelect)[]> {
+  // Listing every type lets the index seek by occurredAt, which is its next column.
+  return executor
+    .select()
+    .from(entries, { forceIndex: 'entries_report' })
+    .where(
+      and(
+        matchRevisionRange(entries, range),
+        inArray(entries.type, ENTRY_TYPES),
+        gt(entries.occurredAt, occurredAfter),
+      ),
+    );
 }
 
 function matchRecords(

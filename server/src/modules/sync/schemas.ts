@@ -36,6 +36,10 @@ export const syncRequestSchema = z
       .default(null)
       .describe('From the previous response; null on the first sync.'),
     clientTime: timestampSchema.optional().describe("The client's clock, used to correct each updatedAt."),
+    includeRecentEntries: z
+      .boolean()
+      .optional()
+      .describe('Adds the last 3 days of entries to this page. A later page repeats them.'),
     entries: createChangeListSchema(entryFieldsSchema),
     moodLogs: createChangeListSchema(moodLogFieldsSchema),
     reminders: createChangeListSchema(reminderFieldsSchema),

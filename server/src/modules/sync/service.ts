@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domain/calendar';
 import { COLLECTION_NAMES } from '@domain/sync';
 import type { AppContext } from '../../context';
 import type { Database, QueryExecutor, Transaction } from '../../database/client';
@@ -11,6 +12,7 @@ import {
   lockSyncRevision,
   replaceWithTombstones,
   saveSyncRevision,
+  selectRecentEntries,
   selectStoredVersions,
   selectTombstones,
   type RevisionRange,
@@ -20,6 +22,8 @@ import type { SyncRequest, SyncResult } from './schemas';
 
 /** A response covers this many revisions at most, unless it only returns what the request uploaded. */
 export const SYNC_PAGE_SIZE = 2000;
+/** Covers the app's Home screen, which shows today and the 24 hours before it. */
+const MAX_RECENT_ENTRY_AGE_MS = 3 * DAY_MS;
 
 type RecordList<Fields> = ((Fields & VersionColumns) | Tombstone)[];
 type RecordsByCollection = Pick<SyncResult, 'entries' | 'moodLogs' | 'reminders'>;
@@ -131,5 +135,10 @@ export async function syncRecords(
   }
   const throughRevision = Math.min(afterRevision + SYNC_PAGE_SIZE, latestRevision);
   const page = await readPage(database, { patientId, afterRevision, throughRevision });
+  if (request.includeRecentEntries) {
+    const laterPagesRange = { patientId, afterRevision: throughRevision, throughRevision: latestRevision };
+    const occurredAfter = new Date(getNow().getTime() - MAX_RECENT_ENTRY_AGE_MS);
+    page.entries = page.entries.concat(await selectRecentEntries(database, laterPagesRange, occurredAfter));
+  }
   return { cursor: throughRevision, hasMore: throughRevision < latestRevision, ...page, rejectedRecords };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE `reminders` MODIFY COLUMN `type` enum('glucose_check','insulin','meal','activity','appointment','custom','medication','a1c') NOT NULL;
