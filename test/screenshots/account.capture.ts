@@ -35,7 +35,7 @@ test('app lock', async ({ openApp }) => {
   const page = await openApp(await createPatient(), { path: '/settings' });
   page.once('dialog', (dialog) => void dialog.accept());
   await page.getByRole('switch', { name: /^App lock/ }).click();
-  await getText(page, 'App lock is on').waitFor();
+  await getText(page, /^App lock is on/).waitFor();
   await page.reload();
   await getText(page, 'Evenday is locked').waitFor();
   await captureScreen(page, 'account/locked');

@@ -1,6 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import type { Page } from '@playwright/test';
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { LARGER_TEXT_SCALE, type Settings } from '@/lib/settings/settingsStore';
 
@@ -29,9 +30,21 @@ async function applyVariant(
   await page.waitForTimeout(SETTLE_DURATION_MS);
 }
 
+async function findSeriousViolations(page: Page): Promise<string[]> {
+  // Legacy mode skips the extra page that axe opens to merge the results of frames. The app has no frames.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html} ${failureSummary}`));
+}
+
 /**
  * Writes screenshots/<name>.png with the current screen four times: light, dark, Spanish with larger text at
  * 320 points, and 200% text. A `height` above the phone's shows more of a scrolling screen.
+ * A serious or critical axe finding in the light variant fails the test without stopping it.
  */
 export async function captureScreen(page: Page, name: string, height = PHONE_HEIGHT): Promise<void> {
   const images: Buffer[] = [];
@@ -44,4 +57,6 @@ export async function captureScreen(page: Page, name: string, height = PHONE_HEI
   const outputPath = `screenshots/${name}.png`;
   await mkdir(dirname(outputPath), { recursive: true });
   await sharp(images, { join: { across: images.length, shim: 8, background: 'gray' } }).toFile(outputPath);
+
+  expect.soft(await findSeriousViolations(page), `axe findings in ${name}`).toEqual([]);
 }
