@@ -13,11 +13,11 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      {icon && <Icon name={icon} color={foreground} size={16} />}
+      {icon && <Icon name={icon} color={foreground} size={16 * textScale} />}
       <ThemedText variant="caption" weight="semibold" color={foreground} style={layoutStyles.shrink}>
         {label}
       </ThemedText>

@@ -16,7 +16,7 @@ interface BannerProps {
 }
 
 export function Banner({ message, icon, tone = 'neutral', action }: BannerProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const { foreground, background } = TONES[tone];
   const isError = tone === 'danger';
 
@@ -27,7 +27,7 @@ export function Banner({ message, icon, tone = 'neutral', action }: BannerProps)
   const style = [layoutStyles.row, styles.banner, { backgroundColor: colors[background] }];
   const content = (
     <>
-      <Icon name={icon} color={foreground} size={20} />
+      {!isCompact && <Icon name={icon} color={foreground} size={20} />}
       <View style={[layoutStyles.fill, layoutStyles.spacedRow]}>
         <ThemedText
           role={isError ? 'alert' : undefined}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, RADIUS, SPACING, TONES, type ColorName } from '@/lib/theme/tokens';
+import { CONTROL_HEIGHT, SPACING, TONES, type ColorName } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -31,6 +31,10 @@ interface ButtonProps {
 }
 
 const MIN_ROW_WIDTH = 116;
+const ICON_SIZES = { large: 22, small: 20 };
+const MAX_ICON_SCALE = 1.4;
+/** Rounds one line of any text size into a pill, and keeps the corners clear of a wrapped label. */
+const CORNER_RADIUS = 32;
 
 export function Button({
   label,
@@ -45,6 +49,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors, textScale } = useTheme();
   const { foreground, background } = BUTTON_COLORS[variant];
+  const iconSize = ICON_SIZES[size] * Math.min(textScale, MAX_ICON_SCALE);
   return (
     <PressableArea
       aria-label={accessibilityLabel}
@@ -62,7 +67,7 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} color={foreground} size={size === 'large' ? 22 : 20} />}
+        {icon && <Icon name={icon} color={foreground} size={iconSize} />}
         <ThemedText weight="bold" color={foreground} align="center" style={layoutStyles.shrink}>
           {label}
         </ThemedText>
@@ -76,7 +81,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    borderRadius: RADIUS.pill,
+    borderRadius: CORNER_RADIUS,
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.sm,
     maxWidth: '100%',

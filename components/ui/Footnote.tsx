@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/lib/theme/tokens';
+import { useTheme } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
 
 /** A caption with an icon, directly on the background. */
 export function Footnote({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  const { isCompact } = useTheme();
   return (
     <View style={[layoutStyles.row, styles.footnote]}>
-      <Icon name={icon} color="textSecondary" size={18} />
+      {!isCompact && <Icon name={icon} color="textSecondary" size={18} />}
       <ThemedText variant="caption" style={layoutStyles.fill}>
         {text}
       </ThemedText>

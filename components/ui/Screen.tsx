@@ -60,6 +60,8 @@ export function ScreenBody({
   return (
     <View style={[layoutStyles.fill, footerView && { paddingBottom: bottomInset }]}>
       <KeyboardAwareScrollView
+        // Lets a hardware keyboard scroll a screen that has no controls.
+        tabIndex={0}
         bottomOffset={footerHeight + SPACING.section}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -95,6 +95,8 @@ const styles = StyleSheet.create({
   handle: {
     alignItems: 'center',
     padding: SPACING.gap,
+    // Overlaps the content, so that no gap shows at a fractional sheet position.
+    marginBottom: -1,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },

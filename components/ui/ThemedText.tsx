@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
+import { insertNoBreakSpaces } from '@/lib/format/noBreakSpaces';
 import type { ColorName, FontWeight, TextVariant } from '@/lib/theme/tokens';
 import { useTextStyle, useTheme } from '@/lib/theme/useTheme';
 
@@ -20,16 +21,21 @@ export function ThemedText({
   align,
   maxScale,
   style,
+  children,
   ...textProps
 }: ThemedTextProps): ReactNode {
   const { colors } = useTheme();
   const textStyle = useTextStyle(variant, weight, maxScale);
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
+  // Selectable text is the user's own, and must be copied as it was typed.
+  const isAppText = typeof children === 'string' && !textProps.selectable;
   return (
     <Text
       {...textProps}
       allowFontScaling={false}
       style={[textStyle, { color: colors[colorName], textAlign: align }, style]}
-    />
+    >
+      {isAppText ? insertNoBreakSpaces(children) : children}
+    </Text>
   );
 }

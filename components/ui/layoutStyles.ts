@@ -3,7 +3,7 @@ import { SPACING } from '@/lib/theme/tokens';
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   column: { gap: SPACING.gap },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { showSheet } from '@/lib/feedback/sheetQueue';
 import { i18n } from '@/lib/i18n/i18n';
+import { SPACING } from '@/lib/theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { ListItem } from './ListItem';
@@ -31,12 +32,12 @@ export interface SheetOption<Value> {
 
 export function SheetHeader({ title, message }: SheetHeaderProps): ReactNode {
   return (
-    <>
+    <View style={styles.header}>
       <ThemedText role="heading" variant="title">
         {title}
       </ThemedText>
       {message !== undefined && <ThemedText color="textSecondary">{message}</ThemedText>}
-    </>
+    </View>
   );
 }
 
@@ -97,3 +98,7 @@ export function requestChoice<Value extends string | number>(
     </>
   ));
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, marginBottom: SPACING.sm },
+});

@@ -149,8 +149,8 @@ describe('findings', () => {
     await pressButton(/Lows overnight/);
 
     expect(screen.getAllByText(/^\d+ mg\/dL$/).map((text) => text.children[0])).toEqual([
-      '62 mg/dL',
-      '61 mg/dL',
+      '62\u00a0mg/dL',
+      '61\u00a0mg/dL',
     ]);
   });
 });

@@ -1,0 +1,7 @@
+const NO_BREAK_SPACE = '\u00a0';
+const NUMBER_WITH_UNIT_PATTERN = /(\d) (mg\/dL|mmol\/L|[AP]M|min|[gh]|units?)(?![\wÀ-ÿ])/g;
+
+/** Prevents a line break between a number and its unit, as in "124 mg/dL" and "9:30 AM". */
+export function insertNoBreakSpaces(text: string): string {
+  return text.replace(NUMBER_WITH_UNIT_PATTERN, `$1${NO_BREAK_SPACE}$2`);
+}
