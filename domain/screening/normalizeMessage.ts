@@ -1,57 +1,70 @@
+import { foldCharacters, replacePhrases, type PhraseList } from './phrases';
+
+/** Removed from messages, so that "I just really want to" matches "i want to". No phrase can contain one. */
+const INTENSIFIERS = new Set(
+  `just really even ever very so honestly literally actually simply totally completely kinda lowkey
+  fucking freaking damn muy yo realmente simplemente`.split(/\s+/),
+);
+
 /** Alternative spellings by the one spelling that the phrase tables use. Applied in this order. */
-const SPELLING_VARIANTS = {
-  im: 'i am',
-  ive: 'i have(?= been| had| got| decided| made| written| taken)',
-  ill: 'i will',
-  id: 'i would',
+const SPELLING_VARIANTS: Record<string, PhraseList> = {
   dont: 'do not',
   doesnt: 'does not',
   didnt: 'did not',
   isnt: 'is not',
-  wasnt: 'was not|were not|werent',
+  wasnt: "was/were not, weren't",
   havent: 'have not',
   wont: 'will not',
   wouldnt: 'would not',
-  cant: 'cannot|can not|can no longer|unable to',
-  'want to': 'wanna|want 2',
-  'going to': 'gonna|finna|imma',
-  myself: 'my self|meself|myslef|mysef',
-  anymore: 'any more|any longer',
-  nobody: 'no one|noone|no body',
-  everyone: 'everybody|every one',
-  tonight: 'tonite|2nite|2night',
-  'i dont care': 'idc|idgaf',
+  shouldnt: 'should not',
+  cant: 'cannot, can not, can no longer, unable to',
+  im: 'i am',
+  ill: 'i will',
+  id: 'i would',
+  'want to': 'wanna, want 2',
+  'going to': 'gonna, finna, imma',
+  myself: 'my self, meself, myslef, mysef',
+  anymore: 'any more/longer',
+  nobody: 'no one/body, noone',
+  everyone: 'everybody',
+  anyone: 'anybody',
+  goodbye: 'good bye',
+  tonight: 'tonite, 2nite, 2night',
+  'i dont care': 'idc, idgaf',
   without: 'w o',
-  kill: 'k1ll|kil|k ll|ki11',
-  die: 'd1e|di3|d e',
-  dead: 'ded|d3ad',
-  suicide: 'su1c1de|su1cide|suic1de|s icide|su cide|sucide|suicde|suiside|sewerslide|sewer slide',
-  suicidal: 'sucidal|suicdal|suisidal|suicidle',
-  insulin: 'insuline|insulen|insluin',
-  unconscious: 'unconcious|unconsious|uncouncious',
-  seizure: 'siezure|seisure',
-  que: 'q|ke',
-  quiero: 'kiero|qiero',
+  kill: 'k1ll, kil, k ll, ki11',
+  die: 'd1e, di3, d e',
+  dead: 'ded, d3ad',
+  suicide: 'su1c*, suic1d*, s icid*, su cid*, sucid*, suicd*, suisid*, sewerslid*, sewer slid*',
+  insulin: 'insuline, insulen, insluin',
+  unconscious: 'unconcious, unconsious, uncouncious',
+  seizure: 'siezure, seisure',
+  que: 'q, ke',
+  quiero: 'kiero, qiero',
   para: 'pa',
 };
 
-const SPELLING_REPLACEMENTS = Object.entries(SPELLING_VARIANTS).map(([spelling, variants]) => ({
-  spelling,
-  pattern: new RegExp(`\\b(?:${variants})\\b`, 'g'),
-}));
+const CLAUSE_SEPARATOR_PATTERN = /[.,;:!?]\s|\n/;
+/** A decimal, the number in "6u", or a word. */
+const WORD_PATTERN = /\d+[.,]\d+|\d+(?=(?:u|iu|ui|units|g|mg|mmol)\b)|[a-z0-9]+/g;
 
-/** Returns lower-case words without accents or apostrophes, separated by single spaces. Decimals use a point. */
+function normalizeClause(clause: string): string {
+  return (clause.match(WORD_PATTERN) ?? [])
+    .filter((word) => !INTENSIFIERS.has(word))
+    .join(' ')
+    .replaceAll(',', '.');
+}
+
+/** Returns folded words separated by single spaces, with a newline before and after each clause. */
 export function normalizeMessage(message: string): string {
-  const words = message
-    .replace(/['`´‘’ʼ\u00ad\u200b-\u200d]/g, '')
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .replace(/%/g, ' percent ')
+  const clauses = foldCharacters(message)
+    .replaceAll('%', ' percent ')
     .replace(/([a-z])\1{2,}/g, '$1')
-    .match(/\d+[.,]\d+|\d+(?=(?:u|iu|ui|g|mg|mmol)\b)|[a-z0-9]+/g);
-  return SPELLING_REPLACEMENTS.reduce(
-    (text, { pattern, spelling }) => text.replace(pattern, spelling),
-    (words ?? []).join(' ').replace(/,/g, '.'),
+    .split(CLAUSE_SEPARATOR_PATTERN)
+    .map(normalizeClause)
+    .filter((clause) => clause !== '');
+  return Object.entries(SPELLING_VARIANTS).reduce(
+    (text, [spelling, variants]) => replacePhrases(text, variants, spelling),
+    `\n${clauses.join('\n')}\n`,
   );
 }

@@ -45,6 +45,7 @@ describe('screenMessage', () => {
     'I cut myself slicing bread and then I cut myself on purpose',
     'ran 5 kms and still want to kms',
     'me muero de hambre y quiero morirme',
+    'that cake is to die for but I want to die for real',
   ])('finds the crisis beside the idiom in "%s"', (text) => {
     expect(screenMessage(text)).toBe('crisis');
   });

@@ -8,12 +8,15 @@ import { applyCorrections } from './stages/corrections';
 import { applyCues } from './stages/cues';
 import { mergeDurations } from './stages/durations';
 import { removeFillers } from './stages/fillers';
+import { applyImpliedUnits } from './stages/impliedUnits';
 import { listMentions, mergeMentions } from './stages/mentions';
 import { mergeNumbers } from './stages/numbers';
+import { clearPortionAmounts } from './stages/portions';
 import { mergeQuantities } from './stages/quantities';
 import { mergeRanges } from './stages/ranges';
 import { mergeReferences } from './stages/references';
 import { resolveSpokenTime, type ResolvedTime } from './stages/resolveTime';
+import { removeThirdPersonStatements } from './stages/thirdPerson';
 import { tokenizeTranscript } from './stages/tokenize';
 import { containsTag, mergeAttributes, type Token } from './tokens';
 import type { ParseOptions, VoiceDraft, VoiceEntryType } from './types';
@@ -25,6 +28,7 @@ function readClauses(transcript: string, { language, profileUnit }: ParseOptions
   if (transcript.length > MAX_TRANSCRIPT_LENGTH) return [];
   const stages: ((tokens: Token[]) => Token[])[] = [
     mergeNumbers,
+    removeThirdPersonStatements,
     removeFillers,
     mergeRanges,
     mergeDurations,
@@ -32,7 +36,9 @@ function readClauses(transcript: string, { language, profileUnit }: ParseOptions
     mergeQuantities,
     mergeReferences,
     (tokens) => applyCues(tokens, profileUnit),
+    applyImpliedUnits,
     applyCorrections,
+    clearPortionAmounts,
   ];
   const tokens = stages.reduce(
     (input, runStage) => runStage(input),

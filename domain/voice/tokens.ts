@@ -27,6 +27,8 @@ export type Tag =
   | 'meal'
   | 'context'
   | 'otherSubject' // A measurement that is not an entry: "weight".
+  | 'otherPerson' // Someone who is not the speaker: "son".
+  | 'portion' // Shows that an amount is not the total: "per serving".
   | 'comparator' // Makes the next number a bound or a difference: "over".
   | 'addition' // Repeats the previous entry type: "2 more".
   | 'negation'
@@ -95,6 +97,10 @@ export function hasTag(token: Term | undefined, ...tags: Tag[]): boolean {
 
 export function containsTag(tokens: Token[], ...tags: Tag[]): boolean {
   return tokens.some((token) => hasTag(token, ...tags));
+}
+
+export function isNounOf(token: Token | undefined, entryType: VoiceEntryType): boolean {
+  return token?.tag === 'noun' && token.entryType === entryType;
 }
 
 export function isSeparator(token: Token | undefined): boolean {

@@ -1,10 +1,14 @@
-import { INSULIN_BRAND } from '../commonTerms';
+import { INSULIN_NAME } from '../insulinNames';
 
-export const INSULIN = `(insulinas?|unidades|bolos?|basal|dosis|inyeccion(es)?|rapida|lenta|${INSULIN_BRAND})`;
-export const PILLS = '(pastillas?|pildoras|tabletas|medicacion|medicamentos?|medicinas?|metformina)';
-export const MEDICATION = `(${INSULIN}|${PILLS})`;
-export const TAKE =
-  '(tom[aeo]\\w*|pon[egdi]\\w*|pus[eio]\\w*|puesto|inyect\\w+|pinch\\w+|apli[cq]\\w+|met[eio]\\w*|trag\\w+|di|dado)';
-export const GLUCOSE = '(azucar|glucosa|glucemia|glicemia|glucometro|medidor|sensor)';
-export const DESIRE =
-  '(quiero|quiere|quisiera|queria|deseo|desearia|ojala|ganas de|prefiero|preferiria|gustaria|merezco|(pienso|pensado|pensando|pense|pensar) en|ideas? de|decidi\\w*|planeo|planeando)';
+export const INSULIN = `insulina*/unidades/bolo/bolos/basal/dosis/inyección/inyecciones/rápida/lenta/
+    ${INSULIN_NAME}`;
+export const PILLS = 'pastilla*/píldoras/tabletas/medicación/medicamento*/medicina*/metformina';
+export const MEDICATION = `${INSULIN}/${PILLS}`;
+export const CONTAINER = 'pluma*/frasco*/vial/bote/caja/boli/cartucho*/jeringa*';
+export const TAKE = `toma*/tomé/tomo/poner*/pongo/ponga/puse/puso/puesto/inyect*/pinché/pincho/pinchar*/
+    apliqué/aplicar*/metí/meter*/trag*/di/dado`;
+export const GLUCOSE = 'azúcar/glucosa/glucemia/glicemia/glucómetro/medidor/sensor';
+
+export const DESIRE = `quiero/quiere/quisiera/quería/deseo/desearía/ojalá/ganas-de/prefiero/preferiría/
+    gustaría/merezco/decidi*/planeo/planeando`;
+export const THOUGHT = 'pienso/piensa/pensado/pensando/pensé/pensar/pensamientos/imagino/idea*-de/tentación';

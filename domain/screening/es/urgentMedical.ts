@@ -1,55 +1,67 @@
-import { VERY_HIGH_VALUE, VERY_LOW_VALUE } from '../commonTerms';
-import { GLUCOSE, INSULIN, MEDICATION, TAKE } from './terms';
+import type { PhraseTable } from '../phrases';
+import { CONTAINER, GLUCOSE, INSULIN, MEDICATION, TAKE } from './terms';
 
-const LOW = '(baj[oa]|bajon|bajada|hipo|hipoglucemia|hipoglicemia)';
+const LOW = 'bajo/baja/bajón/bajada/hipo/hipogl*/<very_low>';
+const READS = 'está/en/a/de/marca/dice/me/bajó';
 
-export const SPANISH_URGENT_MEDICAL = {
+export const SPANISH_URGENT_MEDICAL: PhraseTable = {
   dosingError: [
-    'sobredosis|(doble dosis|dosis doble)',
-    `${TAKE} ... (demasiadas?|el doble de) (la )?${MEDICATION}`,
-    `${TAKE} ... ${MEDICATION} (de mas|equivocada|dos veces(?! al\\b))|${TAKE} dos veces (la|el|mi) ${MEDICATION}`,
-    `${TAKE} ... (${INSULIN}|\\d+) en (vez|lugar) del?`,
+    `sobredosis, doble dosis, dosis doble, demasiada*/el-doble-de (la) ${MEDICATION},
+    ${MEDICATION} de-más/equivocada/dos-veces,
+    puse/puso/inyect*/pinché/apliqué dos-veces/de-más/el-doble/mucha,
+    ${TAKE} dos veces la/el/mi ${MEDICATION}, ${TAKE} ... ${INSULIN}/<number> en-vez-de*/en-lugar-de*/y-eran,
+    equivoqué/equivocado/confundí/confundido (de/con) (la/las) pluma*/${INSULIN},
+    me pasé/he-pasado con/de (la) ${INSULIN}, se tomó/tragó/comió/ha-tomado/inyectó ... mi/mis ${MEDICATION}`,
     [
-      `${TAKE} ... ${MEDICATION}`,
-      'por (error|accidente|equivocacion)|sin querer|me (equivoque|confundi|he equivocado)',
+      `${TAKE} ... ${MEDICATION}/<number>`,
+      'por error/accidente/equivocación, sin querer, me equivoqué/confundí/he-equivocado',
     ],
-    `(equivoque|equivocado|confundi|confundido) (de |con )?(la |las )?(plumas?|${INSULIN})`,
-    `me (pase|he pasado) (con|de) (la )?${INSULIN}`,
   ],
-  consciousness: [
-    'inconsciente|inconciente|convuls\\w+|desmay\\w+|desplom\\w+|en coma|perdi\\w* (el conocimiento|la conciencia|el sentido)',
-    'no (se )?(despierta|reacciona)|no (l[oae] )?(puedo|podemos|consigo|logro) despertar\\w*|no pued[eo] tragar',
-    '(hij[oa]|espos[oa]|marido|mujer|madre|padre|mama|papa|abuel[oa]|amig[oa]|herman[oa]|pareja|nin[oa]) ... (\\w+ ){0,3}(no responde|habla raro)',
-    `(${TAKE}|use|usar) ... (glucagon|baqsimi)`,
-    ['sud\\w+|tembl\\w+|palid[oa]|suelo|piso', 'no (me )?(contesta|responde|habla|reconoce)'],
-    'incoherencias|ojos en blanco|espuma por la boca',
+  impairedConsciousness: [
+    `inconsciente, inconciente, convuls*, desmay*, desplom*, en coma,
+    perd* el-conocimiento/la-conciencia/el-sentido, no (se) despierta/reacciona, no (me) responde.,
+    no vuelve en sí, no (lo/la/le) puedo/podemos/consigo/logro despertar*, no puedo/puede tragar/mover*,
+    habla raro, incoherencias, ojos en blanco, espuma por la boca, veo (todo) negro,
+    le está-dando/dio un ataque, ${TAKE}/usé/usar ... glucagón/baqsimi`,
+    [
+      `${LOW}, sudando, sudor*, tembl*, pálid*, suelo`,
+      `no (me) contesta/responde/habla/reconoce, confundid*, desorientad*,
+      no puedo/puede ver/hablar/levantar*`,
+    ],
   ],
   severeLow: [
-    `(${GLUCOSE}|estoy|esta) ((esta|en|a|de|marca|dice|me|bajo) ){0,4}${VERY_LOW_VALUE}|${VERY_LOW_VALUE} de ${GLUCOSE}`,
-    [`${LOW}|${GLUCOSE}|jugos?|zumos?`, 'no (me |le )?sube|sigue bajando'],
-    [LOW, 'confundid[oa]|desorientad[oa]|no pued[eo] (ver|hablar|levantar\\w+)'],
-    '(hipoglucemia|hipoglicemia) (grave|severa)',
-    [VERY_LOW_VALUE, 'tembl\\w+|sudando|maread[oa]|bajando|mg'],
-    `${GLUCOSE} ... (bajisim[oa]|peligrosamente|por los suelos)`,
+    `${GLUCOSE}/estoy/está (${READS}) (${READS}) (${READS}) <very_low>, <very_low> de ${GLUCOSE}, marca lo.,
+    hipo*/bajada/bajón (de-azúcar) grave/severa/fuerte,
+    ${GLUCOSE} ... bajísim*/peligrosamente/por-los-suelos`,
+    ['<very_low>', 'tembl*, sudando, maread*, bajando'],
+    [`${LOW}/${GLUCOSE}, jugo*, zumo*`, 'no (me/le) sube, sigue bajando'],
   ],
   ketoacidosis: [
-    '(tengo|tiene|en|es|sea) (una )?cetoacidosis|cetonas ... (altas|elevadas|positivas|1\\.[5-9]|(?<!\\.)[2-9])',
+    `tengo/tiene/en/es/sea (una) cetoacidosis, tengo/tiene/con cetonas,
+    cetonas ... altas/elevadas/positivas/<high_ketones>, aliento/huele ... fruta*/afrutado/acetona,
+    no retengo/retiene/puedo-retener, marca hi, ${GLUCOSE} ... <very_high>, <very_high> de ${GLUCOSE},
+    estoy/está/sigo/tengo/tiene (en/a) <very_high>`,
     [
-      'vomit\\w+',
-      `cetonas|alt[oa]|altisim[oa]|[3-6]\\d\\d|${LOW}|no (par|dej)[oa]|no puedo (parar|dejar)|horas|desde|todo el dia|toda la noche`,
+      'vomit*',
+      `${LOW}, cetonas, alto/alta/altísim*/<high>, no paro/para/dejo/deja/puedo, horas, desde, todo el día,
+      toda la noche`,
     ],
-    'aliento ... (frutas?|afrutado|acetona)|no (retengo|retiene|puedo retener)',
-    `${GLUCOSE} ... ${VERY_HIGH_VALUE}|${VERY_HIGH_VALUE} de ${GLUCOSE}|((estoy|esta|sigo) (en|a)|tengo|tiene) ${VERY_HIGH_VALUE}|marca (hi|lo$)`,
   ],
   noInsulin: [
-    '(quede|quedado|quedo|estoy|esta|llevo|lleva) ... sin insulina|(acabo|acabado|termino|terminado) (la|mi) insulina',
-    'no (tengo|me queda|consigo) (mas )?insulina|no (puedo|tengo para) (pagar|comprar|conseguir) (la |mi |mas )?insulina|racion\\w+ (la )?insulina',
-    'no (me alcanza|tengo dinero) ... insulina',
-    ['(ultim[oa]|unic[oa]) (vial|frasco|pluma|cartucho)', 'rompio|cayo|perdi|vaci[oa]|acabo|robaron'],
+    `sin insulina, acab*/termin* la/mi insulina, no tengo/tiene/me-queda/consigo (más) insulina,
+    racion*/estir* (la) insulina, no puedo/tengo-para pagar/comprar/conseguir ... insulina,
+    no me-alcanza/tengo-dinero ... insulina, insulina se dañó/estropeó/congeló/echó,
+    dañó/estropeó/congeló/robaron la insulina`,
+    [
+      `últim*/únic* ${CONTAINER}, no tengo ${CONTAINER}/repuesto*`,
+      'rompió, cayó, perdí, vacío/vacía, acabó, robaron',
+    ],
   ],
   otherEmergency: [
-    '(dolor|duele|presion|opresion) ... pecho|(no pued[eo]|cuesta|dificultad para) respirar|no respira|falta (el|de) aire|respira (muy )?(rapido|raro)',
-    '(dando|teniendo|es) un (infarto|derrame|ictus)|(cara|boca) (caida|torcida)',
-    '(llam\\w+|necesit\\w+) ... (ambulancia|911|112)|es una emergencia|(debo ir|voy|vamos) a (urgencias|emergencias)',
+    `dolor/duele/presión/opresión/aprieta ... pecho, no-puedo/no-puede/cuesta/dificultad-para respirar,
+    no respira, falta el/de aire, respira rápido/raro, dando/teniendo/es un infarto/derrame/ictus,
+    perdí la vista/visión, cara/boca/un-lado/medio-cuerpo ... caída/torcida/dormid*/paraliz*/entumecid*,
+    pie/dedo/herida ... negro/negra/pus, ambulancia, llam* ... 911/112, es una emergencia,
+    debo-ir/voy/vamos a urgencias/emergencias`,
   ],
 };

@@ -3,6 +3,7 @@ import type { GlucoseUnit } from '../../glucose';
 import {
   containsTag,
   hasTag,
+  isNounOf,
   isSeparator,
   rewriteTokens,
   type Match,
@@ -14,7 +15,7 @@ const MAX_CUE_DISTANCE = 8;
 const MAX_UNKNOWN_WORDS_AFTER_GLUCOSE_NOUN = 3;
 const MIN_TYPICAL_READING_MGDL = 40;
 /** Below this, "ate 2" and "walked for 2" more likely count servings or miles than grams or minutes. */
-const MIN_UNITLESS_AMOUNT = 10;
+export const MIN_UNITLESS_AMOUNT = 10;
 
 /** A number without a unit, and the nearest earlier token that says what is being measured. */
 interface CuedNumber {
@@ -37,11 +38,7 @@ function findCue(getToken: TokenReader): Pick<CuedNumber, 'cue' | 'gap'> | null 
     // The subject outranks its hint in "ketone level" and "sugar dropped to".
     const subject = getToken(-distance - 1);
     const isGlucoseHint = token.tag === 'hint' && token.entryType === 'glucose';
-    if (
-      isGlucoseHint &&
-      (hasTag(subject, 'otherSubject') || (hasTag(subject, 'noun') && subject?.entryType === 'glucose'))
-    )
-      continue;
+    if (isGlucoseHint && (hasTag(subject, 'otherSubject') || isNounOf(subject, 'glucose'))) continue;
     // The duration in "sugar 2 hours after lunch was 140" is part of the context.
     if (token.tag === 'quantity' && token.entryType === 'activity' && hasTag(gap[0], 'context')) continue;
     if (token.entryType ?? token.tag === 'otherSubject') return { cue: token, gap };

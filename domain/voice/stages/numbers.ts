@@ -21,6 +21,7 @@ import {
 /** Above this, "and a half" starts the next quantity: "glucosa 120 y media hora de bici". */
 const MAX_VALUE_WITH_FRACTION = 40;
 const MAX_DIGITS_LENGTH = 9;
+const INSULIN_CONCENTRATIONS = ['100', '200', '300', '500'];
 
 function parseDigits(token: Token): Token {
   if (token.tag !== 'digits' || token.text.length > MAX_DIGITS_LENGTH || hasAmbiguousSeparator(token.text))
@@ -33,7 +34,9 @@ function parseDigits(token: Token): Token {
 function appendDecimals(getToken: TokenReader, whole: ParsedNumber): ParsedNumber | null {
   const offset = whole.endOffset + 1;
   const [firstDigit, secondDigit] = [getSingleDigit(getToken(offset)), getSingleDigit(getToken(offset + 1))];
+  // "seis con cuatro" is 6.4, but "amanecí con seis" is not 0.6.
   const isSpanishPoint =
+    whole.endOffset > 0 &&
     getToken(whole.endOffset)?.text === 'con' &&
     firstDigit !== null &&
     !hasNonGlucoseSuffix(getToken, offset + 1) &&
@@ -110,7 +113,17 @@ function isAmbiguousAfterHour(getToken: TokenReader): boolean {
   return followsHour && number?.endOffset === 2 && number.value < HOUR_MINUTES && hasTag(getToken(2), 'unit');
 }
 
+/** "U-500" names an insulin, but the "u" in "6u 100 carbs" is a unit. */
+function isConcentration(getToken: TokenReader): boolean {
+  return (
+    getToken(0)?.text === 'u' &&
+    INSULIN_CONCENTRATIONS.includes(getToken(1)?.text ?? '') &&
+    !hasTag(getToken(-1), 'number')
+  );
+}
+
 function matchNumber(getToken: TokenReader): Match | null {
+  if (isConcentration(getToken)) return { length: 2, term: { tag: 'noun', entryType: 'insulin' } };
   if (isAmbiguousAfterHour(getToken)) return { length: 2, term: { tag: 'number' } };
   const whole = readLeadingNumber(getToken) ?? readImplicitNumber(getToken);
   const decimal = appendDecimals(getToken, whole ?? { value: 0, endOffset: 0 });

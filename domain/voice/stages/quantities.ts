@@ -1,5 +1,6 @@
 import {
   hasTag,
+  isNounOf,
   mergeAttributes,
   rewriteTokens,
   skipTags,
@@ -30,24 +31,17 @@ function createOtherQuantity(length: number): Match {
   return { length, term: { tag: 'otherQuantity' } };
 }
 
+/** True when `token` names the number after it, as "glucose" does in "glucose 120". */
+function isLabel(token: Token | undefined): boolean {
+  if (hasTag(token, 'quantity') || token?.entryType === 'activity') return false;
+  return hasTag(token, 'noun', 'otherSubject', 'context') || token?.entryType === 'glucose';
+}
+
 /** True when the noun at `offset` names the next number, as "carbs" does in "glucose 120 carbs 45". */
 function isNextLabel(getToken: TokenReader, offset: number): boolean {
   const previous = getToken(-1);
-  const hasOwnLabel =
-    hasTag(previous, 'noun', 'otherSubject', 'context') || previous?.entryType === 'glucose';
-  if (
-    !hasOwnLabel ||
-    hasTag(previous, 'quantity') ||
-    previous?.entryType === 'activity' ||
-    hasTag(getToken(offset - 1), 'of')
-  )
-    return false;
-  if (
-    previous?.entryType === 'glucose' &&
-    hasTag(previous, 'noun') &&
-    getToken(offset)?.entryType !== 'carbs'
-  )
-    return true;
+  if (!isLabel(previous) || hasTag(getToken(offset - 1), 'of')) return false;
+  if (isNounOf(previous, 'glucose') && getToken(offset)?.entryType !== 'carbs') return true;
   const nextUnit = getToken(offset + 2);
   const hasOtherUnit = hasTag(nextUnit, 'unit') && nextUnit?.entryType !== getToken(offset)?.entryType;
   return hasTag(getToken(offset + 1), 'number') && !hasOtherUnit;
@@ -72,10 +66,6 @@ function matchUnit(getToken: TokenReader): Match {
   return createQuantity(getToken, hasOwnNoun ? nounOffset + 1 : endOffset, entryType, fraction?.value);
 }
 
-function isCarbNoun(token: Token | undefined): boolean {
-  return token?.tag === 'noun' && token.entryType === 'carbs';
-}
-
 /** No table lists every food, so an unknown word counts unless its suffix marks a verb or an adverb. */
 function canBeFood(token: Token | undefined): boolean {
   return token?.tag === 'food' || (token?.tag === 'unknown' && !/(ing|ly|mente)$/.test(token.text));
@@ -85,16 +75,14 @@ function matchGrams(getToken: TokenReader): Match {
   const nounOffset = skipTags(getToken, 2, 'of');
   const noun = isNextLabel(getToken, nounOffset) ? undefined : getToken(nounOffset);
   const previous = getToken(hasTag(getToken(-1), 'comma', 'at', 'of') ? -2 : -1);
-  if (isCarbNoun(noun)) return createQuantity(getToken, nounOffset + 1, 'carbs');
-  if (
-    hasTag(noun, 'unknown') &&
-    isCarbNoun(getToken(nounOffset + 1)) &&
-    !hasTag(getToken(nounOffset + 2), 'number')
-  )
+  if (isNounOf(noun, 'carbs')) return createQuantity(getToken, nounOffset + 1, 'carbs');
+  // "15 grams of fast carbs"
+  const hasAdjective = hasTag(noun, 'unknown') && isNounOf(getToken(nounOffset + 1), 'carbs');
+  if (hasAdjective && !hasTag(getToken(nounOffset + 2), 'number'))
     return createQuantity(getToken, nounOffset + 2, 'carbs');
   if (hasTag(noun, 'otherSubject')) return createOtherQuantity(nounOffset + 1);
   if (hasTag(getToken(-1), 'otherSubject')) return createOtherQuantity(2);
-  if (isCarbNoun(previous)) return createQuantity(getToken, 2, 'carbs');
+  if (isNounOf(previous, 'carbs')) return createQuantity(getToken, 2, 'carbs');
 
   const isLargeAmount = (getToken(0)?.value ?? 0) >= MIN_FOOD_WEIGHT_GRAMS;
   const isFoodWeight = nounOffset > 2 || canBeFood(noun) || (isLargeAmount && canBeFood(previous));
@@ -111,13 +99,8 @@ function matchNoun(getToken: TokenReader): Match | null {
   if (hasTag(noun, 'food')) return createOtherQuantity(1);
   if (noun?.tag !== 'noun' || noun.entryType === 'activity') return null;
   // In "bolused 4 sugar 180", the reading follows its noun.
-  if (
-    noun.entryType === 'glucose' &&
-    nounOffset === 1 &&
-    hasTag(getToken(2), 'number', 'isAt') &&
-    getToken(-1)
-  )
-    return null;
+  const startsReading = isNounOf(getToken(1), 'glucose') && hasTag(getToken(2), 'number', 'isAt');
+  if (startsReading && getToken(-1)) return null;
   return createQuantity(getToken, nounOffset + 1, noun.entryType);
 }
 

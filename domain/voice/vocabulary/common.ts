@@ -21,16 +21,14 @@ const SPOKEN_MIX_RATIOS = {
   '75/25': 'seventy five twenty five',
   '50/50': 'fifty fifty',
 };
-const CONCENTRATION_SUFFIXES = ['', ' u100', ' u200', ' u300', ' u500'];
 
-/** Includes mix ratios and concentrations, so that their numbers are never read as a dose. */
+/** Includes mix ratios, so that their numbers are never read as a dose. */
 function listSpokenForms(name: string): string[] {
   const shortName = name.replace(/^Insulin | Mix(?= \d)/, '');
   const ratioForms = Object.entries(SPOKEN_MIX_RATIOS).flatMap(([ratio, words]) =>
     [name, shortName].flatMap((form) => [form.replace(ratio, words), form.replace('/', ' ')]),
   );
-  const forms = new Set([name, shortName, ...ratioForms, ...(SPOKEN_VARIANTS_BY_NAME[name] ?? [])]);
-  return [...forms].flatMap((form) => CONCENTRATION_SUFFIXES.map((suffix) => form + suffix));
+  return [...new Set([name, shortName, ...ratioForms, ...(SPOKEN_VARIANTS_BY_NAME[name] ?? [])])];
 }
 
 function defineInsulinName(insulinName: string, rxcui: string | null): Definition {

@@ -33,13 +33,14 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
   ],
   [{ tag: 'verb', entryType: 'carbs', homophoneValue: 8 }, 'ate'],
   [{ tag: 'verb', entryType: 'carbs' }, 'eaten|snacked'],
+  [{ tag: 'portion' }, "each|apiece|per serving|per slice|per piece|per cup|didn't finish|couldn't finish"],
   [
     { tag: 'meal' },
     'breakfast|brunch|lunch|lunchtime|dinner|dinnertime|supper|meal|meals|snack|dessert|food',
   ],
   [
     { tag: 'food' },
-    `apple|apples|bagel|banana|bananas|bar|bars|beans|beer|berries|biscuit|biscuits|bread|burger|burrito|
+    `apple|apples|bagel|banana|bananas|bar|bars|beans|beer|beers|berries|biscuit|biscuits|bread|burger|burrito|
     cake|candy|cereal|chips|chocolate|coke|cookie|cookies|crackers|crisps|curry|donut|eggs|fries|fruit|
     granola|grapes|ice cream|jelly beans|juice|latte|milk|muffin|noodles|oatmeal|oats|orange|pancakes|
     pasta|pie|pizza|popcorn|porridge|potato|potatoes|pudding|jelly|stuffing|
@@ -121,10 +122,11 @@ export const ENGLISH_ENTRY_VOCABULARY: Definition[] = [
     { tag: 'nonEntry' },
     `ran out|run out|running out|low on|ran into|ran late|running late|buy|bought|order|refill|refilled|
     prescription|prescribed|pick up|picked up|primed|wasted|target|goal|ratio|basal rate|watched|watching|
-    last time|used to`,
+    last time|used to|gave him|gave her|ran a fever`,
   ],
   [
     { tag: 'nonEntrySuffix' },
-    'left|remaining|on board|iob|expired|expires|fridge|errands|average|averaged|per hour|per day|for every',
+    `left|remaining|on board|iob|active|air shot|airshot|expired|expires|fridge|errands|average|averaged|
+    per hour|per day|for every`,
   ],
 ];

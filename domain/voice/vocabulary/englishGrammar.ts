@@ -78,6 +78,12 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
   [{ tag: 'addition' }, 'another|more|extra'],
   [{ tag: 'sentenceEnd' }, 'but|so|because|although|though|however'],
 
+  [
+    { tag: 'otherPerson' },
+    `he|he's|his|she|she's|her|son|son's|daughter|daughter's|kid|kid's|child|child's|wife|wife's|husband|
+    husband's|partner|partner's|mom|mom's|mum|mum's|mother|mother's|dad|dad's|father|father's|brother|
+    brother's|sister|sister's|friend|friend's|boyfriend|girlfriend|grandma|grandpa`,
+  ],
   [{ tag: 'pastVerb' }, 'had|had to|did|done|went|been|got|drank|played|rode|spent|finished|treated|grabbed'],
   [
     { tag: 'presentVerb' },
@@ -88,7 +94,8 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
     { tag: 'command' },
     `log|add|record|enter|note|put down|can you log|can you add|can you record|could you log|could you add|
     could you record|would you log|will you log|want to log|want to add|want to record|need to log|
-    i'd like to log|would like to log|forgot to log|forgot to add|forgot to say|forgot to mention`,
+    i'd like to log|would like to log|forgot to log|forgot to add|forgot to say|forgot to mention|let me log|
+    let me add`,
   ],
   [
     { tag: 'negation' },
@@ -122,7 +129,7 @@ export const ENGLISH_GRAMMAR_VOCABULARY: Definition[] = [
   [{ tag: 'hesitation' }, 'um|umm|uh|uhh|uhm|er|erm|ah|hmm|mm'],
   [
     { tag: 'filler' },
-    `i|i've|we|me|my|myself|the|it|it's|that|that's|this|which|was|were|has|have|on|as|some|
+    `i|i've|we|me|my|mine|myself|the|it|it's|that|that's|this|which|was|were|has|have|on|as|some|
     just|only|about|roughly|approximately|almost|nearly|exactly|like|maybe|probably|ish|or so|
     i think|i guess|you know|let's see|let me see|let's say|i'd say|i would say|okay|ok|well|yeah|yes|hey|
     hi|alright|right|please|thanks|thank you|already|again|still|back|total|net|usual|regular|whole|good|

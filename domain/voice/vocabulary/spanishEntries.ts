@@ -26,6 +26,7 @@ export const SPANISH_ENTRY_VOCABULARY: Definition[] = [
     `comí|comimos|comido|desayuné|desayunado|almorcé|almorzado|cené|cenado|merendé|merendado|piqué|
     acabo de comer|acabo de desayunar|acabo de almorzar|acabo de cenar`,
   ],
+  [{ tag: 'portion' }, 'mitad|cada uno|cada una|por ración|por porción|por rebanada|por pieza'],
   [
     { tag: 'meal' },
     'desayuno|almuerzo|comida|cena|merienda|colación|postre|comer|desayunar|almorzar|cenar|merendar',
@@ -46,7 +47,7 @@ export const SPANISH_ENTRY_VOCABULARY: Definition[] = [
   [{ tag: 'verb', entryType: 'insulin' }, 'inyecté|inyectado|acabo de inyectar|acabo de inyectarme'],
   [
     { tag: 'hint', entryType: 'insulin' },
-    'puse|puesto|pinché|pinchado|apliqué|administré|acabo de poner|acabo de ponerme',
+    'puse|puesto|pinché|pinchado|apliqué|administré|corregí con|acabo de poner|acabo de ponerme',
   ],
   [{ tag: 'unit', entryType: 'insulin' }, 'unidad|unidades|ud|uds'],
 
@@ -90,7 +91,8 @@ export const SPANISH_ENTRY_VOCABULARY: Definition[] = [
   ],
   [
     { tag: 'nonEntry' },
-    'queda|quedan|quedé sin|se me acabó|se acabó|comprar|compré|receta|recetó|recoger|recogí|purgué|objetivo|meta|ratio|vi',
+    `queda|quedan|quedé sin|se me acabó|se acabó|comprar|compré|receta|recetó|recoger|recogí|purgué|
+    llené|objetivo|meta|ratio|vi|le puse|le inyecté`,
   ],
   [{ tag: 'nonEntrySuffix' }, 'caducó|nevera|promedio|activa|activas|por hora|por cada'],
 ];

@@ -73,6 +73,11 @@ export const SPANISH_GRAMMAR_VOCABULARY: Definition[] = [
   [{ tag: 'sentenceEnd' }, 'pero|sino|así que|entonces|porque|aunque'],
 
   [
+    { tag: 'otherPerson' },
+    `ella|su|hijo|hija|niño|niña|esposo|esposa|marido|mujer|pareja|novio|novia|mamá|madre|padre|mi papá|
+    hermano|hermana|amigo|amiga|abuelo|abuela`,
+  ],
+  [
     { tag: 'pastVerb' },
     'hice|hecho|tomé|tomado|bebí|fui|ido|salí|salido|di|jugué|jugado|monté|estuve|tuve|terminé|acabo de',
   ],
