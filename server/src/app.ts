@@ -6,7 +6,6 @@ import { createRateLimiter } from './http/rateLimiter';
 import { serverModules } from './modules';
 import { createTokenSigner } from './modules/auth/tokenSigner';
 import { createRealtime } from './realtime/realtime';
-import { attachRedisAdapter } from './realtime/redisAdapter';
 import { registerSocketHandlers } from './realtime/socketHandlers';
 
 export interface App {
@@ -25,8 +24,11 @@ export async function createApp({ createPushSender, ...dependencies }: AppDepend
     cors: { origin: config.CORS_ORIGINS },
     maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
   });
+  // The import is dynamic, so that a single instance does not hold the Redis client library in memory.
   const closeRedis = config.REDIS_URL
-    ? await attachRedisAdapter(socketServer, config.REDIS_URL, logger)
+    ? await (
+        await import('./realtime/redisAdapter')
+      ).attachRedisAdapter(socketServer, config.REDIS_URL, logger)
     : null;
   const realtime = createRealtime(socketServer);
   const context: AppContext = {

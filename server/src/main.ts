@@ -1,12 +1,19 @@
 import { createApp } from './app';
-import { parseConfig } from './config';
+import { parseConfig, type Config } from './config';
 import { connectDatabase } from './database/client';
-import { createHttpAiModel } from './integrations/httpAiModel';
+import type { AiModel } from './integrations/aiModel';
 import { createSmtpMailer } from './integrations/mailer';
 import { serveApp } from './lifecycle';
 import { createLogger } from './logger';
 import { createSocketPushSender } from './modules/notifications/socketPushSender';
 import { exitOnStartupError } from './startupError';
+
+/** The import is dynamic, so that a server without a model does not hold its client library in memory. */
+async function loadAiModel(config: Config): Promise<AiModel | null> {
+  if (!config.AI_BASE_URL) return null;
+  const { createHttpAiModel } = await import('./integrations/httpAiModel');
+  return createHttpAiModel(config);
+}
 
 async function startServer(): Promise<void> {
   const config = parseConfig(process.env);
@@ -16,7 +23,7 @@ async function startServer(): Promise<void> {
     database,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config),
-    aiModel: createHttpAiModel(config),
+    aiModel: await loadAiModel(config),
     createPushSender: (realtime) => createSocketPushSender(database, realtime),
     getNow: () => new Date(),
   });
