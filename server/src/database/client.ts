@@ -12,7 +12,11 @@ export type QueryExecutor = Database | Transaction;
 /** Takes no gap locks, and a read that follows a row lock sees what the lock's previous holder committed. */
 export const READ_COMMITTED: MySqlTransactionConfig = { isolationLevel: 'read committed' };
 
+export const COLUMN_CASING = 'snake_case';
+
 const POOL_SIZE = 20;
+/** MySQL's default is 1 KB, and the report selects its readings with group_concat. */
+const MAX_GROUP_CONCAT_BYTES = 64 * 1024 * 1024;
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -30,6 +34,11 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     // MySQL 8.4 password logins without TLS need the server's public key. Retrieval is safe on loopback only.
     allowPublicKeyRetrieval: LOOPBACK_HOSTNAMES.includes(hostname),
   });
+  pool.pool.on('connection', (connection) => {
+    connection.query('set group_concat_max_len = ?', [MAX_GROUP_CONCAT_BYTES], (error) => {
+      if (error) connection.destroy();
+    });
+  });
   try {
     await pool.query('select 1');
   } catch (error) {
@@ -38,7 +47,7 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
       `Cannot connect to MySQL at ${host} (${String(getDatabaseErrorCode(error))}). Start it, or set DATABASE_URL.`,
     );
   }
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing: COLUMN_CASING });
 }
 
 /** The migrations directory is resolved against the working directory, which npm sets to server/. */

@@ -11,6 +11,7 @@ import type {
 } from '@domain/report/input';
 import { getPeriodWindow, getPreviousPeriod, type ReportPeriod } from '@domain/report/period';
 import type { Database } from '../../database/client';
+import { selectEpochMs } from '../../database/expressions';
 import { consentedEntries, consentedMoodLogs } from '../../database/schema/consentViews';
 import { entries, moodLogs } from '../../database/schema/records';
 import { matchParties } from '../careLinks/clinicianAccess';
@@ -50,35 +51,28 @@ export function matchWindow(column: MySqlColumn, { startMs, endMs }: TimeWindow)
   return and(gte(column, new Date(startMs)), lt(column, new Date(endMs)));
 }
 
-/** Unlike unix_timestamp, this ignores the session's time zone. */
-function selectEpochMs(column: MySqlColumn): SQL<number> {
-  return sql`timestampdiff(microsecond, timestamp '1970-01-01 00:00:00', ${column}) div 1000`.mapWith(Number);
-}
-
 const parseReadingTuples: (json: string) => ReadingTuple[] = JSON.parse;
 
 /**
- * Selects one JSON array per day, because mapping one row per reading takes four times the CPU time in Node.
- * Grouping by day keeps each array within MariaDB's group_concat_max_len. The cast makes MySQL return text too.
+ * Selects one JSON array, because mapping one row per reading takes four times the CPU time in Node.
+ * group_concat builds it in half the time of json_arrayagg. Numbers and enum values need no escaping.
  */
 async function listReadings(
   database: Database,
   { table, patientFilter }: EntryRows,
   window: TimeWindow,
 ): Promise<ReportReading[]> {
-  const tuple = sql`json_array(${selectEpochMs(table.occurredAt)}, ${table.value}, ${table.glucoseContext})`;
-  const days = await database
-    .select({ tuples: sql`cast(json_arrayagg(${tuple}) as char)`.mapWith(parseReadingTuples) })
+  const context = sql`ifnull(concat('"', ${table.glucoseContext}, '"'), 'null')`;
+  const tuple = sql`'[', ${selectEpochMs(table.occurredAt)}, ',', ${table.value}, ',', ${context}, ']'`;
+  const [row] = await database
+    .select({ tuples: sql<string | null>`group_concat(${tuple})` })
     .from(table)
-    .where(and(patientFilter, eq(table.type, 'glucose'), matchWindow(table.occurredAt, window)))
-    .groupBy(sql`date(${table.occurredAt})`);
-
-  const readings: ReportReading[] = [];
-  for (const { tuples } of days) {
-    for (const [occurredAtMs, valueMgdl, glucoseContext] of tuples)
-      readings.push({ occurredAtMs, valueMgdl, glucoseContext });
-  }
-  return readings;
+    .where(and(patientFilter, eq(table.type, 'glucose'), matchWindow(table.occurredAt, window)));
+  return parseReadingTuples(`[${row?.tuples ?? ''}]`).map(([occurredAtMs, valueMgdl, glucoseContext]) => ({
+    occurredAtMs,
+    valueMgdl,
+    glucoseContext,
+  }));
 }
 
 function getHistogram(

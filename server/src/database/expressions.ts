@@ -1,0 +1,16 @@
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+
+/** Like `inArray` for a non-empty list. mysql2 expands the array, which is faster than an SQL node per value. */
+export function matchAnyValue(column: MySqlColumn, values: string[]): SQL {
+  return sql`${column} in (${sql.param(values)})`;
+}
+
+/** Unlike unix_timestamp, this ignores the session's time zone. */
+export function selectEpochMicroseconds(utcTime: SQLWrapper): SQL<number> {
+  return sql`timestampdiff(microsecond, timestamp '1970-01-01 00:00:00', ${utcTime})`.mapWith(Number);
+}
+
+export function selectEpochMs(utcTime: SQLWrapper): SQL<number> {
+  return sql`${selectEpochMicroseconds(utcTime)} div 1000`.mapWith(Number);
+}
