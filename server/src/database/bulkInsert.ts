@@ -1,44 +1,51 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
-import type { QueryExecutor } from './client';
+import { MySqlDialect, type MySqlColumn, type MySqlTable } from 'drizzle-orm/mysql-core';
+import { COLUMN_CASING, type QueryExecutor } from './client';
 
-type Row = Record<string, unknown>;
+/** Writes `rows` with one statement. An omitted column is NULL, because column defaults do not apply. */
+export type BulkWrite<Row> = (executor: QueryExecutor, rows: Row[]) => Promise<void>;
+
+const dialect = new MySqlDialect({ casing: COLUMN_CASING });
+
+/** Converts a fragment without parameters to text, so that Drizzle does not render it for every statement. */
+function renderFragment(fragment: SQL): SQL {
+  return sql.raw(dialect.sqlToQuery(fragment).sql);
+}
 
 /**
  * Drizzle's `values()` builds an SQL node for each value, which costs more than MySQL's work on a large batch.
  * Here the rows are one parameter, a nested array that mysql2 escapes and expands to `(…), (…)`.
  */
-function buildInsertStatement(table: MySqlTable, rows: Row[]): SQL {
+export function defineBulkInsert<Table extends MySqlTable>(
+  table: Table,
+  conflictClause = sql.empty(),
+): BulkWrite<Table['$inferInsert']> {
   const columnsByKey: Record<string, MySqlColumn> = getTableColumns(table);
   const columnEntries = Object.entries(columnsByKey);
-  const driverRows = rows.map((row) =>
-    columnEntries.map(([key, column]) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
-  );
-  return sql`insert into ${table} ${Object.values(columnsByKey)} values ${sql.param(driverRows)}`;
+  const prefix = renderFragment(sql`insert into ${table} ${Object.values(columnsByKey)} values`);
+  const suffix = renderFragment(conflictClause);
+
+  function convertToDriverRow(row: Record<string, unknown>): unknown[] {
+    return columnEntries.map(([key, column]) => {
+      const value = row[key] ?? null;
+      return value === null ? null : column.mapToDriverValue(value);
+    });
+  }
+
+  return async (executor, rows) => {
+    if (rows.length === 0) return;
+    await executor.execute(sql`${prefix} ${sql.param(rows.map(convertToDriverRow))} ${suffix}`);
+  };
 }
 
-/** Inserts `rows` with one statement. Column defaults do not apply, so each row has every column. */
-export async function bulkInsertRows<Table extends MySqlTable>(
-  executor: QueryExecutor,
+/** Like `defineBulkInsert`, but overwrites a row whose key exists, except for `preservedColumns`. */
+export function defineBulkUpsert<Table extends MySqlTable>(
   table: Table,
-  rows: Table['$inferSelect'][],
-): Promise<void> {
-  if (rows.length > 0) await executor.execute(buildInsertStatement(table, rows));
-}
-
-/** Like `bulkInsertRows`, but overwrites a row whose key exists, except for `preservedColumns`. */
-export async function bulkUpsertRows<Table extends MySqlTable>(
-  executor: QueryExecutor,
-  table: Table,
-  rows: Table['$inferSelect'][],
   preservedColumns: MySqlColumn[] = [],
-): Promise<void> {
-  if (rows.length === 0) return;
+): BulkWrite<Table['$inferInsert']> {
   // VALUES() is the one syntax that MySQL and MariaDB share.
   const assignments = Object.values(getTableColumns(table))
     .filter((column) => !preservedColumns.includes(column))
     .map((column) => sql`${column} = values(${column})`);
-  await executor.execute(
-    sql`${buildInsertStatement(table, rows)} on duplicate key update ${sql.join(assignments, sql`, `)}`,
-  );
+  return defineBulkInsert(table, sql`on duplicate key update ${sql.join(assignments, sql`, `)}`);
 }

@@ -1,12 +1,14 @@
 import { and, between, eq, inArray, sql } from 'drizzle-orm';
 import type { EntryType } from '@domain/entries';
-import { bulkInsertRows } from '../../database/bulkInsert';
+import { defineBulkInsert } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
 import { entries, tombstones } from '../../database/schema/records';
 import { deleteTombstones } from '../sync/repository';
 import type { ParsedEntry } from './parseFile';
 
 const BATCH_SIZE = 1000;
+
+const insertEntries = defineBulkInsert(entries);
 
 /** A write under the patient's sync lock. Its rows take the revisions after `lockedRevision`. */
 interface ImportWrite {
@@ -87,7 +89,7 @@ export async function insertImportedEntries(
       updatedAt: now,
       clientUpdatedAt: now,
     }));
-    await bulkInsertRows(transaction, entries, rows);
+    await insertEntries(transaction, rows);
     await deleteTombstones(
       transaction,
       'entries',

@@ -6,8 +6,8 @@ import {
 } from '@domain/entries';
 import { hasImportedActionClass, identifyInsulin } from '@domain/insulins';
 import type { CollectionName } from '@domain/sync';
-import { bulkUpsertRows } from '../../database/bulkInsert';
-import type { QueryExecutor, Transaction } from '../../database/client';
+import { defineBulkUpsert, type BulkWrite } from '../../database/bulkInsert';
+import type { QueryExecutor } from '../../database/client';
 import { entries, moodLogs, reminders } from '../../database/schema/records';
 import {
   entryFieldsSchema,
@@ -25,7 +25,7 @@ export interface Collection<Fields extends object> {
   name: CollectionName;
   table: SyncedTable;
   parseFields: (record: unknown, now: Date) => Fields | RejectionCode;
-  upsertRows: (transaction: Transaction, rows: (Fields & VersionColumns)[]) => Promise<void>;
+  upsertRows: BulkWrite<Fields & VersionColumns>;
   selectRows: (executor: QueryExecutor, range: RevisionRange) => Promise<(Fields & VersionColumns)[]>;
 }
 
@@ -47,19 +47,13 @@ export const entryCollection: Collection<FieldsOf<Entry>> = {
     if (value === null) return 'value_out_of_range';
     if (!isPlausibleTime(fields.occurredAt, now)) return 'time_out_of_range';
 
-    const entry = { ...fields, value, createdAt: fields.createdAt ?? now };
-    if (entry.type !== 'insulin') return { ...entry, insulinActionClass: null };
+    const entry = Object.assign(fields, { value, createdAt: fields.createdAt ?? now });
+    if (entry.type !== 'insulin') return Object.assign(entry, { insulinActionClass: null });
     if (entry.insulinActionClass && hasImportedActionClass(entry)) return entry;
-    return { ...entry, ...identifyInsulin(entry.insulinName, entry.rxcui) };
+    return Object.assign(entry, identifyInsulin(entry.insulinName, entry.rxcui));
   },
   // An edited entry stays part of its import.
-  upsertRows: (transaction, rows) =>
-    bulkUpsertRows(
-      transaction,
-      entries,
-      rows.map((row) => ({ importId: null, ...row })),
-      [entries.importId],
-    ),
+  upsertRows: defineBulkUpsert(entries, [entries.importId, entries.importKey]),
   selectRows: (executor, range) =>
     executor
       .select()
@@ -75,7 +69,7 @@ export const moodLogCollection: Collection<FieldsOf<MoodLog>> = {
     if (!fields) return 'invalid_record';
     return isPlausibleTime(fields.occurredAt, now) ? fields : 'time_out_of_range';
   },
-  upsertRows: (transaction, rows) => bulkUpsertRows(transaction, moodLogs, rows),
+  upsertRows: defineBulkUpsert(moodLogs),
   selectRows: (executor, range) =>
     executor.select().from(moodLogs).where(matchRevisionRange(moodLogs, range)),
 };
@@ -84,7 +78,7 @@ export const reminderCollection: Collection<FieldsOf<Reminder>> = {
   name: 'reminders',
   table: reminders,
   parseFields: (record) => reminderFieldsSchema.safeParse(record).data ?? 'invalid_record',
-  upsertRows: (transaction, rows) => bulkUpsertRows(transaction, reminders, rows),
+  upsertRows: defineBulkUpsert(reminders),
   selectRows: (executor, range) =>
     executor.select().from(reminders).where(matchRevisionRange(reminders, range)),
 };

@@ -1,8 +1,9 @@
 import { and, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { ENTRY_TYPES } from '@domain/entries';
 import type { CollectionName } from '@domain/sync';
-import { bulkUpsertRows } from '../../database/bulkInsert';
+import { defineBulkUpsert } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
+import { matchAnyValue } from '../../database/expressions';
 import {
   entries,
   supersededVersions,
@@ -28,8 +29,14 @@ export interface RevisionRange {
   throughRevision: number;
 }
 
+const upsertTombstones = defineBulkUpsert(tombstones);
+
+function createAccountDeletedError(): ApiError {
+  return new ApiError('account_deleted', 'The account was deleted');
+}
+
 function requireSyncRevision([profile]: { syncRevision: number }[]): number {
-  if (!profile) throw new ApiError('account_deleted', 'The account was deleted');
+  if (!profile) throw createAccountDeletedError();
   return profile.syncRevision;
 }
 
@@ -51,6 +58,21 @@ export async function lockSyncRevision(transaction: Transaction, patientId: stri
     .where(eq(patientProfiles.userId, patientId))
     .for('update');
   return requireSyncRevision(rows);
+}
+
+/** Locks and advances the revision by `revisionCount` in one statement. Returns the previous revision. */
+export async function reserveSyncRevisions(
+  transaction: Transaction,
+  patientId: string,
+  revisionCount: number,
+): Promise<number> {
+  // MySQL returns the argument of last_insert_id as the statement's insertId.
+  const [{ affectedRows, insertId }] = await transaction
+    .update(patientProfiles)
+    .set({ syncRevision: sql`last_insert_id(${patientProfiles.syncRevision} + ${revisionCount})` })
+    .where(eq(patientProfiles.userId, patientId));
+  if (affectedRows === 0) throw createAccountDeletedError();
+  return insertId - revisionCount;
 }
 
 export async function saveSyncRevision(
@@ -98,8 +120,7 @@ function matchRecords(
   patientId: string,
   ids: string[],
 ): SQL | undefined {
-  // mysql2 expands the array parameter, which is faster than the SQL node for each ID that inArray builds.
-  return and(eq(table.patientId, patientId), sql`${table.id} in (${sql.param(ids)})`);
+  return and(eq(table.patientId, patientId), matchAnyValue(table.id, ids));
 }
 
 function matchTombstones(collection: CollectionName, patientId: string, ids: string[]): SQL | undefined {
@@ -165,7 +186,7 @@ export async function replaceWithTombstones(
       rows.map((row) => row.id),
     ),
   );
-  await bulkUpsertRows(transaction, tombstones, rows);
+  await upsertTombstones(transaction, rows);
 }
 
 /** Selects first, because deleting an absent key takes a gap lock that can deadlock with other patients' inserts. */

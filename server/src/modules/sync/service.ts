@@ -1,4 +1,5 @@
 import { DAY_MS } from '@domain/calendar';
+import { calculateSum } from '@domain/numbers';
 import { COLLECTION_NAMES } from '@domain/sync';
 import type { AppContext } from '../../context';
 import type { Database, QueryExecutor, Transaction } from '../../database/client';
@@ -9,8 +10,8 @@ import type { Tombstone } from './recordSchemas';
 import {
   deleteTombstones,
   getSyncRevision,
-  lockSyncRevision,
   replaceWithTombstones,
+  reserveSyncRevisions,
   saveSyncRevision,
   selectRecentEntries,
   selectStoredVersions,
@@ -62,11 +63,12 @@ async function writeChanges<Fields extends object>(
   const deletions: VersionColumns[] = [];
   for (const { id, updatedAt, clientUpdatedAt, fields } of acceptedChanges) {
     const version = { patientId, id, updatedAt, clientUpdatedAt, revision: allocateRevision() };
-    if (fields) rows.push({ ...fields, ...version });
+    // Extending `fields` is several times faster than spreading both objects into a new one.
+    if (fields) rows.push(Object.assign(fields, version));
     else deletions.push(version);
   }
 
-  if (rows.length > 0) await collection.upsertRows(transaction, rows);
+  await collection.upsertRows(transaction, rows);
   if (storedVersions.length > 0)
     await deleteTombstones(
       transaction,
@@ -98,14 +100,15 @@ async function readPage(executor: QueryExecutor, range: RevisionRange): Promise<
 }
 
 async function storeUpload(database: Database, patientId: string, upload: Upload): Promise<UploadResult> {
+  const changeCount = calculateSum(COLLECTION_NAMES.map((name) => upload[name].changes.length));
   // A download takes no lock, so it does not wait for a long import.
-  if (COLLECTION_NAMES.every((name) => upload[name].changes.length === 0)) {
+  if (changeCount === 0) {
     const revision = await getSyncRevision(database, patientId);
     const writtenRecords = { entries: [], moodLogs: [], reminders: [] };
     return { previousRevision: revision, latestRevision: revision, writtenRecords };
   }
   return database.transaction(async (transaction) => {
-    const previousRevision = await lockSyncRevision(transaction, patientId);
+    const previousRevision = await reserveSyncRevisions(transaction, patientId, changeCount);
     let latestRevision = previousRevision;
     const scope: WriteScope = { transaction, patientId, allocateRevision: () => (latestRevision += 1) };
     const writtenRecords = {
@@ -113,7 +116,9 @@ async function storeUpload(database: Database, patientId: string, upload: Upload
       moodLogs: await writeChanges(scope, moodLogCollection, upload.moodLogs.changes),
       reminders: await writeChanges(scope, reminderCollection, upload.reminders.changes),
     };
-    if (latestRevision > previousRevision) await saveSyncRevision(transaction, patientId, latestRevision);
+    // A change that lost a conflict did not use its reserved revision.
+    if (latestRevision < previousRevision + changeCount)
+      await saveSyncRevision(transaction, patientId, latestRevision);
     return { previousRevision, latestRevision, writtenRecords };
   });
 }
