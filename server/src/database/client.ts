@@ -35,9 +35,8 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     allowPublicKeyRetrieval: LOOPBACK_HOSTNAMES.includes(hostname),
   });
   pool.pool.on('connection', (connection) => {
-    connection.query('set group_concat_max_len = ?', [MAX_GROUP_CONCAT_BYTES], (error) => {
-      if (error) connection.destroy();
-    });
+    // This fails only when the connection is lost, which the query queued behind it reports.
+    connection.query('set group_concat_max_len = ?', [MAX_GROUP_CONCAT_BYTES], () => undefined);
   });
   try {
     await pool.query('select 1');

@@ -79,6 +79,15 @@ it('keeps multi-line notes and line numbers across chunk boundaries', async () =
   expect(skippedRows).toMatchObject([{ line: 4002 }]);
 });
 
+it('keeps multi-byte characters intact across chunk boundaries', async () => {
+  const note = 'ñ€🍎'.repeat(50);
+  const rows = Array.from({ length: 500 }, () => ({ 3: '100', 17: note }));
+
+  const { entries } = await parseText(Papa.BYTE_ORDER_MARK + buildMySugrFile(rows));
+
+  expect(entries.map((entry) => entry.note)).toEqual(rows.map(() => note));
+});
+
 it('counts skipped rows beyond the listed ones', async () => {
   const rows = Array.from({ length: MAX_LISTED_SKIPPED_ROW_COUNT + 1 }, () => buildClarityReading('5'));
 

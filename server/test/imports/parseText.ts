@@ -1,10 +1,15 @@
 import type { DateOrder } from '@domain/imports';
-import { parseFile, type ParsedFile } from '../../src/modules/imports/parseFile';
+import { parseFile, type ParsedEntry, type ParsedFile } from '../../src/modules/imports/parseFile';
 import { context } from '../support/testServer';
 
-export function parseText(
+export async function parseText(
   text: string,
   options: { timezone?: string; dateOrder?: DateOrder } = {},
-): Promise<ParsedFile> {
-  return parseFile(Buffer.from(text), { timezone: 'UTC', now: context.getNow(), ...options });
+): Promise<ParsedFile & { entries: ParsedEntry[] }> {
+  const entries: ParsedEntry[] = [];
+  const parseOptions = { timezone: 'UTC', now: context.getNow(), ...options };
+  const parsedFile = await parseFile(Buffer.from(text), parseOptions, (batch) => {
+    entries.push(...batch);
+  });
+  return { ...parsedFile, entries };
 }

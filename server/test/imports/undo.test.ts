@@ -56,11 +56,21 @@ describe('DELETE /imports/{id}', () => {
     expect((await sendRequest(patient, 'get', '/imports')).body).toMatchObject({ items: [] });
   });
 
-  it('lets the file be imported again, replacing the tombstones', async () => {
-    const { patient, cursor, undoImport } = await createSyncedImport();
+  it('lets the file be imported again', async () => {
+    const { patient, undoImport } = await createSyncedImport();
     await undoImport();
 
     await createImport(patient, FILE);
+
+    expect(await listSyncedEntries(patient)).toMatchObject([{ value: 150 }, { value: 45 }]);
+  });
+
+  it('lets a logbook export with the same IDs replace the tombstones', async () => {
+    const { patient, cursor, undoImport } = await createSyncedImport();
+    const { text } = await sendRequest(patient, 'get', '/me/export/logbook');
+    await undoImport();
+
+    await createImport(patient, text);
 
     expect((await postSync(patient, { cursor })).entries).toMatchObject([{ value: 150 }, { value: 45 }]);
   });

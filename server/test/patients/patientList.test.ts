@@ -4,8 +4,9 @@ import { DAY_MS, MINUTE_MS } from '@domain/calendar';
 import { DEFAULT_TARGET_RANGE } from '@domain/glucose';
 import { countBands } from '@domain/timeInRange';
 import { consentedGlucoseSummaries } from '../../src/database/schema/consentViews';
-import { refreshGlucoseSummaries } from '../../src/modules/patients/glucoseSummaries';
+import { refreshGlucoseSummaries, saveSummaries } from '../../src/modules/patients/glucoseSummaries';
 import { getItems, putReportConsent } from '../factories/careLinks';
+import { createImport } from '../factories/imports';
 import { buildDeletion, buildEntry, postSync, type RecordJson } from '../factories/records';
 import { createCareLink, createCareTeam, createPatient, type TestUser } from '../factories/users';
 import { createRequest, sendRequest } from '../support/requests';
@@ -175,6 +176,27 @@ describe('a cached summary', () => {
     clock.advance(DAY_MS);
 
     expect(await listPatients(clinician)).toMatchObject([{ glucose: { bandCounts: { inRange: 0 } } }]);
+  });
+
+  it('is not overwritten by an earlier calculation that finishes later', async () => {
+    const { patient, clinician } = await createListedPatient([buildEntry()]);
+    const earlierSummaries = await selectSummaries(clinician);
+    await postSync(patient, { entries: [buildEntry()] });
+    await refreshGlucoseSummaries(context, clinician.id);
+
+    await saveSummaries(database, earlierSummaries);
+
+    expect(await selectSummaries(clinician)).toMatchObject([{ bandCounts: { inRange: 2 } }]);
+  });
+
+  it('excludes the readings of an undone import', async () => {
+    const { patient, clinician } = await createCareTeam({ reportConsent: true });
+    const { id } = await createImport(patient);
+    await listPatients(clinician);
+
+    await sendRequest(patient, 'delete', `/imports/${id}`);
+
+    expect(await listPatients(clinician)).toMatchObject([{ glucose: { lastReadingAt: null } }]);
   });
 
   it('is calculated by the job before any request', async () => {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, mysqlEnum, mysqlTable, uniqueIndex, varchar } from 'drizzle-orm/mysql-core';
+import { bigint, boolean, index, mysqlEnum, mysqlTable, uniqueIndex, varchar } from 'drizzle-orm/mysql-core';
 import { MAX_EMAIL_LENGTH } from '@domain/profile';
 import type { BandCounts } from '@domain/timeInRange';
 import { defineJsonText, utcDateTime, uuid } from '../columns';
@@ -76,6 +76,8 @@ export const glucoseSummaryColumns = {
   bandCounts: bandCountsJson().notNull(),
   previousBandCounts: bandCountsJson().notNull(),
   lastReadingAt: utcDateTime(),
+  /** When the calculation read its inputs, by the database's clock. */
+  startedAtMicroseconds: bigint({ mode: 'number', unsigned: true }).notNull().default(0),
 };
 
 /** A cache of the figures in the clinician's patient list. */

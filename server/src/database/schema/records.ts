@@ -8,6 +8,7 @@ import {
   mysqlTable,
   primaryKey,
   tinyint,
+  varbinary,
   varchar,
 } from 'drizzle-orm/mysql-core';
 import {
@@ -61,12 +62,15 @@ export const entryColumns = {
   medicationName: varchar({ length: MAX_ENTRY_NAME_LENGTH }),
   /** Has no foreign key or index: only an undo reads it, and either would slow every insert. */
   importId: uuid(),
+  /** Identifies the imported value in later files. It contains that value, so a tombstone has no such column. */
+  importKey: varbinary({ length: 48 }),
   createdAt: utcDateTime().notNull(),
 };
 
 export const entries = mysqlTable('entries', entryColumns, (table) => [
   primaryKey({ columns: [table.patientId, table.id] }),
   index('entries_revision').on(table.patientId, table.revision),
+  index('entries_import_key').on(table.patientId, table.importKey),
   // Covers the columns that the report reads.
   index('entries_report').on(
     table.patientId,

@@ -76,8 +76,14 @@ function buildSignInSections(userId: string): ExportSections {
 function buildPatientSections(userId: string): ExportSections {
   const defineRecordSection = (
     table: Columns<'id' | 'patientId' | 'revision' | 'clientUpdatedAt'>,
+    omittedColumns: MySqlColumn[] = [],
   ): ExportSection =>
-    defineSection(userId, table.patientId, [table.id], [table.revision, table.clientUpdatedAt]);
+    defineSection(
+      userId,
+      table.patientId,
+      [table.id],
+      [table.revision, table.clientUpdatedAt, ...omittedColumns],
+    );
   const defineCareSection = (
     table: Columns<'id' | 'patientId' | 'clinicianId'>,
     omittedColumns?: MySqlColumn[],
@@ -86,7 +92,7 @@ function buildPatientSections(userId: string): ExportSections {
     extraFields: { clinicianName: buildSubquery(users.displayName, eq(users.id, table.clinicianId)) },
   });
   return {
-    entries: defineRecordSection(entries),
+    entries: defineRecordSection(entries, [entries.importKey]),
     moodLogs: defineRecordSection(moodLogs),
     reminders: defineRecordSection(reminders),
     deletedRecords: { ...defineRecordSection(tombstones), sortKey: [tombstones.revision] },

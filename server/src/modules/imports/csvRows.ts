@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import { ApiError } from '../../http/errors';
 
@@ -13,24 +14,23 @@ export interface CsvRow {
   isMalformed: boolean;
 }
 
-/** In UTF-16 code units. It is also the maximum row length. */
-const CHUNK_LENGTH = 16 * 1024;
+/** It is also the maximum row size. */
+const CHUNK_BYTES = 16 * 1024;
 /** Bounds the time for a file of very short lines. A sensor export of the maximum size has half as many. */
 const MAX_LINE_COUNT = 1_000_000;
 
+const BYTE_ORDER_MARK = Buffer.from(Papa.BYTE_ORDER_MARK);
 const DELIMITERS = [',', ';', '\t', '|'];
 
 /** `\n` also covers CRLF and the CRCRLF of some Clarity files, because cells are trimmed. */
-export function listDialects(text: string): CsvDialect[] {
-  const firstLineBreak = /\r*\n|\r/.exec(text.slice(0, CHUNK_LENGTH))?.[0];
+export function listDialects(bytes: Buffer): CsvDialect[] {
+  const firstLineBreak = /\r*\n|\r/.exec(bytes.toString('utf8', 0, CHUNK_BYTES))?.[0];
   const newline = firstLineBreak === '\r' ? '\r' : '\n';
   return DELIMITERS.map((delimiter) => ({ delimiter, newline }));
 }
 
-export function decodeText(bytes: Buffer): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
+export function requireUtf8(bytes: Buffer): void {
+  if (!isUtf8(bytes)) {
     throw new ApiError(
       'invalid_encoding',
       'file is not UTF-8 text; upload the original export or "CSV UTF-8"',
@@ -38,18 +38,22 @@ export function decodeText(bytes: Buffer): string {
   }
 }
 
-/** Yields the non-blank rows of `text` one chunk at a time, so that the caller can yield to the event loop. */
-export function* readRowChunks(text: string, dialect: CsvDialect): Generator<CsvRow[], void> {
+/** Yields the non-blank rows of `bytes` one chunk at a time, so that the caller can yield to the event loop. */
+export function* readRowChunks(bytes: Buffer, dialect: CsvDialect): Generator<CsvRow[], void> {
   let offset = 0;
   let line = 1;
-  while (offset < text.length) {
+  while (offset < bytes.length) {
     if (line > MAX_LINE_COUNT)
       throw new ApiError('payload_too_large', `file exceeds ${MAX_LINE_COUNT} lines`);
-    const chunk = text.slice(offset, offset + CHUNK_LENGTH);
+    // Papa would drop the mark from its cursor, which would shift the next offset.
+    if (BYTE_ORDER_MARK.equals(bytes.subarray(offset, offset + BYTE_ORDER_MARK.length))) {
+      offset += BYTE_ORDER_MARK.length;
+    }
+    const chunk = bytes.toString('utf8', offset, offset + CHUNK_BYTES);
     const results: Papa.ParseStepResult<string[]>[] = [];
     Papa.parse<string[]>(chunk, { ...dialect, step: (result) => results.push(result) });
     // The chunk boundary can split the last row, so the next chunk starts with that row.
-    if (offset + chunk.length < text.length) results.pop();
+    if (offset + CHUNK_BYTES < bytes.length) results.pop();
 
     const rows: CsvRow[] = [];
     let rowOffset = 0;
@@ -63,7 +67,7 @@ export function* readRowChunks(text: string, dialect: CsvDialect): Generator<Csv
       yield [{ line, cells: [], isMalformed: true }];
       return;
     }
-    offset += rowOffset;
+    offset += Buffer.byteLength(chunk.slice(0, rowOffset));
     yield rows;
   }
 }

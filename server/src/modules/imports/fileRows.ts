@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { IMPORT_FORMAT_NAMES, IMPORT_FORMATS, type DateOrder, type ImportFormat } from '@domain/imports';
 import { getLocalDate } from '@domain/calendar';
 import { ApiError } from '../../http/errors';
-import { listDialects, readRowChunks, type CsvDialect, type CsvRow } from './csvRows';
+import { listDialects, readRowChunks, requireUtf8, type CsvDialect, type CsvRow } from './csvRows';
 import { createClarityParser } from './formats/clarity';
 import { createEvendayParser } from './formats/evenday';
 import { createLibreViewParser } from './formats/libreView';
@@ -18,7 +18,7 @@ const PARSER_FACTORIES: Record<ImportFormat, RowParserFactory> = {
 };
 
 interface RecognizedFile {
-  text: string;
+  bytes: Buffer;
   format: ImportFormat;
   dialect: CsvDialect;
   header: CsvRow;
@@ -31,13 +31,14 @@ interface FileRow {
 }
 
 /** Searches the first chunk for a known header. Title rows would mislead a delimiter guess, so each is tried. */
-export function recognizeFile(text: string): RecognizedFile {
-  for (const dialect of listDialects(text)) {
-    const [rows = []] = readRowChunks(text, dialect);
+export function recognizeFile(bytes: Buffer): RecognizedFile {
+  requireUtf8(bytes);
+  for (const dialect of listDialects(bytes)) {
+    const [rows = []] = readRowChunks(bytes, dialect);
     for (const header of rows) {
       for (const format of IMPORT_FORMATS) {
         const parseRow = PARSER_FACTORIES[format](header.cells);
-        if (parseRow) return { text, format, dialect, header, parseRow };
+        if (parseRow) return { bytes, format, dialect, header, parseRow };
       }
     }
   }
@@ -63,7 +64,7 @@ function parseDataRow({ header, parseRow }: RecognizedFile, { line, cells, isMal
 
 /** Yields the rows below the header in chunks, and lets the event loop run between chunks. */
 export async function* readFileRows(file: RecognizedFile): AsyncGenerator<FileRow[]> {
-  for (const rows of readRowChunks(file.text, file.dialect)) {
+  for (const rows of readRowChunks(file.bytes, file.dialect)) {
     yield rows.filter((row) => row.line > file.header.line).map((row) => parseDataRow(file, row));
     await setImmediate();
   }

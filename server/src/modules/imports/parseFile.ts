@@ -11,19 +11,19 @@ import {
 import type { DateOrder, ImportFormat } from '@domain/imports';
 import { ApiError } from '../../http/errors';
 import { isPlausibleTime } from '../sync/collections';
-import { decodeText } from './csvRows';
-import { createEntryIdGenerator } from './entryIds';
 import { readFileRows, recognizeFile, resolveDateOrder } from './fileRows';
 import type { EntryDraft, RowContent } from './formats/types';
+import { createImportKeyGenerator } from './identifiers';
 import { MAX_LISTED_SKIPPED_ROW_COUNT, type SkippedRow, type SkipReason } from './schemas';
 import { createTimeResolver } from './timeResolver';
 import { parseTimestamp } from './timestamps';
 
 /** Bounds memory for rows that hold several values. A sensor export of the maximum size has fewer. */
 const MAX_ENTRY_COUNT = 600_000;
+const BATCH_SIZE = 1000;
 
 export interface ParsedEntry extends EntryDraft {
-  id: string;
+  importKey: string;
   value: number;
   unit: EntryUnit;
   occurredAtMs: number;
@@ -32,13 +32,12 @@ export interface ParsedEntry extends EntryDraft {
 export interface ParsedFile {
   format: ImportFormat;
   dateOrder: DateOrder | null;
-  entries: ParsedEntry[];
   scanCount: number;
   skippedRowCount: number;
   skippedRows: SkippedRow[];
 }
 
-interface ParseOptions {
+export interface ParseOptions {
   timezone: string;
   dateOrder?: DateOrder;
   now: Date;
@@ -54,17 +53,22 @@ function validateDraft(draft: EntryDraft, unit: EntryUnit): number | SkipReason 
   return normalizeEntryValue(draft.value, unit) ?? 'value_out_of_range';
 }
 
-/** Converts an uploaded file to valid entries and skipped rows, without database access. */
-export async function parseFile(bytes: Buffer, options: ParseOptions): Promise<ParsedFile> {
-  const file = recognizeFile(decodeText(bytes));
+/** Passes the file's valid entries to `handleBatch` in row order, so that they are never all in memory. */
+export async function parseFile(
+  bytes: Buffer,
+  options: ParseOptions,
+  handleBatch: (batch: ParsedEntry[]) => Promise<void> | void,
+): Promise<ParsedFile> {
+  const file = recognizeFile(bytes);
   const dateOrder = await resolveDateOrder(file, options.dateOrder);
   const resolveTime = createTimeResolver(options.timezone);
-  const generateId = createEntryIdGenerator();
+  const generateImportKey = createImportKeyGenerator();
+  const pendingEntries: ParsedEntry[] = [];
+  let entryCount = 0;
   const latestWallClockMs = options.now.getTime() + SERVER_FUTURE_TOLERANCE_MS + DAY_MS;
   const result: ParsedFile = {
     format: file.format,
     dateOrder,
-    entries: [],
     scanCount: 0,
     skippedRowCount: 0,
     skippedRows: [],
@@ -96,8 +100,9 @@ export async function parseFile(bytes: Buffer, options: ParseOptions): Promise<P
       if (typeof value === 'string') {
         skipRow(line, value, draft.type);
       } else {
-        const id = draft.id ?? generateId(draft.type, timestamp.wallClockMs, value);
-        result.entries.push({ occurredAtMs, ...draft, id, value, unit });
+        const importKey = generateImportKey(draft.type, timestamp.wallClockMs, value);
+        pendingEntries.push({ occurredAtMs, importKey, ...draft, value, unit });
+        entryCount += 1;
       }
     }
   }
@@ -108,8 +113,10 @@ export async function parseFile(bytes: Buffer, options: ParseOptions): Promise<P
       else if (content === 'invalid_row') skipRow(line, content);
       else if (content !== 'metadata') addEntries(line, content);
     }
-    if (result.entries.length > MAX_ENTRY_COUNT)
+    if (entryCount > MAX_ENTRY_COUNT)
       throw new ApiError('payload_too_large', `file exceeds ${MAX_ENTRY_COUNT} entries`);
+    while (pendingEntries.length >= BATCH_SIZE) await handleBatch(pendingEntries.splice(0, BATCH_SIZE));
   }
+  await handleBatch(pendingEntries);
   return result;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { HOUR_MS } from '@domain/calendar';
 import { MAX_IMPORT_BYTES } from '@domain/imports';
+import { limitConcurrency } from '../../http/concurrencyLimit';
 import { createPageSchema, pageQuerySchema } from '../../http/pagination';
 import type { RateLimit } from '../../http/rateLimiter';
 import { defineDownloadRoute, defineRoute, emptyRequestSchema } from '../../http/route';
@@ -13,22 +14,27 @@ import { importFile, listImports, undoImport } from './service';
 
 const IMPORT_RATE_LIMIT: RateLimit = { name: 'imports', maxCount: 120, windowMs: HOUR_MS };
 
+/** A file of the maximum size takes about 100 MB of memory. */
+export const MAX_CONCURRENT_IMPORT_COUNT = 4;
+
+const importFileRoute = defineRoute({
+  method: 'post',
+  path: '/imports',
+  operationId: 'importFile',
+  summary: 'Preview or import a Dexcom Clarity, FreeStyle LibreView, mySugr or Evenday CSV file',
+  access: 'patient',
+  upload: { fieldName: 'file', maxBytes: MAX_IMPORT_BYTES },
+  request: z.object({ file: uploadedFileSchema, body: importOptionsSchema }),
+  response: importResultSchema,
+  async handle(context, { file, body }, user) {
+    await context.rateLimiter.consume(IMPORT_RATE_LIMIT, user.id);
+    return importFile(context, user.id, file, body);
+  },
+});
+
 export const importsModule: ServerModule = {
   routes: [
-    defineRoute({
-      method: 'post',
-      path: '/imports',
-      operationId: 'importFile',
-      summary: 'Preview or import a Dexcom Clarity, FreeStyle LibreView, mySugr or Evenday CSV file',
-      access: 'patient',
-      upload: { fieldName: 'file', maxBytes: MAX_IMPORT_BYTES },
-      request: z.object({ file: uploadedFileSchema, body: importOptionsSchema }),
-      response: importResultSchema,
-      async handle(context, { file, body }, user) {
-        await context.rateLimiter.consume(IMPORT_RATE_LIMIT, user.id);
-        return importFile(context, user.id, file, body);
-      },
-    }),
+    limitConcurrency(MAX_CONCURRENT_IMPORT_COUNT, importFileRoute),
     defineRoute({
       method: 'get',
       path: '/imports',

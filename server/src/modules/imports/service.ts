@@ -3,73 +3,61 @@ import { unescape as decodePercentEncoding } from 'node:querystring';
 import { and, eq } from 'drizzle-orm';
 import { MAX_IMPORT_FILE_NAME_LENGTH } from '@domain/imports';
 import type { AppContext } from '../../context';
-import { READ_COMMITTED } from '../../database/client';
+import { READ_COMMITTED, type Database } from '../../database/client';
 import { imports } from '../../database/schema/imports';
 import { ApiError } from '../../http/errors';
 import { buildKeyset, createPage, type Page, type PageQuery } from '../../http/pagination';
 import { getUser } from '../profile/repository';
 import { lockSyncRevision, saveSyncRevision } from '../sync/repository';
-import { parseFile, type ParsedEntry } from './parseFile';
-import { deleteImportedEntries, filterNewEntries, insertImportedEntries } from './repository';
+import { getTimeSpan } from './entryStatistics';
+import { processFile, type ImportRequest, type ProcessedFile } from './processFile';
+import { createBatchWriter, deleteImportedEntries } from './repository';
 import type { ImportOptions, ImportResult, ImportSummary } from './schemas';
-import { countEntries, findResemblances, getTimeSpan } from './summary';
 
 /** Duplicates are filtered under the sync lock, so that concurrent uploads of one file store it once. */
 function storeImport(
-  { database, getNow }: AppContext,
-  patientId: string,
-  source: Pick<ImportSummary, 'fileName' | 'format' | 'timezone'>,
-  parsedEntries: ParsedEntry[],
-): Promise<{ id: string | null; newEntries: ParsedEntry[] }> {
+  database: Database,
+  request: ImportRequest,
+  fileName: string,
+): Promise<ProcessedFile & { id: string | null }> {
+  const { patientId, timezone, now } = request;
   return database.transaction(async (transaction) => {
-    const lockedRevision = await lockSyncRevision(transaction, patientId);
-    const newEntries = await filterNewEntries(transaction, patientId, parsedEntries);
-    const timeSpan = getTimeSpan(newEntries);
-    if (!timeSpan) return { id: null, newEntries };
-
     const id = randomUUID();
-    const now = getNow();
-    const { entryCounts } = countEntries(newEntries);
+    const lockedRevision = await lockSyncRevision(transaction, patientId);
+    const writeBatch = createBatchWriter(transaction, { patientId, importId: id, lockedRevision, now });
+    const processedFile = await processFile(transaction, request, writeBatch);
+    const timeSpan = getTimeSpan(processedFile.newStatistics);
+    if (!timeSpan) return { id: null, ...processedFile };
+
+    const { format } = processedFile;
+    const { entryCounts, totalCount } = processedFile.newStatistics;
     await transaction
       .insert(imports)
-      .values({ id, patientId, ...source, ...timeSpan, entryCounts, createdAt: now });
-    await insertImportedEntries(transaction, { patientId, importId: id, lockedRevision, now }, newEntries);
-    await saveSyncRevision(transaction, patientId, lockedRevision + newEntries.length);
-    return { id, newEntries };
+      .values({ id, patientId, fileName, format, timezone, ...timeSpan, entryCounts, createdAt: now });
+    await saveSyncRevision(transaction, patientId, lockedRevision + totalCount);
+    return { id, ...processedFile };
   }, READ_COMMITTED);
 }
 
 export async function importFile(
-  context: AppContext,
+  { database, getNow }: AppContext,
   patientId: string,
   file: { buffer: Buffer; originalname: string },
   { dryRun, dateOrder, excludedTypes = [], ...options }: ImportOptions,
 ): Promise<ImportResult> {
-  const { database, getNow } = context;
   const timezone = options.timezone ?? (await getUser(database, patientId)).timezone;
-  const { entries, ...parseSummary } = await parseFile(file.buffer, { timezone, dateOrder, now: getNow() });
-  const includedEntries = entries.filter((entry) => !excludedTypes.includes(entry.type));
-
+  const request = { patientId, bytes: file.buffer, timezone, dateOrder, excludedTypes, now: getNow() };
   // React Native percent-encodes the name of an uploaded file.
   const fileName = decodePercentEncoding(file.originalname).slice(0, MAX_IMPORT_FILE_NAME_LENGTH);
-  const { id, newEntries } = dryRun
-    ? { id: null, newEntries: await filterNewEntries(database, patientId, includedEntries) }
-    : await storeImport(
-        context,
-        patientId,
-        { fileName, format: parseSummary.format, timezone },
-        includedEntries,
-      );
-
+  const { fileStatistics, newStatistics, ...result } = dryRun
+    ? { id: null, ...(await processFile(database, request)) }
+    : await storeImport(database, request, fileName);
   return {
-    id,
+    ...result,
+    ...(getTimeSpan(fileStatistics) ?? { firstOccurredAt: null, lastOccurredAt: null }),
     timezone,
-    ...parseSummary,
-    ...(getTimeSpan(entries) ?? { firstOccurredAt: null, lastOccurredAt: null }),
-    ...countEntries(newEntries),
-    duplicateCount: includedEntries.length - newEntries.length,
-    excludedCount: entries.length - includedEntries.length,
-    resemblances: await findResemblances(database, patientId, includedEntries, newEntries),
+    entryCounts: newStatistics.entryCounts,
+    alertCounts: newStatistics.alertCounts,
   };
 }
 

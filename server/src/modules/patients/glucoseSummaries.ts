@@ -1,4 +1,5 @@
 import { and, count, eq, gt, lt, max, sql, type SQL } from 'drizzle-orm';
+import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { getLocalDate, type TimeWindow } from '@domain/calendar';
 import { VERY_HIGH_THRESHOLD_MGDL, VERY_LOW_THRESHOLD_MGDL, type TargetRange } from '@domain/glucose';
 import { REVIEW_DAY_COUNT } from '@domain/patientReview';
@@ -6,18 +7,23 @@ import { createReportPeriod, getPeriodWindow, getPreviousPeriod } from '@domain/
 import type { BandCounts } from '@domain/timeInRange';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
+import { selectEpochMicroseconds } from '../../database/expressions';
 import { glucoseSummaries } from '../../database/schema/careLinks';
 import { consentedPatientProfiles } from '../../database/schema/consentViews';
 import { entries } from '../../database/schema/records';
 import { matchWindow } from '../report/repository';
 
 /** Patients calculated concurrently. Less than the pool size, so that other requests still get a connection. */
-const REFRESH_BATCH_SIZE = 10;
+const CALCULATION_CONCURRENCY = 8;
+const SAVE_BATCH_SIZE = 200;
+
+type Summary = typeof glucoseSummaries.$inferSelect;
 
 interface SummaryInputs extends TargetRange {
   patientId: string;
   timezone: string;
   syncRevision: number;
+  startedAtMicroseconds: number;
 }
 
 /** Every write to a patient's entries increases `syncRevision`, so no writer has to invalidate the cache. */
@@ -53,12 +59,8 @@ async function selectBandCounts(
   return { veryLow, low: below - veryLow, inRange: total - below - above, high: above - veryHigh, veryHigh };
 }
 
-async function calculateSummary(
-  database: Database,
-  inputs: SummaryInputs,
-  now: Date,
-): Promise<typeof glucoseSummaries.$inferSelect> {
-  const { patientId, timezone } = inputs;
+async function calculateSummary(database: Database, inputs: SummaryInputs, now: Date): Promise<Summary> {
+  const { patientId, timezone, startedAtMicroseconds } = inputs;
   const period = createReportPeriod(getLocalDate(now.getTime(), timezone), REVIEW_DAY_COUNT, timezone);
   const window = getPeriodWindow(period);
   const [lastReading] = await database
@@ -71,7 +73,47 @@ async function calculateSummary(
     bandCounts: await selectBandCounts(database, inputs, window),
     previousBandCounts: await selectBandCounts(database, inputs, getPeriodWindow(getPreviousPeriod(period))),
     lastReadingAt: lastReading?.occurredAt ?? null,
+    startedAtMicroseconds,
   };
+}
+
+/** Returns the summaries in the order of `patients`. */
+async function calculateSummaries(
+  database: Database,
+  patients: SummaryInputs[],
+  now: Date,
+): Promise<Summary[]> {
+  const summaries: Summary[] = [];
+  // The workers share one iterator, so each takes the next patient as soon as it is free.
+  const queue = patients.entries();
+  async function runWorker(): Promise<void> {
+    for (const [index, patient] of queue) summaries[index] = await calculateSummary(database, patient, now);
+  }
+  await Promise.all(Array.from({ length: CALCULATION_CONCURRENCY }, runWorker));
+  return summaries;
+}
+
+/** Keeps a slow calculation from overwriting a later one, which a list request may be about to read. */
+function selectLaterValue(column: MySqlColumn): SQL {
+  const startedAt = glucoseSummaries.startedAtMicroseconds;
+  return sql`if(values(${startedAt}) >= ${startedAt}, values(${column}), ${column})`;
+}
+
+export async function saveSummaries(database: Database, summaries: Summary[]): Promise<void> {
+  // IGNORE skips the row of a patient whose account was deleted during the calculation.
+  await database
+    .insert(glucoseSummaries)
+    .ignore()
+    .values(summaries)
+    .onDuplicateKeyUpdate({
+      set: {
+        cacheKey: selectLaterValue(glucoseSummaries.cacheKey),
+        bandCounts: selectLaterValue(glucoseSummaries.bandCounts),
+        previousBandCounts: selectLaterValue(glucoseSummaries.previousBandCounts),
+        lastReadingAt: selectLaterValue(glucoseSummaries.lastReadingAt),
+        startedAtMicroseconds: selectLaterValue(glucoseSummaries.startedAtMicroseconds),
+      },
+    });
 }
 
 /**
@@ -92,6 +134,7 @@ export async function refreshGlucoseSummaries(
       rangeHigh,
       syncRevision,
       cacheKey: glucoseSummaries.cacheKey,
+      startedAtMicroseconds: selectEpochMicroseconds(sql`utc_timestamp(6)`),
     })
     .from(consentedPatientProfiles)
     .leftJoin(glucoseSummaries, eq(glucoseSummaries.patientId, patientId))
@@ -100,21 +143,8 @@ export async function refreshGlucoseSummaries(
     .orderBy(patientId);
   const stalePatients = patients.filter((patient) => patient.cacheKey !== createCacheKey(patient, now));
 
-  for (let index = 0; index < stalePatients.length; index += REFRESH_BATCH_SIZE) {
-    const batch = stalePatients.slice(index, index + REFRESH_BATCH_SIZE);
-    const rows = await Promise.all(batch.map((patient) => calculateSummary(database, patient, now)));
-    // IGNORE skips the row of a patient whose account was deleted during the calculation.
-    await database
-      .insert(glucoseSummaries)
-      .ignore()
-      .values(rows)
-      .onDuplicateKeyUpdate({
-        set: {
-          cacheKey: sql`values(${glucoseSummaries.cacheKey})`,
-          bandCounts: sql`values(${glucoseSummaries.bandCounts})`,
-          previousBandCounts: sql`values(${glucoseSummaries.previousBandCounts})`,
-          lastReadingAt: sql`values(${glucoseSummaries.lastReadingAt})`,
-        },
-      });
+  for (let index = 0; index < stalePatients.length; index += SAVE_BATCH_SIZE) {
+    const batch = stalePatients.slice(index, index + SAVE_BATCH_SIZE);
+    await saveSummaries(database, await calculateSummaries(database, batch, now));
   }
 }

@@ -1,0 +1,9 @@
+ALTER TABLE `glucose_summaries` ADD `started_at_microseconds` bigint unsigned DEFAULT 0 NOT NULL;--> statement-breakpoint
+ALTER TABLE `entries` ADD `import_key` varbinary(48);--> statement-breakpoint
+CREATE INDEX `entries_import_key` ON `entries` (`patient_id`,`import_key`);--> statement-breakpoint
+CREATE OR REPLACE ALGORITHM = merge
+SQL SECURITY invoker
+VIEW `consented_entries` AS (select `care_links`.`clinician_id`, `entries`.`patient_id`, `entries`.`id`, `entries`.`revision`, `entries`.`updated_at`, `entries`.`client_updated_at`, `entries`.`type`, `entries`.`value`, `entries`.`unit`, `entries`.`occurred_at`, `entries`.`source`, `entries`.`note`, `entries`.`glucose_context`, `entries`.`insulin_name`, `entries`.`rxcui`, `entries`.`insulin_action_class`, `entries`.`activity_kind`, `entries`.`medication_name`, `entries`.`import_id`, `entries`.`import_key`, `entries`.`created_at` from `entries` inner join `care_links` on (`care_links`.`patient_id` = `entries`.`patient_id` and `care_links`.`status` = 'active' and `care_links`.`report_consent` = true));--> statement-breakpoint
+CREATE OR REPLACE ALGORITHM = merge
+SQL SECURITY invoker
+VIEW `consented_glucose_summaries` AS (select `care_links`.`clinician_id`, `glucose_summaries`.`patient_id`, `glucose_summaries`.`cache_key`, `glucose_summaries`.`band_counts`, `glucose_summaries`.`previous_band_counts`, `glucose_summaries`.`last_reading_at`, `glucose_summaries`.`started_at_microseconds` from `glucose_summaries` inner join `care_links` on (`care_links`.`patient_id` = `glucose_summaries`.`patient_id` and `care_links`.`status` = 'active' and `care_links`.`report_consent` = true));
