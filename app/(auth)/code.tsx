@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CodeInput } from '@/components/auth/CodeInput';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
@@ -16,17 +16,13 @@ export default function CodeRoute(): ReactNode {
   const { email } = useLocalSearchParams<{ email: string }>();
   const [code, setCode] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
-  // A paste reports the complete code twice before the next render, and a code is single-use.
-  const isVerifyingRef = useRef(false);
   const verifyCode = useVerifyCode(email);
 
   function submitCode(text: string): void {
     setCode(text);
-    if (text.length !== SIGN_IN_CODE_LENGTH || isVerifyingRef.current) return;
-    isVerifyingRef.current = true;
+    if (text.length !== SIGN_IN_CODE_LENGTH) return;
     verifyCode.mutate(text, {
       onError(error) {
-        isVerifyingRef.current = false;
         if (!hasErrorCode(error, 'invalid_code')) return;
         setCode('');
         setRejectionCount((count) => count + 1);

@@ -28,8 +28,10 @@ export function EmailSignInForm({ children }: PropsWithChildren): ReactNode {
 
   function submitEmail(): void {
     setIsSubmitted(true);
-    if (!isValid) emailInputRef.current?.focus();
-    if (!isValid || requestCode.isPending) return;
+    if (!isValid) {
+      emailInputRef.current?.focus();
+      return;
+    }
     passkeySignIn.reset();
     requestCode.mutate(email, { onSuccess: () => router.push({ pathname: '/code', params: { email } }) });
   }

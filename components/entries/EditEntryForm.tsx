@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormExit } from '@/components/navigation/useFormExit';
+import { RejectionBanner } from '@/components/sync/RejectionBanner';
 import { SyncStatusBadge } from '@/components/sync/SyncStatusBadge';
 import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -12,7 +12,7 @@ import type { Entry } from '@/lib/api/generated';
 import { createFormValues, validateEntryForm } from '@/lib/entries/entryForm';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import { getSyncStatus, useDeleteRecord, useSyncState } from '@/lib/sync/useRecords';
+import { useDeleteRecord, useSyncStatus } from '@/lib/sync/useRecords';
 import { EntryFieldset } from './EntryFieldset';
 import { ENTRY_ICONS } from './entryIcons';
 import { useSaveEntries } from './useSaveEntries';
@@ -23,11 +23,10 @@ export function EditEntryForm({ entry }: { entry: Entry }): ReactNode {
   const nowMs = useNow();
   const [initialValues] = useState(() => createFormValues(entry, formatter));
   const [values, setValues] = useState(initialValues);
-  const queue = useSyncState((state) => state.queue);
+  const syncStatus = useSyncStatus(entry.id);
   const saveEntries = useSaveEntries('manual', entry);
   const deleteEntry = useDeleteRecord('entries', t('entries.deleted'));
   const { fields, errors } = validateEntryForm(values, nowMs, formatter, t);
-  const rejectionCode = queue[entry.id]?.rejectionCode;
   useFormExit({
     hasChanges: values !== initialValues,
     isFinished: saveEntries.isSuccess || deleteEntry.isSuccess,
@@ -57,11 +56,9 @@ export function EditEntryForm({ entry }: { entry: Entry }): ReactNode {
               label={t(`entries.types.${entry.type}`)}
             />
             <Badge label={t(`entries.sources.${entry.source}`)} />
-            <SyncStatusBadge status={getSyncStatus(queue, entry.id)} />
+            <SyncStatusBadge status={syncStatus} />
           </View>
-          {rejectionCode && (
-            <Banner tone="danger" icon="alert-circle" message={t(`sync.rejections.${rejectionCode}`)} />
-          )}
+          <RejectionBanner recordId={entry.id} />
           <EntryFieldset
             values={values}
             errors={showsErrors ? errors : {}}

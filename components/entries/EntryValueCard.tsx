@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GlucoseBandBadge } from '@/components/glucose/GlucoseBandBadge';
 import { GlucoseGauge } from '@/components/glucose/GlucoseGauge';
+import { GlucoseUnitControl } from '@/components/glucose/GlucoseUnitControl';
 import { Card } from '@/components/ui/Card';
 import { FieldError } from '@/components/ui/FormField';
 import { layoutStyles } from '@/components/ui/layoutStyles';
@@ -10,8 +11,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { UNITS_BY_ENTRY_TYPE } from '@/domain/entries';
 import { classifyGlucose } from '@/domain/glucose';
-import { readFormValue } from '@/lib/entries/entryForm';
 import { getUnitLabel } from '@/lib/entries/entryText';
+import { readFormValue } from '@/lib/entries/valueField';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { SPACING } from '@/lib/theme/tokens';
 import { useTextStyle, useTheme } from '@/lib/theme/useTheme';
@@ -21,13 +22,18 @@ import { OtherUnitOffer } from './OtherUnitOffer';
 /** The width of Inter's widest bold digit relative to the font size. */
 const DIGIT_WIDTH_EM = 0.66;
 
-export function EntryValueCard({ values, onChange, errors }: EntryFieldProps): ReactNode {
+export function EntryValueCard({
+  values,
+  onChange,
+  errors,
+  hasGlucoseUnitControl,
+}: EntryFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontFamily, fontSize, letterSpacing } = useTextStyle('display');
   const formatter = usePatientFormatter();
   const inputRef = useRef<TextInput>(null);
-  const value = readFormValue(values, formatter.glucoseUnit);
+  const value = readFormValue(values);
   const units = UNITS_BY_ENTRY_TYPE[values.type];
   const isGlucose = values.type === 'glucose';
   const width = Math.max(values.valueText.length, 1) * fontSize * DIGIT_WIDTH_EM + SPACING.sm;
@@ -55,7 +61,7 @@ export function EntryValueCard({ values, onChange, errors }: EntryFieldProps): R
           style={[styles.input, { width, fontFamily, fontSize, letterSpacing, color: colors.text }]}
         />
         <ThemedText color="textSecondary" maxScale={1.3} style={styles.unit}>
-          {getUnitLabel(values.unit, value ?? 0, formatter, t)}
+          {getUnitLabel(values.unit, value ?? 0, values, t)}
         </ThemedText>
       </Pressable>
       <View style={[layoutStyles.centered, styles.status]}>
@@ -71,11 +77,17 @@ export function EntryValueCard({ values, onChange, errors }: EntryFieldProps): R
       </View>
       {errors.value !== undefined && <OtherUnitOffer values={values} onChange={onChange} />}
       {isGlucose && <GlucoseGauge valueMgdl={value} />}
+      {isGlucose && hasGlucoseUnitControl && (
+        <GlucoseUnitControl
+          value={values.glucoseUnit}
+          onChange={(glucoseUnit) => onChange({ glucoseUnit, storedValue: null })}
+        />
+      )}
       {units.length > 1 && (
         <SegmentedControl
           label={t('entries.unit')}
           options={units}
-          getOptionLabel={(unit) => getUnitLabel(unit, 0, formatter, t)}
+          getOptionLabel={(unit) => getUnitLabel(unit, 0, values, t)}
           value={values.unit}
           onChange={(unit) => onChange({ unit })}
         />

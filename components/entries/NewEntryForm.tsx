@@ -22,7 +22,7 @@ export function NewEntryForm({ initialType, initialNote }: NewEntryFormProps): R
   const formatter = usePatientFormatter();
   const nowMs = useNow();
   const [values, setValues] = useState<EntryFormValues>({
-    ...createEmptyFormValues(initialType),
+    ...createEmptyFormValues(initialType, formatter.glucoseUnit),
     note: initialNote,
   });
   const [otherForms, setOtherForms] = useState<EntryFormValues[]>([]);
@@ -31,13 +31,12 @@ export function NewEntryForm({ initialType, initialNote }: NewEntryFormProps): R
   const filledForms = values.valueText.trim() ? [...otherForms, values] : otherForms;
   const validateForm = (form: EntryFormValues): ReturnType<typeof validateEntryForm> =>
     validateEntryForm(form, nowMs, formatter, t);
-  const fieldSets = filledForms.flatMap((form) => validateForm(form).fields ?? []);
-  const isSkipped = otherForms.length > 0 && !filledForms.includes(values);
+  const isBlank = [values.valueText, values.name, values.note].every((text) => text.trim() === '');
+  const isSkipped = isBlank && otherForms.length > 0;
+  const submittedForms = isSkipped ? otherForms : [...otherForms, values];
+  const fieldSets = submittedForms.flatMap((form) => validateForm(form).fields ?? []);
   const invalidOtherForm = otherForms.find((form) => !validateForm(form).fields);
-  useFormExit({
-    hasChanges: filledForms.length > 0 || values.note !== '' || values.name !== '',
-    isFinished: saveEntries.isSuccess,
-  });
+  useFormExit({ hasChanges: !isBlank || otherForms.length > 0, isFinished: saveEntries.isSuccess });
 
   function selectType(type: EntryType): void {
     if (type === values.type) return;
@@ -45,7 +44,7 @@ export function NewEntryForm({ initialType, initialNote }: NewEntryFormProps): R
     const note = filledForms.includes(values) ? '' : values.note;
     setValues(
       otherForms.find((form) => form.type === type) ?? {
-        ...createEmptyFormValues(type),
+        ...createEmptyFormValues(type, formatter.glucoseUnit),
         occurredAt: values.occurredAt,
         note,
       },
@@ -64,7 +63,7 @@ export function NewEntryForm({ initialType, initialNote }: NewEntryFormProps): R
       submitLabel={
         filledForms.length > 1 ? t('entries.saveSeveral', { count: filledForms.length }) : t('common.save')
       }
-      input={fieldSets.length > 0 && fieldSets.length === filledForms.length ? fieldSets : null}
+      input={fieldSets.length === submittedForms.length ? fieldSets : null}
       mutation={saveEntries}
     >
       {(showsErrors) => (

@@ -1,9 +1,10 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { GlucoseAlert } from '@/components/glucose/GlucoseAlert';
 import { RecheckOffer } from '@/components/reminders/RecheckOffer';
 import { getGlucoseAlertLevel } from '@/domain/glucose';
 import type { Entry } from '@/lib/api/generated';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { createEntry } from '@/lib/entries/createEntry';
 import type { EntryFields } from '@/lib/entries/entryForm';
 import { showSheet } from '@/lib/feedback/sheetQueue';
@@ -41,7 +42,7 @@ export function useSaveEntries(
     ));
   }
 
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(fieldSets) {
       const entries = fieldSets.map((fields) => createEntry(fields, source, editedEntry));
       await recordStore.saveRecords('entries', entries);

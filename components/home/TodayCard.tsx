@@ -11,7 +11,7 @@ import { countBands } from '@/domain/timeInRange';
 import type { Entry } from '@/lib/api/generated';
 import { GLUCOSE_UNIT_LABELS } from '@/lib/format/patientFormatter';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import { getSyncStatus, useSyncState } from '@/lib/sync/useRecords';
+import { useSyncStatus } from '@/lib/sync/useRecords';
 import { SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { TimeInRangeRing } from './TimeInRangeRing';
@@ -26,7 +26,7 @@ export function TodayCard({ lastReading, todayValuesMgdl, nowMs }: TodayCardProp
   const { t } = useTranslation();
   const { isCompact } = useTheme();
   const formatter = usePatientFormatter();
-  const syncStatus = useSyncState(({ queue }) => getSyncStatus(queue, lastReading.id));
+  const syncStatus = useSyncStatus(lastReading.id);
   return (
     <Card style={!isCompact && layoutStyles.row}>
       <View accessible style={!isCompact && layoutStyles.fill}>

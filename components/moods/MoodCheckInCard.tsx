@@ -7,13 +7,13 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import type { MoodLog } from '@/lib/api/generated';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { useTodayMoodLog } from '@/lib/moods/useMoodLogs';
-import { getSyncStatus, useSyncState } from '@/lib/sync/useRecords';
+import { useSyncStatus } from '@/lib/sync/useRecords';
 import { MoodScale } from './MoodScale';
 
 function CheckInStatus({ moodLog }: { moodLog: MoodLog }): ReactNode {
   const { t } = useTranslation();
   const time = usePatientFormatter().formatTime(moodLog.occurredAt);
-  const syncStatus = useSyncState(({ queue }) => getSyncStatus(queue, moodLog.id));
+  const syncStatus = useSyncStatus(moodLog.id);
   if (syncStatus !== 'synced') return <SyncStatusBadge status={syncStatus} />;
   return (
     <ThemedText

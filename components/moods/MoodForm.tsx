@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TimeAndNoteFields } from '@/components/entries/TimeAndNoteFields';
 import { useFormExit } from '@/components/navigation/useFormExit';
+import { RejectionBanner } from '@/components/sync/RejectionBanner';
 import { SyncStatusBadge } from '@/components/sync/SyncStatusBadge';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Footnote } from '@/components/ui/Footnote';
 import { FieldError } from '@/components/ui/FormField';
@@ -37,7 +37,6 @@ export function MoodForm({ moodLog, initialScore }: MoodFormProps): ReactNode {
   const saveMoodLog = useSaveMoodLog(moodLog);
   const deleteMoodLog = useDeleteRecord('moodLogs', t('moods.deleted'));
   const { fields, errors } = validateMoodForm(values, useNow(), t);
-  const rejectionCode = moodLog && queue[moodLog.id]?.rejectionCode;
   useFormExit({
     hasChanges: values !== initialValues,
     isFinished: saveMoodLog.isSuccess || deleteMoodLog.isSuccess,
@@ -48,9 +47,7 @@ export function MoodForm({ moodLog, initialScore }: MoodFormProps): ReactNode {
   function renderFields(visibleErrors: MoodFormErrors): ReactNode {
     return (
       <>
-        {rejectionCode && (
-          <Banner tone="danger" icon="alert-circle" message={t(`sync.rejections.${rejectionCode}`)} />
-        )}
+        {moodLog && <RejectionBanner recordId={moodLog.id} />}
         <Card
           title={t(moodLog ? 'moods.pastQuestion' : 'moods.question')}
           accessory={moodLog && <SyncStatusBadge status={getSyncStatus(queue, moodLog.id)} />}

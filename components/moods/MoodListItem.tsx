@@ -6,14 +6,14 @@ import { ListItem } from '@/components/ui/ListItem';
 import type { MoodLog } from '@/lib/api/generated';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { formatMoodTag } from '@/lib/moods/moodTags';
-import { getSyncStatus, useSyncState } from '@/lib/sync/useRecords';
+import { useSyncStatus } from '@/lib/sync/useRecords';
 import { MoodFace } from './MoodFace';
 
 export function MoodListItem({ moodLog, nowMs }: { moodLog: MoodLog; nowMs: number }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = usePatientFormatter();
   const { id, score, tags, note, occurredAt } = moodLog;
-  const syncStatus = useSyncState(({ queue }) => getSyncStatus(queue, id));
+  const syncStatus = useSyncStatus(id);
   const tagList = tags.map((tag) => formatMoodTag(tag, t)).join(' · ');
   return (
     <ListItem

@@ -1,10 +1,11 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { showHelpSheet } from '@/components/crisisHelp/showHelpSheet';
 import { showExerciseOffer } from '@/components/exercises/showExerciseOffer';
 import { screenMessage } from '@/domain/screening/screenMessage';
 import type { MoodLog } from '@/lib/api/generated';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { suggestExercise } from '@/lib/exercises/suggestExercise';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 import type { MoodFields } from '@/lib/moods/moodForm';
@@ -14,7 +15,7 @@ import { useRecordStore } from '@/lib/sync/useRecords';
 export function useSaveMoodLog(editedMoodLog?: MoodLog): UseMutationResult<void, Error, MoodFields> {
   const { t } = useTranslation();
   const recordStore = useRecordStore();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(fields) {
       const now = new Date().toISOString();
       const identity = editedMoodLog ?? { id: randomUUID(), updatedAt: now };

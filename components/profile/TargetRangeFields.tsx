@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GlucoseUnitControl } from '@/components/glucose/GlucoseUnitControl';
 import { Banner } from '@/components/ui/Banner';
 import { FormField } from '@/components/ui/FormField';
 import { layoutStyles } from '@/components/ui/layoutStyles';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextField } from '@/components/ui/TextField';
 import {
   DEFAULT_TARGET_RANGE,
   GESTATIONAL_TARGET_RANGE,
-  GLUCOSE_UNITS,
   TARGET_RANGE_LIMITS_MGDL,
   type TargetRange,
 } from '@/domain/glucose';
@@ -59,13 +58,7 @@ export function TargetRangeFields({
   return (
     <>
       <FormField label={t('profile.unit')} hint={t('profile.unitHint')}>
-        <SegmentedControl
-          label={t('profile.unit')}
-          options={GLUCOSE_UNITS}
-          getOptionLabel={(unit) => GLUCOSE_UNIT_LABELS[unit]}
-          value={form.unit}
-          onChange={(unit) => onChange(changeFormUnit(form, unit))}
-        />
+        <GlucoseUnitControl value={form.unit} onChange={(unit) => onChange(changeFormUnit(form, unit))} />
       </FormField>
       <FormField
         hint={t('profile.rangeHint', { range: formatRange(DEFAULT_TARGET_RANGE) })}

@@ -15,7 +15,7 @@ import { useFormatter } from '@/lib/format/useFormatter';
 import { listOccurrences } from '@/lib/reminders/occurrences';
 import { formatReminderTime, formatWeekdays, getReminderTitle } from '@/lib/reminders/reminderText';
 import { useCapacityCheck, useSaveReminder } from '@/lib/reminders/useReminders';
-import { getSyncStatus, useSyncState } from '@/lib/sync/useRecords';
+import { useSyncStatus } from '@/lib/sync/useRecords';
 import { CONTROL_HEIGHT, SPACING } from '@/lib/theme/tokens';
 import { REMINDER_ICONS } from './reminderIcons';
 
@@ -23,7 +23,7 @@ import { REMINDER_ICONS } from './reminderIcons';
 export function ReminderCard({ reminder, nowMs }: { reminder: Reminder; nowMs: number }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const syncStatus = useSyncState(({ queue }) => getSyncStatus(queue, reminder.id));
+  const syncStatus = useSyncStatus(reminder.id);
   const canSchedule = useCapacityCheck();
   const saveReminder = useSaveReminder();
   const [nextMs] = listOccurrences(reminder, nowMs, formatter.timeZone);

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormExit } from '@/components/navigation/useFormExit';
+import { RejectionBanner } from '@/components/sync/RejectionBanner';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FormField } from '@/components/ui/FormField';
 import { FormScreen } from '@/components/ui/FormScreen';
@@ -56,6 +57,7 @@ export function ReminderForm({ editedReminder }: { editedReminder?: Reminder }):
     >
       {(showsErrors) => (
         <>
+          <RejectionBanner recordId={values.id} />
           <ReminderTimeCard time={values.time} onChange={(time) => setValues({ ...values, time })} />
           <FormField
             label={t('reminders.repeat')}

@@ -10,8 +10,8 @@ import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { isActivityKind } from '@/domain/entries';
 import { classifyGlucose } from '@/domain/glucose';
-import { readFormValue } from '@/lib/entries/entryForm';
 import { formatEntryValue, getUnitLabel } from '@/lib/entries/entryText';
+import { readFormValue } from '@/lib/entries/valueField';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { SPACING } from '@/lib/theme/tokens';
@@ -28,7 +28,9 @@ export function DraftCard({
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
   const { type, unit, name, note, activityKind, glucoseContext, occurredAt } = values;
-  const value = readFormValue(values, formatter.glucoseUnit);
+  const value = readFormValue(values);
+  // A valid reading is shown in the profile's unit, and an invalid one as it was said.
+  const unitLabel = getUnitLabel(unit, value ?? 0, value === null ? values : formatter, t);
   const time = formatter.formatDateTime(occurredAt ?? parsed.occurredAt, useNow());
   const isTimeApproximate = parsed.isTimeApproximate && occurredAt === parsed.occurredAt;
 
@@ -40,7 +42,7 @@ export function DraftCard({
           <ThemedText variant="title" color={value === null ? 'lowText' : 'text'} style={layoutStyles.shrink}>
             {value === null ? values.valueText : formatEntryValue(value, unit, formatter)}
           </ThemedText>
-          <ThemedText variant="caption">{getUnitLabel(unit, value ?? 0, formatter, t)}</ThemedText>
+          <ThemedText variant="caption">{unitLabel}</ThemedText>
         </View>
       </DraftHeader>
       <View style={[layoutStyles.wrappingRow, styles.badges]}>

@@ -36,7 +36,12 @@ export function DraftEditor({ draft, errors, onChange, onChangeType, onClose }: 
           if (type !== draft.parsed.type) onChangeType(type);
         }}
       />
-      <EntryFieldset values={draft.values} errors={showsErrors ? errors : {}} onChange={onChange} />
+      <EntryFieldset
+        hasGlucoseUnitControl
+        values={draft.values}
+        errors={showsErrors ? errors : {}}
+        onChange={onChange}
+      />
       <Button size="small" label={t('common.done')} onPress={onClose} />
     </View>
   );

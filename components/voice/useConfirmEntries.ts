@@ -1,8 +1,9 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useSaveEntries } from '@/components/entries/useSaveEntries';
 import { requestConfirmation } from '@/components/ui/sheets';
 import { DAY_MS } from '@/domain/calendar';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import type { EntryFields } from '@/lib/entries/entryForm';
 import { formatEntryAmount } from '@/lib/entries/entryText';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
@@ -34,7 +35,7 @@ export function useConfirmEntries(): ConfirmEntriesMutation {
     });
   }
 
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(fieldSets) {
       for (const dose of fieldSets.filter(({ type }) => type === 'insulin')) {
         if (!(await confirmDose(dose))) return 'cancelled';

@@ -4,7 +4,7 @@ import { errors as errorMessages } from '@/lib/i18n/locales/en/errors';
 import type { ErrorCode, ErrorResponse } from './generated';
 
 /** `unreachable` and `timeout` mean that no response arrived. */
-export type RequestErrorCode = ErrorCode | 'unreachable' | 'timeout';
+type RequestErrorCode = ErrorCode | 'unreachable' | 'timeout' | 'download_failed';
 
 /** Every failed HTTP request or socket event rejects with this. */
 export class RequestError extends Error {

@@ -9,7 +9,7 @@ const NOW_MS = Date.parse('2027-01-08T14:00:00Z');
 
 function validateForm(type: EntryType, values: Partial<EntryFormValues>, unit: GlucoseUnit = 'mgdl') {
   return validateEntryForm(
-    { ...createEmptyFormValues(type), ...values },
+    { ...createEmptyFormValues(type, unit), ...values },
     NOW_MS,
     buildFormatter({ unit }),
     i18n.t,

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { isActivityKind, type EntryUnit } from '@/domain/entries';
+import type { GlucoseUnit } from '@/domain/glucose';
 import type { Entry } from '@/lib/api/generated';
 import { GLUCOSE_UNIT_LABELS, type PatientFormatter } from '@/lib/format/patientFormatter';
 
@@ -16,10 +17,10 @@ export function formatEntryValue(value: number, unit: EntryUnit, formatter: Pati
 export function getUnitLabel(
   unit: EntryUnit,
   count: number,
-  formatter: PatientFormatter,
+  { glucoseUnit }: { glucoseUnit: GlucoseUnit },
   t: TFunction,
 ): string {
-  return unit === 'mgdl' ? GLUCOSE_UNIT_LABELS[formatter.glucoseUnit] : t(`entries.units.${unit}`, { count });
+  return unit === 'mgdl' ? GLUCOSE_UNIT_LABELS[glucoseUnit] : t(`entries.units.${unit}`, { count });
 }
 
 /** "6 units", "7.0 mmol/L". */

@@ -22,19 +22,25 @@ const EXPORTS: Record<
 /** Downloads an export and opens the share sheet. */
 export function useShareExport(kind: ExportKind): UseMutationResult<void, Error, void> {
   const { apiUrl, exportedFiles } = useDeviceServices();
-  const { getAccessToken } = useSession();
+  const session = useSession();
   const { getDate } = useFormatter();
   const { path, fileType } = EXPORTS[kind];
 
-  async function downloadExport(): Promise<string> {
-    // The download bypasses the HTTP client, so this request refreshes an expired access token first.
-    await getCurrentUser();
-    const signal = AbortSignal.timeout(EXPORT_TIMEOUT_MS);
-    const fileName = `evenday-${kind}-${getDate(Date.now())}.${fileType}`;
-    return exportedFiles
-      .downloadFile(fileName, { url: apiUrl + path, accessToken: getAccessToken(), signal })
-      .catch(() => Promise.reject(new RequestError(signal.aborted ? 'timeout' : 'unreachable')));
-  }
-
-  return useMutation({ mutationFn: async () => exportedFiles.shareFile(await downloadExport(), fileType) });
+  return useMutation({
+    async mutationFn() {
+      // The download bypasses the HTTP client, so this request refreshes an expired access token first.
+      await getCurrentUser();
+      const uri = await exportedFiles
+        .downloadFile(`evenday-${kind}-${getDate(Date.now())}.${fileType}`, {
+          url: apiUrl + path,
+          accessToken: session.getAccessToken(),
+          signal: AbortSignal.any([session.signal, AbortSignal.timeout(EXPORT_TIMEOUT_MS)]),
+        })
+        .catch(() => null);
+      if (session.signal.aborted) return;
+      // The native error codes do not distinguish a network failure from a full disk.
+      if (uri === null) throw new RequestError('download_failed');
+      await exportedFiles.shareFile(uri, fileType);
+    },
+  });
 }

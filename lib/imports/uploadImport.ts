@@ -16,6 +16,7 @@ export interface ImportRequest {
 
 interface UploadOptions {
   isDryRun: boolean;
+  signal: AbortSignal;
   /** Reports the uploaded fraction, from 0 to 1. */
   onProgress: (fraction: number) => void;
 }
@@ -38,7 +39,7 @@ function buildFormData(
 
 export async function uploadImport(
   request: ImportRequest,
-  { isDryRun, onProgress }: UploadOptions,
+  { isDryRun, signal, onProgress }: UploadOptions,
 ): Promise<ImportResult> {
   if ((request.document.byteCount ?? 0) > MAX_IMPORT_BYTES) throw new RequestError('payload_too_large');
   onProgress(0);
@@ -50,6 +51,7 @@ export async function uploadImport(
       bodySerializer: null,
       headers: { 'Content-Type': 'multipart/form-data' },
       timeout: IMPORT_TIMEOUT_MS,
+      signal,
       onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
     }),
   );

@@ -10,7 +10,7 @@ import { hasErrorCode } from '@/lib/api/errors';
 import { listImports, undoImport, type ImportResult, type ImportSummary } from '@/lib/api/generated';
 import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
 import { showErrorToast, showSuccessToast } from '@/lib/feedback/toasts';
-import { useRuntime } from '@/lib/runtime/appRuntime';
+import { useSession } from '@/lib/session/useSession';
 import { useRecordStore } from '@/lib/sync/useRecords';
 import { sumEntryCounts } from './importText';
 import { IMPORT_TIMEOUT_MS, uploadImport, type ImportRequest } from './uploadImport';
@@ -33,8 +33,9 @@ export function useImportList(): UseInfiniteQueryResult<ImportSummary[]> {
 export function usePreviewImport(
   onProgress: (fraction: number) => void,
 ): UseMutationResult<ImportResult, Error, ImportRequest> {
+  const { signal } = useSession();
   return useMutation({
-    mutationFn: (request) => uploadImport(request, { isDryRun: true, onProgress }),
+    mutationFn: (request) => uploadImport(request, { isDryRun: true, signal, onProgress }),
     meta: { showsErrorInline: true },
   });
 }
@@ -46,15 +47,16 @@ export function useConfirmImport(
 ): UseMutationResult<ImportResult, Error, ImportRequest> {
   const { t } = useTranslation();
   const recordStore = useRecordStore();
-  const { queryClient, sessionManager } = useRuntime();
+  const queryClient = useQueryClient();
+  const { signal } = useSession();
   return useMutation({
     async mutationFn(request) {
       const result = await uploadImport(request, {
         isDryRun: false,
+        signal,
         onProgress: (fraction) => onProgress({ phase: 'upload', fraction }),
       });
-      // The user can sign out during the upload, and the next account must not see the result.
-      if (sessionManager.state.getState().session?.recordStore === recordStore) onStored(result);
+      onStored(result);
       const entryCount = Math.max(sumEntryCounts(result.entryCounts), 1);
       // The import has succeeded even if this sync fails, which the screen shows from `syncError`.
       await Promise.allSettled([

@@ -16,6 +16,8 @@ export interface Session {
   /** Null before onboarding. */
   socket: SocketClient | null;
   getAccessToken: () => string;
+  /** Aborts when the session closes, so that a long transfer cannot finish after sign-out. */
+  signal: AbortSignal;
   close: () => Promise<void>;
 }
 
@@ -56,12 +58,15 @@ export async function openSession(
   const recordStore = user.role === 'patient' ? await openPatientRecords(device, queryClient, user.id) : null;
   const stopAutoSync = recordStore && startAutoSync(recordStore);
   const socket = user.role && connectSocket(device.apiUrl, queryClient, getAccessToken);
+  const abortController = new AbortController();
   return {
     user,
     recordStore,
     socket,
     getAccessToken,
+    signal: abortController.signal,
     async close() {
+      abortController.abort();
       socket?.close();
       stopAutoSync?.();
       await recordStore?.close();

@@ -50,15 +50,22 @@ export function createSessionManager(device: DeviceServices, queryClient: QueryC
     state.setState({ session, endReason: null });
   }
 
+  async function releaseSession(session: Session, endReason: SessionEndReason): Promise<void> {
+    try {
+      await session.close();
+    } finally {
+      queryClient.clear();
+      await clearUserData(device, session.user, endReason);
+    }
+  }
+
   function endSession(endReason: SessionEndReason): Promise<void> {
     activateCredentials(null);
     return mutex.runExclusive(async () => {
       const { session } = state.getState();
       if (!session) return;
       state.setState({ session: null, endReason });
-      await Promise.all([storage.removeSession(), session.close()]);
-      queryClient.clear();
-      await clearUserData(device, session.user, endReason);
+      await Promise.all([storage.removeSession(), releaseSession(session, endReason)]);
     });
   }
 
@@ -76,6 +83,8 @@ export function createSessionManager(device: DeviceServices, queryClient: QueryC
     signIn: (result) =>
       mutex.runExclusive(async () => {
         await storage.writeSession(result);
+        // Query keys hold no user ID, and a response that arrived after sign-out can have refilled the cache.
+        queryClient.removeQueries();
         await startSession(result);
       }),
     updateUser: (user) =>

@@ -20,7 +20,6 @@ export type SyncStatus = 'synced' | 'pending' | 'rejected';
 export const RECORD_QUERY_OPTIONS = {
   networkMode: 'always',
   staleTime: Infinity,
-  retry: false,
   structuralSharing: false,
   placeholderData: keepPreviousData,
 } as const;
@@ -39,6 +38,10 @@ export function getSyncStatus(queue: SyncQueue, recordId: string): SyncStatus {
   const change = queue[recordId];
   if (!change) return 'synced';
   return change.rejectionCode ? 'rejected' : 'pending';
+}
+
+export function useSyncStatus(recordId: string): SyncStatus {
+  return useSyncState(({ queue }) => getSyncStatus(queue, recordId));
 }
 
 export function useRecordQuery<Data>(

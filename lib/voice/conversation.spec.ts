@@ -42,9 +42,9 @@ it('keeps the time of the question when the answer names none', () => {
   ]);
 });
 
-it('converts a reading in the other unit only once', () => {
+it('keeps the spoken number and unit of a reading', () => {
   expect(listDraftValues(['sugar 100 mg/dL'], 'mmoll')).toMatchObject([
-    { valueText: '5.6', storedValue: 100 },
+    { valueText: '100', glucoseUnit: 'mgdl' },
   ]);
 });
 

@@ -1,8 +1,7 @@
-import { convertToMgdl } from '@/domain/glucose';
-import { roundToDecimals } from '@/domain/numbers';
 import { createDraftDefaults, parseTranscript } from '@/domain/voice/parseTranscript';
 import type { ParseOptions, TextSpan, VoiceDraft, VoiceEntryType } from '@/domain/voice/types';
 import { createEmptyFormValues, type EntryFormValues } from '@/lib/entries/entryForm';
+import { hasExcessDecimals, type ValueField } from '@/lib/entries/valueField';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
 import { matchAnswers } from './matchAnswers';
 
@@ -39,21 +38,18 @@ export function isUnanswered({ values }: EditableDraft): boolean {
 function formatSpokenValue(
   { value, unit }: VoiceDraft,
   formatter: PatientFormatter,
-): Pick<EntryFormValues, 'valueText' | 'storedValue'> {
-  if (value === null) return { valueText: '', storedValue: null };
-  if ((unit === 'mgdl' || unit === 'mmoll') && unit !== formatter.glucoseUnit) {
-    const valueMgdl = convertToMgdl(value, unit);
-    return { valueText: formatter.formatGlucose(valueMgdl), storedValue: valueMgdl };
-  }
+): Omit<ValueField, 'unit'> {
+  const glucoseUnit = unit === 'mgdl' || unit === 'mmoll' ? unit : formatter.glucoseUnit;
+  if (value === null) return { valueText: '', glucoseUnit, storedValue: null };
   // formatNumber would round to a number that the user did not say. Validation rejects the unrounded text.
-  const valueText = value === roundToDecimals(value, 2) ? formatter.formatNumber(value) : String(value);
-  return { valueText, storedValue: null };
+  const valueText = hasExcessDecimals(value) ? String(value) : formatter.formatNumber(value);
+  return { valueText, glucoseUnit, storedValue: null };
 }
 
 function createDraftValues(parsed: VoiceDraft, formatter: PatientFormatter): EntryFormValues {
   const { type, occurredAt, insulinName, rxcui, activityKind, glucoseContext } = parsed;
   return {
-    ...createEmptyFormValues(type),
+    ...createEmptyFormValues(type, formatter.glucoseUnit),
     ...formatSpokenValue(parsed, formatter),
     name: insulinName ?? '',
     occurredAt,
@@ -124,6 +120,6 @@ export function changeDraftType(
   return {
     id,
     parsed: { ...parsed, ...createDraftDefaults(type, glucoseUnit) },
-    values: { ...createEmptyFormValues(type), valueText, occurredAt, note },
+    values: { ...createEmptyFormValues(type, glucoseUnit), valueText, occurredAt, note },
   };
 }

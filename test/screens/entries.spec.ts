@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildEntry } from '@/test/factories/records';
 import { buildPatient } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
@@ -61,6 +61,16 @@ describe('adding a reading', () => {
     expect(screen.getByLabelText('Glucose reading')).toHaveDisplayValue('120');
   });
 
+  it('saves one entry after a double tap on Save', async () => {
+    await renderApp('/entries/new');
+    await enterText('Glucose reading', '120');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await pressButton('Save');
+
+    expect(listUploadedRecords('entries')).toHaveLength(1);
+  });
+
   it('asks before discarding a typed value', async () => {
     await renderApp();
     await pressButton('Add');
@@ -82,6 +92,17 @@ describe('adding several types in one visit', () => {
     await pressButton('Save 2 entries');
 
     expect(listUploadedRecords('entries')).toMatchObject([{ value: 120 }, { value: 45 }]);
+  });
+
+  it('asks for the missing dose instead of dropping a typed name', async () => {
+    await renderApp('/entries/new');
+    await enterText('Glucose reading', '120');
+    await selectOption('Medication');
+    await enterText('Medication name', 'Metformin');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
   });
 
   it('saves nothing while another type has an invalid value', async () => {

@@ -135,6 +135,15 @@ describe('signing out with an unsynced entry', () => {
     expect(device.exportedFiles.deleteAllFiles).toHaveBeenCalled();
   });
 
+  it('clears the health data even when the tokens cannot be removed', async () => {
+    jest.spyOn(device.secureStorage, 'removeItem').mockRejectedValue(new Error('The keychain is locked'));
+    await pressButton('Sign out');
+
+    await pressButton('Discard 1 entry');
+
+    expect(getStoredData()).toMatchObject({ hasQueue: false, hasCache: false });
+  });
+
   it('clears everything after "Discard"', async () => {
     await pressButton('Sign out');
 

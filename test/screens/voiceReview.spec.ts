@@ -49,6 +49,15 @@ describe('drafts', () => {
     expect(await confirmEntries()).toMatchObject([{ type: 'carbs', value: 30, unit: 'g', rxcui: null }]);
   });
 
+  it('saves an edited glucose unit', async () => {
+    await renderReview('sugar 25');
+
+    await pressButton('Edit Glucose 25');
+    await selectOption('mmol/L');
+
+    expect(await confirmEntries()).toMatchObject([{ value: 450 }]);
+  });
+
   it('saves an edited time', async () => {
     await renderReview('sugar 120');
 
@@ -127,7 +136,7 @@ describe('safeguards', () => {
   });
 
   it("shows the range message in the patient's unit", async () => {
-    await renderReview('sugar 700 mg/dL', buildPatient({ unit: 'mmoll' }));
+    await renderReview('sugar 40 mmol/L', buildPatient({ unit: 'mmoll' }));
 
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a value between 1.1 and 33.3 mmol/L');
   });

@@ -3,6 +3,7 @@ export const errors = {
   offline: "You're offline. Connect and try again.",
   unreachable: "We can't reach Evenday right now. Check your connection and try again.",
   timeout: 'That took too long. Check your connection and try again.',
+  download_failed: "The download didn't finish. Check your connection and free space, then try again.",
   internal_error: 'Something went wrong on our side. Please try again.',
   invalid_request: "Something you entered isn't valid. Check it and try again.",
   invalid_code: 'That code is wrong or has expired. Try again, or ask for a new one.',

@@ -3,6 +3,7 @@ export const errors = {
   offline: 'Estás sin conexión. Conéctate y vuelve a intentarlo.',
   unreachable: 'No podemos conectar con Evenday. Revisa tu conexión y vuelve a intentarlo.',
   timeout: 'Tardó demasiado. Revisa tu conexión y vuelve a intentarlo.',
+  download_failed: 'La descarga no terminó. Revisa tu conexión y el espacio libre, e inténtalo de nuevo.',
   internal_error: 'Algo falló de nuestro lado. Vuelve a intentarlo.',
   invalid_request: 'Algún dato no es válido. Revísalo y vuelve a intentarlo.',
   invalid_code: 'El código es incorrecto o ha caducado. Inténtalo de nuevo o pide otro.',
