@@ -25,3 +25,12 @@ textarea {
 #root [data-testid='header-action'] {
   margin-right: 16px;
 }
+
+/* A native header shortens a long title instead of drawing it under the action. */
+#root div:has(> [data-testid='header-action']) {
+  flex: 1 0 auto;
+}
+
+#root div:has(+ div > [data-testid='header-action']) {
+  flex: 0 1 auto;
+}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ConversationList } from '@/components/conversation/ConversationList';
+import { ConversationSkeleton } from '@/components/conversation/ConversationSkeleton';
 import { MessageBubble } from '@/components/conversation/MessageBubble';
 import { HelpCard } from '@/components/crisisHelp/HelpCard';
 import { Footnote } from '@/components/ui/Footnote';
@@ -43,7 +44,7 @@ export function AiChatMessages({ chatQuery, composer }: AiChatMessagesProps): Re
     .reverse();
 
   const placeholder = (
-    <QueryContent query={chatQuery}>
+    <QueryContent query={chatQuery} skeleton={<ConversationSkeleton />}>
       {({ isAvailable }) => (
         <AiChatWelcome isAvailable={isAvailable} onSelectSuggestion={draft === '' ? setDraft : undefined} />
       )}

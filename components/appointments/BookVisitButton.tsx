@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { confirmAction, requestChoice } from '@/components/ui/sheets';
 import { RequestError } from '@/lib/api/errors';
@@ -9,13 +10,14 @@ import { isActiveMember, useCareTeam, type ActiveMember } from '@/lib/careLinks/
 import { showErrorToast } from '@/lib/feedback/toasts';
 
 /** Opens the booking screen, after asking for the member if the care team has several. */
-export function BookVisitButton({ label, size }: { label: string; size?: 'small' }): ReactNode {
+export function BookVisitButton({ label, size }: { label: string; size?: 'header' }): ReactNode {
   const { t } = useTranslation();
   const query = useCareTeam();
 
   function offerInvitation(): void {
+    const hasPendingInvitation = Boolean(query.data?.length);
     confirmAction({
-      title: t('appointments.noTeamTitle'),
+      title: t(hasPendingInvitation ? 'appointments.pendingTeamTitle' : 'appointments.noTeamTitle'),
       message: t('appointments.noTeamMessage'),
       confirmLabel: t('appointments.inviteMember'),
       cancelLabel: t('common.notNow'),
@@ -28,7 +30,7 @@ export function BookVisitButton({ label, size }: { label: string; size?: 'small'
       value: clinicianId,
       label: clinician.displayName,
       description: formatClinicianRole(clinician, t),
-      icon: 'person-outline' as const,
+      leading: <Avatar name={clinician.displayName} />,
     }));
     const clinicianId =
       options.length === 1

@@ -20,7 +20,7 @@ export function NextAppointmentItem({ appointment }: { appointment: Appointment 
   const canJoin = getJoinStatus(appointment, nowMs) === 'open';
   return (
     <ListItem
-      icon="videocam-outline"
+      icon="videocam"
       title={name}
       subtitle={t('appointments.nextVisit', { time: formatter.formatDateTime(start, nowMs) })}
       badge={canJoin && <Badge label={t('appointments.joinShort')} tone="primary" />}

@@ -23,6 +23,8 @@ const CARBS_MARK_Y = PLOT_HEIGHT + 2;
 const INSULIN_MARK_Y = PLOT_HEIGHT + 14;
 const TIME_LABEL_Y = PLOT_HEIGHT + 36;
 const TIME_LABEL_HALF_WIDTH = 22;
+/** How far the last time label may extend into the card's padding. */
+const RIGHT_OVERFLOW = 14;
 export const GLUCOSE_TIMELINE_HEIGHT = TIME_LABEL_Y + 10;
 
 /** Readings over the target band on a true time axis, with carb and insulin marks below. */
@@ -43,7 +45,7 @@ export function GlucoseTimeline({ entries, window, width, touchX }: GlucoseTimel
 
   return (
     <>
-      <Svg width={width} height={GLUCOSE_TIMELINE_HEIGHT}>
+      <Svg width={width + RIGHT_OVERFLOW} height={GLUCOSE_TIMELINE_HEIGHT}>
         <G transform={`translate(${AXIS_WIDTH} 0)`}>
           <Rect
             testID="target-band"
@@ -63,7 +65,7 @@ export function GlucoseTimeline({ entries, window, width, touchX }: GlucoseTimel
             />
           ))}
           {layout.hourTicks
-            .filter(({ x }) => x <= plotWidth - TIME_LABEL_HALF_WIDTH)
+            .filter(({ x }) => x + TIME_LABEL_HALF_WIDTH <= plotWidth + RIGHT_OVERFLOW)
             .map(({ hour, x }) => (
               <ChartLabel key={x} x={x} y={TIME_LABEL_Y} text={formatter.formatHour(hour)} />
             ))}

@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ConnectionBanner } from '@/components/ui/ConnectionBanner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -19,7 +18,6 @@ import { COMMUNITY_QUERY_KEY } from '@/lib/community/communityCache';
 import { useFeed } from '@/lib/community/usePosts';
 import { useUser } from '@/lib/session/useSession';
 import { SPACING } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
 import { NoticeCard } from './NoticeCard';
 import { PostCard } from './PostCard';
 import { PostSkeleton } from './PostSkeleton';
@@ -28,7 +26,6 @@ const FILTER_OPTIONS = ['all', ...POST_TOPICS] as const;
 
 export function FeedScreen({ notices }: { notices: ModerationNotice[] }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
   const { isModerator } = useUser();
   const queryClient = useQueryClient();
   const [topic, setTopic] = useState<PostTopic>();
@@ -45,17 +42,10 @@ export function FeedScreen({ notices }: { notices: ModerationNotice[] }): ReactN
     router.push({ pathname: '/community/new', params: { topic } });
   }
 
-  const composeButton = isCompact ? (
-    <IconButton
-      icon="create-outline"
-      variant="primary"
-      label={t('community.compose')}
-      onPress={openComposer}
-    />
-  ) : (
+  const composeButton = (
     <Button
       icon="create-outline"
-      size="small"
+      size="header"
       label={t('community.publish')}
       accessibilityLabel={t('community.compose')}
       onPress={openComposer}

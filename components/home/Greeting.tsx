@@ -7,6 +7,7 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { getMinuteOfDay } from '@/domain/calendar';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { useUser } from '@/lib/session/useSession';
+import { useTheme } from '@/lib/theme/useTheme';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 18) return 'evening';
@@ -15,12 +16,13 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 
 export function Greeting({ nowMs }: { nowMs: number }): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const formatter = usePatientFormatter();
   const [name] = useUser().displayName.split(' ');
   const dayPeriod = getDayPeriod(getMinuteOfDay(nowMs, formatter.timeZone) / 60);
   return (
     <View style={layoutStyles.row}>
-      <Logo />
+      {!isCompact && <Logo />}
       <View style={layoutStyles.fill}>
         <ThemedText role="heading" variant="subtitle" maxScale={1.2} numberOfLines={2}>
           {t(`home.greetings.${dayPeriod}`, { name })}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
+import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ThemedText } from '@/components/ui/ThemedText';
 import { calculateDisplayPercentages, getReadingCount, type BandCounts } from '@/domain/timeInRange';
 import { useFormatter } from '@/lib/format/useFormatter';
@@ -13,13 +14,13 @@ const MAX_RING_SCALE = 1.5;
 
 export function TimeInRangeRing({ bandCounts }: { bandCounts: BandCounts }): ReactNode {
   const { t } = useTranslation();
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, isCompact } = useTheme();
   const { formatPercent } = useFormatter();
   const isMotionReduced = useReducedMotion();
   const readingCount = getReadingCount(bandCounts);
   const { inRange } = calculateDisplayPercentages(bandCounts);
   return (
-    <View accessible style={styles.ring}>
+    <View accessible style={isCompact ? layoutStyles.row : styles.ring}>
       <AnimatedCircularProgress
         size={RING_SIZE * Math.min(Math.max(textScale, 1), MAX_RING_SCALE)}
         width={10}
@@ -41,7 +42,7 @@ export function TimeInRangeRing({ bandCounts }: { bandCounts: BandCounts }): Rea
           </>
         )}
       </AnimatedCircularProgress>
-      <ThemedText variant="caption">
+      <ThemedText variant="caption" style={isCompact && layoutStyles.fill}>
         {readingCount > 0
           ? t('home.todayCount', { inRangeCount: bandCounts.inRange, readingCount })
           : t('home.noReadingsToday')}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { ConversationSkeleton } from '@/components/conversation/ConversationSkeleton';
 import { Divider } from '@/components/ui/Divider';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryContent } from '@/components/ui/QueryContent';
@@ -45,7 +46,7 @@ export function ConversationScreen({ threadId }: { threadId: string }): ReactNod
         {t('messages.emergencyNotice')}
       </ThemedText>
       <Divider />
-      <QueryContent query={query} isFullScreen>
+      <QueryContent query={query} skeleton={<ConversationSkeleton />} isFullScreen>
         {(conversation) => <MessageList conversation={conversation} query={query} />}
       </QueryContent>
     </Screen>

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { PeriodSelector } from '@/components/report/PeriodSelector';
+import { ReportSkeleton } from '@/components/report/ReportSkeleton';
 import { ReportView } from '@/components/report/ReportView';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenBody } from '@/components/ui/Screen';
 import { requestChoice } from '@/components/ui/sheets';
-import { CardSkeleton } from '@/components/ui/Skeleton';
 import type { LocalDate } from '@/domain/calendar';
 import type { ReportDayCount } from '@/domain/report/period';
 import { useFormatter } from '@/lib/format/useFormatter';
@@ -39,7 +39,7 @@ export function SharedReport({
   return (
     <ScreenBody onRefresh={reportQuery.refetch}>
       <PeriodSelector value={dayCount} onChange={onChangeDayCount} />
-      <QueryContent query={reportQuery} skeleton={<CardSkeleton height={240} />}>
+      <QueryContent query={reportQuery} skeleton={<ReportSkeleton />}>
         {(report) => (
           <>
             <ReportView

@@ -14,6 +14,7 @@ export function NameField({ value, onChange, showsErrors }: NameFieldProps): Rea
   return (
     <TextField
       label={t('profile.name')}
+      icon="person-outline"
       value={value}
       onChangeText={onChange}
       error={showsErrors && !value.trim() ? t('profile.nameRequired') : undefined}

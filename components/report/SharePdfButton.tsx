@@ -36,7 +36,7 @@ export function SharePdfButton({ report }: { report: PatientReport }): ReactNode
       accessibilityLabel={t('report.pdf.share')}
       icon="share-outline"
       variant="tonal"
-      size="small"
+      size="header"
       isLoading={isPending}
       onPress={() => void selectContent()}
     />

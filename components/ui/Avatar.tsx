@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { calculateSum } from '@/domain/numbers';
-import { applyOpacity, RADIUS, type ColorName } from '@/lib/theme/tokens';
+import { getTintColor, RADIUS, type ColorName } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
@@ -34,7 +34,7 @@ function selectColor(name: string): ColorName {
 
 export function Avatar({ name, size = 44, color = selectColor(name) }: AvatarProps): ReactNode {
   const { colors } = useTheme();
-  const backgroundColor = applyOpacity(colors[color], 0.11);
+  const backgroundColor = getTintColor(colors, color);
   return (
     <View
       aria-hidden

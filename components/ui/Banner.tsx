@@ -15,6 +15,9 @@ interface BannerProps {
   action?: { label: string; onPress: () => void };
 }
 
+/** A banner is often pinned above a list or the keyboard, and must leave room for the content. */
+const MAX_TEXT_SCALE = 1.5;
+
 export function Banner({ message, icon, tone = 'neutral', action }: BannerProps): ReactNode {
   const { colors, isCompact } = useTheme();
   const { foreground, background } = TONES[tone];
@@ -33,12 +36,19 @@ export function Banner({ message, icon, tone = 'neutral', action }: BannerProps)
           role={isError ? 'alert' : undefined}
           variant="caption"
           color={foreground}
+          maxScale={MAX_TEXT_SCALE}
           style={layoutStyles.shrink}
         >
           {message}
         </ThemedText>
         {action && (
-          <ThemedText variant="caption" weight="bold" color={foreground} style={styles.actionLabel}>
+          <ThemedText
+            variant="caption"
+            weight="bold"
+            color={foreground}
+            maxScale={MAX_TEXT_SCALE}
+            style={styles.actionLabel}
+          >
             {action.label}
           </ThemedText>
         )}

@@ -20,7 +20,8 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  size?: 'large' | 'small';
+  /** In a compact layout, a `header` button shows only its icon, and the others only their label. */
+  size?: 'large' | 'small' | 'header';
   icon?: IconName;
   /** Shows a spinner at the same width and ignores presses. */
   isLoading?: boolean;
@@ -31,8 +32,6 @@ interface ButtonProps {
 }
 
 const MIN_ROW_WIDTH = 116;
-const ICON_SIZES = { large: 22, small: 20 };
-const MAX_ICON_SCALE = 1.4;
 /** Rounds one line of any text size into a pill, and keeps the corners clear of a wrapped label. */
 const CORNER_RADIUS = 32;
 
@@ -47,9 +46,10 @@ export function Button({
   isInRow,
   accessibilityLabel = label,
 }: ButtonProps): ReactNode {
-  const { colors, textScale } = useTheme();
+  const { colors, textScale, isCompact } = useTheme();
   const { foreground, background } = BUTTON_COLORS[variant];
-  const iconSize = ICON_SIZES[size] * Math.min(textScale, MAX_ICON_SCALE);
+  const isIconOnly = isCompact && size === 'header';
+  const showsIcon = !isCompact || isIconOnly;
   return (
     <PressableArea
       aria-label={accessibilityLabel}
@@ -61,16 +61,19 @@ export function Button({
       style={[
         layoutStyles.centered,
         styles.button,
-        styles[size],
+        size === 'large' ? styles.large : styles.small,
+        isIconOnly && styles.iconOnly,
         background && { backgroundColor: colors[background] },
         isInRow && { flexGrow: 1, flexShrink: 1, flexBasis: MIN_ROW_WIDTH * textScale },
       ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
-        {icon && <Icon name={icon} color={foreground} size={iconSize} />}
-        <ThemedText weight="bold" color={foreground} align="center" style={layoutStyles.shrink}>
-          {label}
-        </ThemedText>
+        {icon && showsIcon && <Icon name={icon} color={foreground} size={size === 'small' ? 20 : 22} />}
+        {!isIconOnly && (
+          <ThemedText weight="bold" color={foreground} align="center" style={layoutStyles.shrink}>
+            {label}
+          </ThemedText>
+        )}
       </View>
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[foreground]} style={StyleSheet.absoluteFill} />
@@ -88,6 +91,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: CONTROL_HEIGHT.primary },
   small: { minHeight: CONTROL_HEIGHT.minimum },
+  iconOnly: { width: CONTROL_HEIGHT.minimum, paddingHorizontal: 0 },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
   hidden: { opacity: 0 },
 });

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
+import { useTextStyle } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
 import { ThemedText } from './ThemedText';
 
 /** A caption with an icon, directly on the background. */
 export function Footnote({ icon, text }: { icon: IconName; text: string }): ReactNode {
-  const { isCompact } = useTheme();
+  const { lineHeight } = useTextStyle('caption');
   return (
     <View style={[layoutStyles.row, styles.footnote]}>
-      {!isCompact && <Icon name={icon} color="textSecondary" size={18} />}
+      <View style={[layoutStyles.centered, { height: lineHeight }]}>
+        <Icon name={icon} color="textSecondary" size={18} />
+      </View>
       <ThemedText variant="caption" style={layoutStyles.fill}>
         {text}
       </ThemedText>
@@ -20,5 +22,5 @@ export function Footnote({ icon, text }: { icon: IconName; text: string }): Reac
 }
 
 const styles = StyleSheet.create({
-  footnote: { paddingHorizontal: SPACING.xs },
+  footnote: { alignItems: 'flex-start', paddingHorizontal: SPACING.xs },
 });

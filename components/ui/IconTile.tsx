@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, RADIUS, type ColorName } from '@/lib/theme/tokens';
+import { getTintColor, RADIUS, type ColorName } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles } from './layoutStyles';
@@ -13,9 +13,7 @@ export interface IconTileProps {
 export function IconTile({ icon, color = 'primary' }: IconTileProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View
-      style={[layoutStyles.centered, styles.tile, { backgroundColor: applyOpacity(colors[color], 0.13) }]}
-    >
+    <View style={[layoutStyles.centered, styles.tile, { backgroundColor: getTintColor(colors, color) }]}>
       <Icon name={icon} color={color} />
     </View>
   );

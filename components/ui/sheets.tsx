@@ -26,6 +26,8 @@ export interface SheetOption<Value> {
   label: string;
   description?: string;
   icon?: IconName;
+  /** Replaces the icon, for example with an avatar. */
+  leading?: ReactNode;
   isSelected?: boolean;
   isDestructive?: boolean;
 }
@@ -51,7 +53,7 @@ export async function requestConfirmation({
   const isConfirmed = await showSheet<boolean>((close) => (
     <>
       <SheetHeader {...headerProps} />
-      {details}
+      {details !== undefined && <View style={styles.details}>{details}</View>}
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
@@ -81,7 +83,7 @@ export function requestChoice<Value extends string | number>(
     <>
       <SheetHeader {...header} />
       <View>
-        {options.map(({ value, label, description, icon, isSelected, isDestructive }) => (
+        {options.map(({ value, label, description, icon, leading, isSelected, isDestructive }) => (
           <ListItem
             key={value}
             role={isSelected === undefined ? 'button' : 'radio'}
@@ -89,6 +91,7 @@ export function requestChoice<Value extends string | number>(
             title={label}
             subtitle={description}
             icon={icon}
+            leading={leading}
             {...(isDestructive && { color: 'lowText', titleColor: 'lowText' })}
             trailing={isSelected ? <Icon name="checkmark-circle" /> : null}
             onPress={() => close(value)}
@@ -101,4 +104,5 @@ export function requestChoice<Value extends string | number>(
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, marginBottom: SPACING.sm },
+  details: { gap: SPACING.gap, marginBottom: SPACING.sm },
 });

@@ -50,3 +50,10 @@ export function applyOpacity(color: string, opacity: number): string {
       .padStart(2, '0')
   );
 }
+
+/** The background of a tile or avatar whose foreground is `color`. */
+export function getTintColor(colors: Colors, color: ColorName): string {
+  if (color === 'primary') return colors.primaryContainer;
+  if (color === 'highText') return colors.highContainer;
+  return applyOpacity(colors[color], 0.11);
+}

@@ -23,7 +23,7 @@ export default function ScheduleRoute(): ReactNode {
     <TabScreen
       title={t('slots.schedule')}
       layout="fixed"
-      headerAction={<Button label={t('common.add')} icon="add" size="small" onPress={openSlotForm} />}
+      headerAction={<Button label={t('common.add')} icon="add" size="header" onPress={openSlotForm} />}
       header={
         <>
           <SegmentedControl

@@ -25,12 +25,12 @@ export default function CareRoute(): ReactNode {
       title={t('careLinks.title')}
       headerAction={
         section === 'visits' ? (
-          <BookVisitButton label={t('appointments.book')} size="small" />
+          <BookVisitButton label={t('appointments.book')} size="header" />
         ) : (
           <Button
             label={t('careLinks.invite')}
             icon="person-add"
-            size="small"
+            size="header"
             onPress={() => router.push('/care-team/invite')}
           />
         )

@@ -29,7 +29,7 @@ export default function LogbookRoute(): ReactNode {
         <Button
           label={t('common.add')}
           icon="add"
-          size="small"
+          size="header"
           onPress={() => router.push({ pathname: '/entries/new', params: { type } })}
         />
       }

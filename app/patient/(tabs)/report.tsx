@@ -2,20 +2,18 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_REPORT_DAY_COUNT, PeriodSelector } from '@/components/report/PeriodSelector';
+import { ReportSkeleton } from '@/components/report/ReportSkeleton';
 import { ReportView } from '@/components/report/ReportView';
 import { SharePdfButton } from '@/components/report/SharePdfButton';
 import { HistoryPendingState } from '@/components/sync/HistoryPendingState';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { QueryContent } from '@/components/ui/QueryContent';
-import { CardSkeleton } from '@/components/ui/Skeleton';
 import { TabScreen } from '@/components/ui/TabScreen';
 import type { Finding } from '@/lib/api/generated';
 import type { FindingText } from '@/lib/report/findingText';
 import { useReport } from '@/lib/report/useReport';
 import { useRecordStore, useSyncState } from '@/lib/sync/useRecords';
-
-const SKELETON_HEIGHTS = [240, 64, 160];
 
 function openFindingDays({ dates }: Finding, text: FindingText): void {
   router.push({ pathname: '/report/days', params: { ...text, dates: dates.join(',') } });
@@ -51,12 +49,7 @@ export default function ReportRoute(): ReactNode {
       onRefresh={recordStore.sync}
     >
       <SyncBanner />
-      <QueryContent
-        query={reportQuery}
-        skeleton={SKELETON_HEIGHTS.map((height) => (
-          <CardSkeleton key={height} height={height} />
-        ))}
-      >
+      <QueryContent query={reportQuery} skeleton={<ReportSkeleton />}>
         {(report) =>
           hasCompletedSync ? (
             <ReportView

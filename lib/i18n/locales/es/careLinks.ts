@@ -29,7 +29,7 @@ export const careLinks = {
       },
       accept: {
         title: 'Se une a tu equipo',
-        description: 'Ya podrás escribirle y reservar citas',
+        description: 'Ya podrás escribirle y reservar consultas',
       },
       consent: {
         title: 'Tú decides qué ve',
@@ -79,7 +79,7 @@ export const careLinks = {
     remove: 'Quitar de mi equipo',
     removeTitle: '¿Quitar a {{name}}?',
     removeMessage:
-      'Perderá al instante el acceso a tus datos de salud y se cancelarán las próximas citas. La conversación se podrá leer, pero no continuar.',
+      'Perderá al instante el acceso a tus datos de salud y se cancelarán las próximas consultas. La conversación se podrá leer, pero no continuar.',
     removeConfirm: 'Quitar',
     removed: 'Ya no está en tu equipo',
     missingTitle: 'Ya no está en tu equipo',

@@ -13,7 +13,7 @@ export const errors = {
   account_deleted: 'Tu cuenta y sus datos se han eliminado.',
   forbidden: 'Tu cuenta no puede hacer eso.',
   access_not_granted: 'Acceso no concedido',
-  care_link_required: 'Ya no están en el mismo equipo de atención.',
+  care_link_required: 'Ya no están en el mismo equipo de salud.',
   not_found: 'Esto ya no está disponible.',
   payload_too_large: 'Es demasiado grande para enviarlo.',
   rate_limited: 'Son muchos intentos en poco tiempo. Espera un rato y vuelve a intentarlo.',

@@ -14,7 +14,7 @@ export const messages = {
   emptyTitle: 'Aún no hay mensajes',
   emptyList: {
     patient: {
-      message: 'Pregunta lo que necesites a tu equipo entre una cita y otra.',
+      message: 'Pregunta lo que necesites a tu equipo entre una consulta y otra.',
       action: 'Elegir a quién escribir',
     },
     clinician: {

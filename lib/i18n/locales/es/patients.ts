@@ -51,7 +51,7 @@ export const patients = {
     action: 'Salir del equipo',
     title: '¿Salir del equipo de {{name}}?',
     message:
-      'Perderás al instante el acceso a sus datos de salud y se cancelarán las próximas citas. La conversación se podrá leer, pero no continuar.',
+      'Perderás al instante el acceso a sus datos de salud y se cancelarán las próximas consultas. La conversación se podrá leer, pero no continuar.',
     confirm: 'Salir',
     done: 'Has salido del equipo de {{name}}',
   },

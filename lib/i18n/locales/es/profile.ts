@@ -4,7 +4,7 @@ export const profile = {
   roleMessage: 'Entraste como {{email}}. Esta elección no se puede cambiar después.',
   patientRole: 'Tengo diabetes',
   patientRoleDescription: 'Registra tu día, descubre tus patrones y elige quién los ve.',
-  clinicianRole: 'Soy de un equipo de atención',
+  clinicianRole: 'Soy profesional de salud',
   clinicianRoleDescription: 'Lee informes compartidos, envía mensajes y haz videoconsultas.',
   aboutYou: 'Sobre ti',
   finishOnboarding: 'Empezar',
