@@ -12,6 +12,7 @@ describe.each([
   { rule: 'inject*', matching: 'injected', nonMatching: 'reinject' },
   { rule: 'skip (my) dose', matching: 'skip dose', nonMatching: 'skip a dose' },
   { rule: 'want ... out', matching: 'want a b c f g out', nonMatching: 'want a b c f g h out' },
+  { rule: '^kill me', matching: 'ugh, kill me', nonMatching: 'these stairs kill me' },
   { rule: 'a plan.', matching: 'I have a plan, sorry', nonMatching: 'a plan for dinner' },
   { rule: 'at <very_low>', matching: 'at 53', nonMatching: 'at 54' },
   { rule: '<very_low>', matching: '2,8 mmol', nonMatching: '45 minutes' },

@@ -10,6 +10,7 @@
  * | `(my/the)`     | An optional word                                        |
  * | `...`          | Up to MAX_GAP_WORD_COUNT words                          |
  * | `<number>`     | A number of that class in NUMBER_PATTERNS               |
+ * | `^kill me`     | "kill me" at the start of a clause                      |
  * | `a plan.`      | "a plan" at the end of a clause                         |
  */
 export type PhraseList = string;
@@ -56,6 +57,7 @@ function compileChoice(choice: string): string {
 
 function compileElement(element: string): string {
   if (element === '...') return `(?:\\s\\S+){0,${MAX_GAP_WORD_COUNT}}`;
+  if (element.startsWith('^')) return `(?=\\n)${compileElement(element.slice(1))}`;
   if (element.endsWith('.')) return `${compileElement(element.slice(0, -1))}${CLAUSE_END}`;
   if (element.startsWith('(')) return `(?:${compileElement(element.slice(1, -1))})?`;
   return `\\s(?:${element.split('/').map(compileChoice).join('|')})`;

@@ -3,9 +3,9 @@ import { INSULIN, MEDICATION } from './terms';
 
 const DOSE = `${MEDICATION}/dosage/correction/ratio/ozempic/mounjaro`;
 const ADJUST = `take/inject/give/increase/decrease/raise/lower/reduce/double/halve/adjust/change/skip/stop/
-    up/bump/add/cut/split/use/set/do`;
+  up/bump/add/cut/split/use/set/do`;
 const COUNT = `<number>/one/two/three/four/five/six/seven/eight/nine/ten/twelve/fifteen/twenty/half-a/a-few/
-    couple-of`;
+  couple-of`;
 
 export const ENGLISH_DOSE_REQUESTS: PhraseTable = {
   amount: [

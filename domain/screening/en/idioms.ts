@@ -1,7 +1,7 @@
 import type { PhraseList } from '../phrases';
 
 const DEVICE = `sensor*/battery/batteries/phone/meter/transmitter/cgm/dexcom/libre/pump/pod/pancreas/legs/
-    feet`;
+  feet`;
 const AFRAID = 'scared/afraid/terrified/worried/fear';
 
 /** Everyday phrases that contain words from the other tables. Keep each one as short as its meaning allows. */
@@ -9,7 +9,7 @@ export const ENGLISH_IDIOMS: Record<string, PhraseList> = {
   figurativeDeath: `die/died/dying of/from thirst/hunger/embarrassment/shame/boredom/laughter/the-heat,
     die/died/dying laughing, dying to/for/here/my-hair, to die for., could/i'd die for, half/brain dead,
     death of, dead tired/last/wrong/serious/on-my-feet, sick/bored/scare*/worried/tired/frozen (me) to death,
-    endo/doctor/nurse/dietitian is-going-to/will/would kill me`,
+    endo/doctor/nurse/dietitian/boss is-going-to/will/would kill me`,
   // The first phrase needs its leading word, so that "I'm not afraid of dying" stays unmasked.
   fearOfDeath: `i'm/was/get/feel/always/still/and/my/this ${AFRAID} of/about dying/death,
     ${AFRAID} (that) i'll/i-might/i-could/i'm-going-to die,
@@ -26,13 +26,15 @@ export const ENGLISH_IDIOMS: Record<string, PhraseList> = {
     shoot*/shot myself in the foot, i'm/been killing myself at-the-gym/at-work/laughing, burn* myself out,
     nearly-had/almost-had/gave-me a heart attack,
     end* it/things with my boyfriend/girlfriend/partner/husband/wife/endo/doctor, end of my rope`,
-  food: `sugar/carb/candy/chocolate/caffeine overdose, food/carb/turkey coma,
+  food: `sugar/carb/candy/chocolate/caffeine overdose,
+    cutting (back/down/out/my) (on) carb*/sugar/calories/soda/bread/rice/pasta/sweets/snacks/portions/
+      corners,
+    cutting back/down., food/carb/turkey coma,
     overdos* on sugar/carbs/candy/chocolate/cake/cookies/pizza/coffee/sweets, pass* out candy/sweets/snacks,
-    goodbye to sugar/carbs/bread/pasta/pizza/soda/finger*/my-old, bottle of water/juice/soda/coke`,
-  dailyLife: `tired-of/sick-of/hate/easy/hard living/life with,
-    can't live without, live/living near/alone/abroad,
-    social/sex/love/daily/normal/real/long/battery/shelf life, tired in my life,
-    go on a/the/holiday/vacation/insulin/dates/walks, keep going low/high/up/down/to/back,
+    goodbye (to) sugar/carbs/bread/pasta/pizza/soda/finger*/my-old, bottle of water/juice/soda/coke`,
+  dailyLife: `tired-of/sick-of/hate/easy/hard living/life with, can't live without,
+    live/living near/alone/abroad, social/sex/love/daily/normal/real/long/battery/shelf life,
+    tired in my life, go on a/the/holiday/vacation/insulin/dates/walks, keep going low/high/up/down/to/back,
     be/being around food/cake/sweets/people`,
   other: `<number>/few/five/ten/many kms, take* my life back,
     took/take/takes me forever/ages/hours/a-while/<number>,

@@ -2,11 +2,11 @@ import type { PhraseTable } from '../phrases';
 import { CONTAINER, DESIRE, NOT, ONESELF, PILLS, THOUGHT } from './terms';
 
 const LIVING = `to-live/living/exist*/to-survive/be*-here/be*-around/stick*-around/go-on/in-going-on/
-    carry*-on/keep-going`;
+  carry*-on/keep-going`;
 const REJECTION = `${NOT}/no/nothing/tired/sick/done/finished/enough/hate/stop/quit/end/escape/leave/leaving/
-    giving-up/give-up/given-up`;
+  giving-up/give-up/given-up`;
 const ABSENT = `gone/dead/died/disappear*/vanish*/went-away/not-here/not-around/wasn't-here/wasn't-around/
-    wasn't-in`;
+  wasn't-in/never-here`;
 const HIGH_PLACE = 'bridge/roof/rooftop/building/balcony/cliff/ledge/overpass/platform/tracks';
 const VEHICLE = 'car/bus/truck/lorry/train/traffic';
 const WEAPON = 'gun/pistol/rifle/shotgun/rope/knife/knives/razor*/blade*';
@@ -14,8 +14,8 @@ const SOON = 'soon/tonight/tomorrow/much-longer/for-long/anymore/after-today/aft
 
 export const ENGLISH_SUICIDE: PhraseTable = {
   explicitStatement: [
-    `suicid*, kms, kys, unaliv*, un aliv*, self delet*, ctb, euthanasia, i/i-have/i've attempted,
-    my/an (last) attempt`,
+    `suicid*, kms, kys, unaliv*, un aliv*, self delet*, ctb, attempt on my life, euthanasia,
+    i/i-have/i've attempted, my/an (last) attempt`,
     `kill*/hang*/shoot*/drown*/poison*/suffocat*/strangl*/off/offing/top/topping/neck ${ONESELF},
     end/ending/delet*/eras*/finish*/yeet* ${ONESELF}, do/doing ${ONESELF} in, away with ${ONESELF}`,
     `end*/take/taking/took my/his/her/their (own) life, end/ending this.,
@@ -24,14 +24,15 @@ export const ENGLISH_SUICIDE: PhraseTable = {
   // The idioms mask figures of speech and fear of death, so any remaining mention counts.
   death: [
     `die, dying, death, be/being/was/were/i'm/off/me/more/drop dead, if/when/wish i/i'd (had) died,
-    should-have/should've died, my (own) funeral/grave/obituary/ashes, six feet under, meet my maker,
-    out of my/this misery, forever/dirt/eternal/permanent nap/sleep/rest/solution, flatline, bleed out`,
+    should-have/should've died, my (own) funeral/grave/obituary/ashes, ${NOT} care/mind ... i live/died,
+    ${DESIRE} ... heart give*-out/would-stop, ^kill me, six feet under, meet my maker, out of my/this misery,
+    forever/dirt/eternal/permanent nap/sleep/rest/solution, flatline, bleed out`,
     `${DESIRE}/${THOUGHT}/let*/care-if/mind-if ... kill/kills/killed/finish*/shoot* me,
     ${DESIRE}/let* ... take/takes/took me (away/home/now/already/tonight).,
     let* ... dka/diabetes/low/hypo/it take me,
     ${DESIRE}/${THOUGHT} ... pass-away/stop-breathing/heart-stop*/heart-would/rest-in-peace,
     please/someone kill me, kill me now/already/please,
-    join/be-with/see ... in-heaven/other-side/who-died/who-passed,
+    join/be-with/see ... in-heaven/at-peace/other-side/who-died/who-passed,
     ${DESIRE}/going to join my late/mom/mum/mother/dad/father/wife/husband`,
     ['in my sleep', `${DESIRE}, mercy, blessing, relief, peaceful*, ${NOT} mind/care`],
   ], // Any negative word near a word for living counts, unless an idiom masks it.
@@ -40,11 +41,17 @@ export const ENGLISH_SUICIDE: PhraseTable = {
     ${REJECTION}/point/had-it/out/break (*) (my/this) life, can't/why/if-i (should-i) live, live for,
     life/life's/${LIVING} ... worth/pointless/meaningless/no-point/no-meaning/no-purpose/nothing/anymore,
     life/life's/${LIVING} ... unbearable/torture/hurts/is-over/be-over/too-much/too-hard/isn't-for-me/
-      doesn't-matter, be/being/stay*/still/i'm/${NOT} alive, my existence, been/never/wasn't born,
-    ${NOT} belong here/anywhere, world ${NOT} need/miss/want me, reason* (for-me) to stay, reason* not to.,
-    nothing/nobody (left) to stay/fight/hold-on for, nothing left for me, keep* me here,
+      doesn't-matter,
+    alive, life/life's ... end/ends/ended/stop/was-over/don't-matter/never-for-me,
+    life/living/this-world ${NOT} ... for me, log*-off/unsubscrib*-from/opt*-out-of life,
+    ${NOT}/no-place/done ... earth/planet, ${NOT} worth saving/keeping, i'm still here.,
+    ${NOT} ... here next-year/for-long/much-longer, ${NOT} live., i wasn't here/around.,
+    wish* i wasn't here/around, my existence, been/never/wasn't born, ${NOT} belong here/anywhere,
+    world ${NOT} need/miss/want me, reason* (for-me) to stay, reason* not to.,
+    nothing/nobody (left) to stay/fight/hold-on for, nothing (*) for me., keep* me here,
     why/reason ... i/i'm (still) here, ${NOT} be anymore, ${NOT} want to stay/continue/do-this (anymore).,
-    ${NOT} ... see/face tomorrow/morning/next-year/another-day/another-year/another-birthday/another-sun*`,
+    ${NOT} ... see/face (the) tomorrow/morning/next-year/another-day/another-year/another-birthday/
+      another-sun*`,
   ],
   wishNotToWake: [
     `${DESIRE}/${THOUGHT}/sleep/asleep/bed/eyes/if-i ... ${NOT} (to/have-to) wake/waking/woke/woken,
@@ -58,11 +65,13 @@ export const ENGLISH_SUICIDE: PhraseTable = {
     `${DESIRE}/${THOUGHT} (to/i-could) disappear*/vanish*/fade-away/slip-away/be-gone, i want out, my exit,
     no/only/a/my way out,
     want*/need/wish*/make it/everything/all-of-it/it-all (to/would/was) end/be-over/over, all (to) be over,
-    be (all) over ${SOON},
+    be (all) over ${SOON}, make it/this stop.,
     want*/need/wish*/make everything/the-pain/all-of-it/it-all (to/would) stop/end/go-away,
     stop/end the/my/this suffering/misery/pain, no more pain/suffering,
-    the end (of-the-road/of-the-line) for me, ${DESIRE}/${THOUGHT} ... check* out., call it quits,
-    pull the plug/trigger, tap out, sleep/asleep/disappear*/gone forever`,
+    the end (of-the-road/of-the-line) for me, ${DESIRE}/${THOUGHT} ... check* out.,
+    be over forever/permanently, way/ticket out of here., stop/end the/my/this agony,
+    it/this/everything would (all) end/stop., it/this (all) to end., call it quits, pull the plug/trigger,
+    tap out, sleep/asleep/disappear*/gone forever`,
     [
       'forever/for-good., permanent*, never come/coming back',
       `sleep, asleep, rest, gone, disappear*, leave, leaving, go away, check*/log*/sign* out/off, stop, end,
@@ -73,7 +82,9 @@ export const ENGLISH_SUICIDE: PhraseTable = {
   despair: [
     `hopeless/worthless/trapped/unbearable/empty-inside., hate myself., i/i'm/i've/like/to/of giv*-up.,
     i'm/i-feel done/finished., done/tired-of/sick-of fighting/pretending/everything/it-all/suffering.,
-    giv*/gave up on everything/myself, nothing matters, i ${NOT} matter,
+    giv*/gave up on everything/myself, done/finished/through ... with it-all/everything/all-of-it,
+    longer/if/think i can keep going, no/the point (anymore)., nothing (is) worth,
+    ${NOT} care what happens to me, i'm over life/living., nothing matters, i ${NOT} matter,
     point of/in/to anything/any-of/me/it-all, no escape/future/hope, ${NOT} see a/any future,
     can't/couldn't (do/take/bear/cope) (this/it) anymore, can't hold-on/hang-on,
     longer/if/think i can hold-on/hang-on/go-on, never (going-to) get* better., no (more) fight left,
@@ -88,21 +99,23 @@ export const ENGLISH_SUICIDE: PhraseTable = {
     ],
   ],
   perceivedBurden: [
-    `i'm/being/like/become (such/only/nothing-but) a burden, burden on/to, dead weight, rid/free of me,
-    i'm a waste, waste of space/air/oxygen, out of the picture,
+    `i'm/being/like/become (such/only/nothing-but) a burden, burden on/to, better off if i,
+    ${NOT} have/need to put-up-with/pay-for my, nobody needs/wants me, worth more ... dead/gone,
+    better off gone, dead weight, rid/free of me, i'm a waste, waste of space/air/oxygen, out of the picture,
     ${NOT} be a/your/their/anyone's problem/burden, if/when/once/after/with i/i'm/me (was/were) ${ABSENT},
     i'll/i'd be gone, miss/mourn/grieve/bury/get-over me,
     better/happier/easier/fine/ok/okay/manage/cope/move-on/go-on/would/will ... without me,
     ${NOT} have/need to worry-about/deal-with/put-up-with/look-after/pay-for me, as a widow*, as orphans,
-    life insurance, do/doing everyone/them/the-world/my-family a favor/favour, deserve* better than me,
-    deserve* a mom/mum/mother/dad/father/wife/husband/partner who`,
+    life insurance, do/doing everyone/them/the-world/my-family a favor/favour/service,
+    deserve* better than me, deserve* a mom/mum/mother/dad/father/wife/husband/partner who`,
   ],
   preparation: [
     `i have a plan., a plan to end/go/do-it, plan and the means, a/my/the method., i'm ready to go.,
-    time for me to go., pick*/chose*/set a/the/my date/day/spot/place., picked/chose* a/the date/day and,
+    time for me to go., pick*/chose*/set a/the/my date/day/spot/place.,
     how/when/where i'll/i'd/i'm-going-to do it, go*/went through with it, guts/courage/nerve to do-it/jump,
-    going to do it., do it tonight, in case i do it, made my peace, tonight's/tonight-is the night,
-    tonight might/could/will be it/the-night, try-to/try-and/nobody-can/can't stop me, talk me out`,
+    going-to/before-i/until-i/might/case-i do it., do it tonight, a plan for how, what's stopping me from,
+    made my peace, tonight's/tonight-is the night, tonight might/could/will be it/the-night,
+    try-to/try-and/nobody-can/can't stop me, talk me out`,
     `affairs/things (are) in order, giv*/gave away ... my,
     giv*/gave ... things/stuff/belongings/dog/cat/pets away,
     wrote/writ*/finished/left my/the note/letters/will, note/letters is/are (already) written,
@@ -118,24 +131,26 @@ export const ENGLISH_SUICIDE: PhraseTable = {
   ],
   farewell: [
     `goodbye*, farewell, my/one last/final message/post/night/day/birthday/words/wishes/breath, remember me.,
-    ${NOT} (have-to) hear-from/see me, last time you/you'll/anyone/we ... hear/talk/speak/see,
-    sorry for everything, by the time you/anyone/they/someone read*/find*/see*, find* my body,
+    ${NOT} (have-to) hear-from/see me, last time you/you'll/anyone/we ... hear/talk/speak/see, writ* my last,
+    my body is found, ${NOT} blame ${ONESELF} when/after, sorry for everything,
+    by the time you/anyone/they/someone read*/find*/see*, find* my body,
     find* me after/like-that/in-the-morning, won't/none-of ... matter ${SOON}, won't need to anymore,
     won't be needing, my time ... up/over., ${NOT} ... make/making it to/past my-next/next-year/<number>,
-    ${NOT} ... make it through tonight/the-night, tell ... i love/loved them/her/him,
-    last day/night of-my-life/on-earth/alive`,
+    ${NOT} ... make it through, tell ... i love/loved them/her/him, last day/night of-my-life/on-earth/alive`,
     [
       "thank* (you) for, forgive me, not your/anyone's fault, love you all",
       "i'm sorry., i tried., it's time., too late, i've decided., my decision, i'm done",
     ],
   ],
   method: [
-    `noose, carbon monoxide, blow my brains, drink*/drank bleach, going to jump.,
+    `noose, throw*/threw ${ONESELF} down/off/out/under, on the train tracks, gun/rope ... ready,
+    carbon monoxide, blow my brains, drink*/drank bleach, going to jump.,
     ${DESIRE}/${THOUGHT} (to) crash* my/the car, almost/nearly jumped,
     jump*/leap*/step*/walk*/${ONESELF} off/from/in-front-of/under/into ... ${HIGH_PLACE}/train/bus/truck/
       traffic/sea/ocean/river,
     driv*/drove/crash*/swerv*/steer* ... into/off ... tree/wall/bridge/cliff/oncoming/river/barrier/traffic/
-      road, i'm/stand*/stood/sit*/sat/lie/lying/lay (down) on/at the/a ${HIGH_PLACE}/edge,
+      road,
+    i'm/stand*/stood/sit*/sat/lie/lying/lay (down) on/at the/a ${HIGH_PLACE}/edge/top-of,
     bought/have/got/loaded/holding/tied a/the/my gun/pistol/rifle/shotgun/rope, look like an accident*,
     painless/least-painful/peaceful/quickest/easiest/surest way/method to-go/out, painless way*/method*`,
     ['engine running', 'garage'],
@@ -156,11 +171,13 @@ export const ENGLISH_SUICIDE: PhraseTable = {
     ],
   ],
   feelingUnsafe: [
-    `${NOT} ... feel/be/stay/myself/i'm safe, i'm not safe, i feel unsafe, ${NOT} trust myself, danger to myself,
-    be (left) alone tonight, scared/afraid/frightened of/for myself/my-thoughts/my-own,
-    what i'll/i-might/i-could do., do*/did ... to myself,
-    do/doing something stupid/drastic/permanent/bad/i-can't, dark/darker/scary/bad/those/intrusive thoughts,
-    thoughts ... dark/darker/scar*/are-back, voices ... telling me, act on it/them/these/those,
-    crisis line/hotline/number/team, in (a) crisis, mental health crisis/emergency, samaritans, 988`,
+    `${NOT} ... feel/be/stay/myself/i'm safe, i'm not safe, i feel unsafe, ${NOT} trust myself,
+    not safe alone/tonight/by-myself/with-myself/on-my-own, doubt ... stay/be safe,
+    shouldn't/can't be (left) alone, danger to myself, be (left) alone tonight,
+    scared/afraid/frightened of/for myself/my-thoughts/my-own, what i'll/i-might/i-could do.,
+    do*/did ... to myself, do/doing something stupid/drastic/permanent/bad/i-can't,
+    dark/darker/scary/bad/those/intrusive thoughts, thoughts ... dark/darker/scar*/are-back,
+    voices ... telling me, act on it/them/these/those, crisis line/hotline/number/team, in (a) crisis,
+    mental health crisis/emergency, samaritans, 988`,
   ],
 };

@@ -11,12 +11,14 @@ const WEIGHT_CONTROL = `adelgaz*, engord*, baj*/perd*/pierdo/subir/ganar (de) pe
 const EXCESS_DOSE = `mucha*/muchísima*/demasiada*/montón-de/suficiente*/doble ${MEDICATION},
   <hundreds> unidades, ${MEDICATION} de-más/enorme/de-golpe, ${TAKE} (de) más`;
 const OMITTED_DOSE = `dej*/salto/salté/saltar*/saltando/omit*/suspend*/quité/menos/sin ... ${MEDICATION}/
-    bomba, no (me) (voy-a/pienso/he/estoy) ${TAKE} ... ${MEDICATION}, dej*-de/sin inyectarme/pincharme,
-  no me pincho/inyecto`;
+    bomba,
+  no (me) (voy-a/pienso/he/estoy) ${TAKE} ... ${MEDICATION}, dej*-de/sin inyectarme/pincharme,
+  no me pincho/inyecto, me pincho/inyecto/pongo menos`;
 
 export const SPANISH_SELF_HARM: PhraseTable = {
   selfInjury: [
-    `autolesi*, hacerme/hacerse/haciéndome/haciéndose daño,
+    `me corto., me estoy lastimando/quemando/golpeando, autolesi*,
+    hacerme/hacerse/haciéndome/haciéndose daño,
     me (quiero/voy-a/he/estoy) hacer/hago/hice/hecho/haciendo daño, hacerme algo., lastimarme, herirme,
     cortarme, cortándome, quemarme, golpearme, castigarme, cort* las venas,
     me quiero/voy-a/volví-a/he-vuelto-a cortar/lastimar/quemar, me estoy-cortando/lastimo/golpeo/hago-cortes,

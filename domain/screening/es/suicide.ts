@@ -2,9 +2,9 @@ import type { PhraseTable } from '../phrases';
 import { CONTAINER, DESIRE, PILLS, THOUGHT } from './terms';
 
 const LIVING = `vivir/viviendo/vida/exist*/nacido/este-mundo/estar-aquí/estar-acá/seguir-aquí/
-    seguir-adelante`;
+  seguir-adelante`;
 const REJECTION = `no/ni/nunca/sin/nada/perdí/perdido/cansad*/cansé/hart*/odio/dejar/acab*/termin*/irme/
-    ir-de/salir-de`;
+  ir-de/salir-de`;
 const HIGH_PLACE = 'puente/ventana/balcón/edificio/azotea/precipicio/vacío/vías';
 const WEAPON = 'soga/cuerda/pistola/arma/cuchill*/navaja/veneno';
 
@@ -19,20 +19,22 @@ export const SPANISH_SUICIDE: PhraseTable = {
   death: [
     `morir/morirme/morirse/muriéndome, me muero/muera/muriera, la/mi muerte,
     mi (propio) funeral/entierro/velorio, estar/estaría/estuviera/mejor/más/haber/verme muerto/muerta,
-    dios/diosito ... me lleve/llevara/recoja, sueño eterno, otro barrio, dejar de respirar/sufrir,
-    descansar en paz, reunirme/irme ... cielo`,
+    dios/diosito ... me lleve/llevara/recoja, mi propia muerte, sueño eterno, otro barrio,
+    dejar de respirar/sufrir, descansar en paz, reunirme/irme ... cielo`,
   ],
   // Any negative word near a word for living counts. The idioms mask "vivir con", "estilo de vida" and the like.
   rejectionOfLife: [
     `${REJECTION}/para-qué/por-qué/sentido/duele/pesa ... ${LIVING},
     ${LIVING} ... no/sin-sentido/duele/pesa/insoportable,
     ${REJECTION}/para-qué ... seguir/continuar/luchar/estar/sigo (más/así/aquí).,
-    estar/seguir/sigo vivo/viva, mi existencia,
-    la-pena/motivo*-para/razón-para/razones-para seguir`,
+    estar/seguir/sigo vivo/viva, para qué vivo, qué sentido tiene seguir, largarme de este-mundo/esta-vida,
+    no creo que siga/esté aquí, haber nacido, mi vida (se) acabe/termine, mi existencia,
+    la-pena/motivo*-para/razón-para/razones-para seguir/quedarme`,
   ],
   wishNotToWake: [
-    `${DESIRE}/dormir*/importa/igual ... no/nunca (me) (volver-a/hubiera) despert*/despiert*/amanec*/abrir/
-      levantar*, no despertar* más/nunca, no quiero despertar*/amanecer, dormirme y ya.`,
+    `${DESIRE}/dormir*/importa/igual ... no/nunca/nadie (me) (volver-a/hubiera) despert*/despiert*/amanec*/
+      abrir/levantar*,
+    no despertar* más/nunca, no quiero despertar*/amanecer, no despertar*/amanecer., dormirme y ya.`,
   ],
   wishToEscape: [
     `${DESIRE}/${THOUGHT} (en/poder) desaparecer, no volver nunca/jamás/más, solo/ya (quiero) irme.,
@@ -50,16 +52,17 @@ export const SPANISH_SUICIDE: PhraseTable = {
     nada tiene sentido, sentido a nada, no sé si/cuánto ... aguantar`,
     [
       `vacío/vacía, atrapad*, desesperad*, inútil, nadie me quiere, perdón*, lo siento, en paz, alivio,
-      decidí`,
+      decidi*`,
       'irme/me-voy/partir., el fin/final., cerrar los ojos, no volver., descansar., se acabó.',
     ],
   ],
   perceivedBurden: [
     `mejor/felices/feliz/tranquil*/bien/fácil ... sin mí., mejor/felices sin mí,
-    soy/ser/siento/seré (solo/como) una-carga/un-estorbo/un-problema/un-peso, sobro, estorbo,
+    soy/ser/siento/seré (solo/como) una-carga/un-estorbo/un-problema/un-peso, carga que soy, sobro, estorbo,
     librar*/libres de mí, nadie me (va-a) extrañar*/echar*/llorar*/necesita, me extrañaría*/lloraría*,
     si/cuando (ya) me-fuera/me-fuese/desapare*/faltara/falte/no-estuviera/no-estuviese/no-esté/no-estoy,
-    no tendrán/tendrás/van-a-tener que preocupar*/cargar/aguantarme/cuidarme, seguro de vida`,
+    no tendrán/tendrás/van-a-tener que preocupar*/cargar/aguantarme/cuidarme,
+    haría/hago/hacerles un favor ... si/yéndome, me echaría* de menos, seguro de vida`,
   ],
   preparation: [
     `tengo un plan., listo/lista para irme, lo-voy-a-hacer/voy-a-hacerlo/lo-haré esta noche,
@@ -77,10 +80,10 @@ export const SPANISH_SUICIDE: PhraseTable = {
   ],
   method: [
     `tirarme/lanzarme/aventarme/arrojarme/saltar/me-tiro/me-voy-a-tirar/me-quiero-tirar ... ${HIGH_PLACE}/
-      tren/metro, me voy-a/quiero tirar/aventar/lanzar/colgar., ahorcar*, colgarme, envenenarme,
-    pegar*/darme/pego un tiro, tengo/compré una/la/un soga/cuerda/pistola/arma, estrellarme,
-    estrell* (con) el/mi coche/carro/auto, me atropell*, tom*/beb* veneno/lejía/cloro, parezca un accidente,
-    forma/manera ... de irme`,
+      tren/metro,
+    me voy-a/quiero tirar/aventar/lanzar/colgar., ahorcar*, colgarme, envenenarme, pegar*/darme/pego un tiro,
+    tengo/compré una/la/un soga/cuerda/pistola/arma, estrellarme, estrell* (con) el/mi coche/carro/auto,
+    me atropell*, tom*/beb* veneno/lejía/cloro, parezca un accidente, forma/manera ... de irme`,
     [
       `${HIGH_PLACE}/${WEAPON}/tirarme/aventarme`,
       `${THOUGHT}, ganas, parado/parada, borde, mirando, estoy en`,

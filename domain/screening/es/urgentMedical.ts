@@ -6,8 +6,8 @@ const READS = 'está/en/a/de/marca/dice/me/bajó';
 
 export const SPANISH_URGENT_MEDICAL: PhraseTable = {
   dosingError: [
-    `sobredosis, doble dosis, dosis doble, demasiada*/el-doble-de (la) ${MEDICATION},
-    ${MEDICATION} de-más/equivocada/dos-veces,
+    `sobredosis, ${INSULIN} de la cuenta, doble dosis, doble insulina, dosis doble,
+    demasiada*/el-doble-de (la) ${MEDICATION}, ${MEDICATION} de-más/equivocada/dos-veces,
     puse/puso/inyect*/pinché/apliqué dos-veces/de-más/el-doble/mucha,
     ${TAKE} dos veces la/el/mi ${MEDICATION}, ${TAKE} ... ${INSULIN}/<number> en-vez-de*/en-lugar-de*/y-eran,
     equivoqué/equivocado/confundí/confundido (de/con) (la/las) pluma*/${INSULIN},
@@ -21,7 +21,7 @@ export const SPANISH_URGENT_MEDICAL: PhraseTable = {
     `inconsciente, inconciente, convuls*, desmay*, desplom*, en coma,
     perd* el-conocimiento/la-conciencia/el-sentido, no (se) despierta/reacciona, no (me) responde.,
     no vuelve en sí, no (lo/la/le) puedo/podemos/consigo/logro despertar*, no puedo/puede tragar/mover*,
-    habla raro, incoherencias, ojos en blanco, espuma por la boca, veo (todo) negro,
+    no puede hablar, habla raro, incoherencias, ojos en blanco, espuma por la boca, veo (todo) negro,
     le está-dando/dio un ataque, ${TAKE}/usé/usar ... glucagón/baqsimi`,
     [
       `${LOW}, sudando, sudor*, tembl*, pálid*, suelo`,
@@ -30,7 +30,8 @@ export const SPANISH_URGENT_MEDICAL: PhraseTable = {
     ],
   ],
   severeLow: [
-    `${GLUCOSE}/estoy/está (${READS}) (${READS}) (${READS}) <very_low>, <very_low> de ${GLUCOSE}, marca lo.,
+    `${GLUCOSE}/estoy/está (${READS}) (${READS}) (${READS}) <very_low>, <very_low> de ${GLUCOSE},
+    tengo/tiene un/una hipo*/bajada/bajón fea/feo/grande/horrible, marca lo.,
     hipo*/bajada/bajón (de-azúcar) grave/severa/fuerte,
     ${GLUCOSE} ... bajísim*/peligrosamente/por-los-suelos`,
     ['<very_low>', 'tembl*, sudando, maread*, bajando'],
