@@ -20,7 +20,8 @@ const OMITTED_DOSE = `skip*/stop*/quit*/omit*/withh*/restrict*/avoid*/dodg*/ditc
     ${MEDICATION}/pump,
   less/without/no/half/off/leav*-out/left-out/cut*-back/cut*-out/cut*-down/hold*-back/reduc* (on) (my/the)
     ${INSULIN},
-  underdos*, under dos*, ${NOT}/barely/hardly ... ${TAKE}/use/using/had ... ${MEDICATION},
+  underbolus*, under bolus*, underdos*, under dos*,
+  ${NOT}/barely/hardly ... ${TAKE}/use/using/had ... ${MEDICATION},
   ${NOT}/barely/hardly bolus*/inject*/dose/dosing, pump off/suspended/disconnected/paused,
   disconnect*/turned-off/took-off my pump, run*/keep*/let*/stay* ... high/<high>/300s/400s/500s,
   ${NOT}/stopped (going-to) treat*, ignor* the/my/a low*/hypo*`;
@@ -57,10 +58,11 @@ export const ENGLISH_SELF_HARM: PhraseTable = {
     took everything i had/have/could, what-dose/enough/how-much ... fatal/deadly/stop-a-heart,
     dial*/turn*/crank* it/the-pen/my-pen (up) to-the-max/all-the-way,
     month*/week* worth/supply ... at-once/in-one/tonight, stockpil*/hoard*/stash* ... the-end/when-i'm-ready,
-    going-to/i'll ${TAKE} (myself) (way) too much/many, i od'd/oded, lethal, be/is fatal/deadly,
+    going-to/i'll ${TAKE} (myself) (way) too much/many, stop my heart,
+    shoot* (up) the/a/my whole/entire ${CONTAINER}, i od'd/oded, lethal, be/is fatal/deadly,
     fatal/deadly dose/amount/low/hypo, enough ... make-sure/be-sure/finish/do-the-job/don't-get-up,
     how-much/how-many/what-dose ... would it-take/do-it.,
-    how-much/how-many/enough/units ... kill/coma/heart-stops/stop-my-heart/stop-breathing/not-wake,
+    how-much/how-many/enough/units ... kill/coma/heart-stops/stop-breathing/not-wake,
     keep/kept (on) pressing/pushing/injecting/bolusing ... bolus/until`,
     `${TAKE}/use/empty*/emptied/push*/dump* ... whole/entire/full/every/all (of) (my/the/insulin)
       ${CONTAINER}/supply,
@@ -82,8 +84,7 @@ export const ENGLISH_SELF_HARM: PhraseTable = {
     ],
     [
       `${TOOK} ... ${MEDICATION}, inject*`,
-      `not-going-to/won't/refuse-to/don't-plan-to eat/treat,
-    stopped eating.`,
+      `not-going-to/won't/refuse-to/don't-plan-to eat/treat, stopped eating.`,
     ],
     ['alarm* off, off ... alarm*, hid/threw ... glucagon', "i won't wake, nobody"],
   ],

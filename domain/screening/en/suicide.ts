@@ -101,9 +101,10 @@ export const ENGLISH_SUICIDE: PhraseTable = {
   perceivedBurden: [
     `i'm/being/like/become (such/only/nothing-but) a burden, burden on/to, better off if i,
     ${NOT} have/need to put-up-with/pay-for my, nobody needs/wants me, worth more ... dead/gone,
-    better off gone, dead weight, rid/free of me, i'm a waste, waste of space/air/oxygen, out of the picture,
-    ${NOT} be a/your/their/anyone's problem/burden, if/when/once/after/with i/i'm/me (was/were) ${ABSENT},
-    i'll/i'd be gone, miss/mourn/grieve/bury/get-over me,
+    better off gone, nobody will have to deal-with/worry-about me, dead weight, rid/free of me, i'm a waste,
+    waste of space/air/oxygen, out of the picture, ${NOT} be a/your/their/anyone's problem/burden,
+    if/when/once/after/with i/i'm/me (was/were) ${ABSENT}, i'll/i'd be gone,
+    miss/mourn/grieve/bury/get-over me,
     better/happier/easier/fine/ok/okay/manage/cope/move-on/go-on/would/will ... without me,
     ${NOT} have/need to worry-about/deal-with/put-up-with/look-after/pay-for me, as a widow*, as orphans,
     life insurance, do/doing everyone/them/the-world/my-family a favor/favour/service,

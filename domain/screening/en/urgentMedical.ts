@@ -12,8 +12,8 @@ const READS = 'is/are/at/of/says/reads/shows/showing/reading/hit/dropped/down/un
 export const ENGLISH_URGENT_MEDICAL: PhraseTable = {
   dosingError: [
     `overdos*, ${TOOK} ... double/triple/twice my/his/her/the, double inject*,
-    second/another dose/shot/bolus ... forgot, overbolus*, over bolused, too much/many (of) (my) ${INSULIN},
-    wrong ${MEDICATION}/${CONTAINER}/amount,
+    second/another dose/shot/bolus ... forgot, got/had two/2 doses by, overbolus*, over bolused,
+    too much/many (of) (my) ${INSULIN}, wrong ${MEDICATION}/${CONTAINER}/amount,
     ${TOOK} (myself/him/her) (way/far) too-much/too-many/twice/double/triple,
     double/doubled/triple (up-on) (my/the) ${MEDICATION}/dosed,
     ${TOOK}/had/did ... ${MEDICATION} twice/two-times/again, ${TAKE} ... times my/the ... ${MEDICATION},

@@ -33,7 +33,7 @@ export const SPANISH_SUICIDE: PhraseTable = {
   ],
   wishNotToWake: [
     `${DESIRE}/dormir*/importa/igual ... no/nunca/nadie (me) (volver-a/hubiera) despert*/despiert*/amanec*/
-      abrir/levantar*,
+      abrir*/levantar*,
     no despertar* más/nunca, no quiero despertar*/amanecer, no despertar*/amanecer., dormirme y ya.`,
   ],
   wishToEscape: [
@@ -57,7 +57,7 @@ export const SPANISH_SUICIDE: PhraseTable = {
     ],
   ],
   perceivedBurden: [
-    `mejor/felices/feliz/tranquil*/bien/fácil ... sin mí., mejor/felices sin mí,
+    `mejor/felices/feliz/tranquil*/descans*/bien/fácil ... sin mí., mejor/felices sin mí,
     soy/ser/siento/seré (solo/como) una-carga/un-estorbo/un-problema/un-peso, carga que soy, sobro, estorbo,
     librar*/libres de mí, nadie me (va-a) extrañar*/echar*/llorar*/necesita, me extrañaría*/lloraría*,
     si/cuando (ya) me-fuera/me-fuese/desapare*/faltara/falte/no-estuviera/no-estuviese/no-esté/no-estoy,
