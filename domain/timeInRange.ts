@@ -9,7 +9,7 @@ export interface DisplayPercent {
   isBelowOne: boolean;
 }
 
-export type DisplayPercentages = Record<GlucoseBand | 'belowRange' | 'aboveRange', DisplayPercent>;
+type DisplayPercentages = Record<GlucoseBand | 'belowRange' | 'aboveRange', DisplayPercent>;
 
 export function countBands(valuesMgdl: readonly number[], targetRange: TargetRange): BandCounts {
   const bandCounts: BandCounts = { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0 };

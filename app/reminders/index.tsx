@@ -13,7 +13,8 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { useIsOnline } from '@/lib/api/useIsOnline';
 import { useNow } from '@/lib/format/useNow';
-import { useOneOffReminders, useReminders } from '@/lib/reminders/useReminders';
+import { useReminders } from '@/lib/reminders/useReminders';
+import { useOneOffReminders } from '@/lib/reminders/useUpcomingReminders';
 import { useRecordStore } from '@/lib/sync/useRecords';
 
 export default function RemindersRoute(): ReactNode {

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import type { TimeWindow } from '@/domain/calendar';
 import type { Entry } from '@/lib/api/generated';
-import { calculateTimelineLayout, findNearestPoint } from '@/lib/charts/timelineLayout';
+import { AXIS_WIDTH, findNearestPoint } from '@/lib/charts/plot';
+import { calculateTimelineLayout } from '@/lib/charts/timelineLayout';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { useTheme } from '@/lib/theme/useTheme';
 import { ChartLabel } from './ChartLabel';
@@ -17,7 +18,6 @@ interface GlucoseTimelineProps {
   touchX: number | null;
 }
 
-const AXIS_WIDTH = 36;
 const PLOT_HEIGHT = 116;
 const CARBS_MARK_Y = PLOT_HEIGHT + 2;
 const INSULIN_MARK_Y = PLOT_HEIGHT + 14;

@@ -35,7 +35,7 @@ export function EntryFieldset(props: EntryFieldProps): ReactNode {
           onChange={(kind) => onChange({ activityKind: kind === activityKind ? null : kind })}
         />
       )}
-      {(type === 'insulin' || type === 'medication') && <DrugNameField {...props} type={type} />}
+      {(type === 'insulin' || type === 'medication') && <DrugNameField key={type} {...props} type={type} />}
       <TimeAndNoteFields {...props} />
     </>
   );

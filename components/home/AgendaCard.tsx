@@ -10,7 +10,7 @@ import type { Entry } from '@/lib/api/generated';
 import { useAppointments } from '@/lib/appointments/useAppointments';
 import { formatEntryTitle } from '@/lib/entries/entryText';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import { useNextReminder } from '@/lib/reminders/useReminders';
+import { useNextReminder } from '@/lib/reminders/useUpcomingReminders';
 
 export function AgendaCard({ lastDose, nowMs }: { lastDose: Entry | null; nowMs: number }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Logo } from '@/components/brand/Logo';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ThemedText } from '@/components/ui/ThemedText';
-import { getMinuteOfDay } from '@/domain/calendar';
+import { getMinuteOfDay, MINUTES_PER_HOUR } from '@/domain/calendar';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { useUser } from '@/lib/session/useSession';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -19,7 +19,7 @@ export function Greeting({ nowMs }: { nowMs: number }): ReactNode {
   const { isCompact } = useTheme();
   const formatter = usePatientFormatter();
   const [name] = useUser().displayName.split(' ');
-  const dayPeriod = getDayPeriod(getMinuteOfDay(nowMs, formatter.timeZone) / 60);
+  const dayPeriod = getDayPeriod(getMinuteOfDay(nowMs, formatter.timeZone) / MINUTES_PER_HOUR);
   return (
     <View style={layoutStyles.row}>
       {!isCompact && <Logo />}

@@ -9,8 +9,8 @@ import { ThemedText } from '@/components/ui/ThemedText';
 import { DAY_MS } from '@/domain/calendar';
 import { FORM_FUTURE_TOLERANCE_MS } from '@/domain/entries';
 import type { Entry } from '@/lib/api/generated';
+import { listValues } from '@/lib/entries/entryGroups';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import { listValues } from '@/lib/logbook/logbookRows';
 import { SPACING } from '@/lib/theme/tokens';
 
 export function TimelineCard({ entries, nowMs }: { entries: Entry[]; nowMs: number }): ReactNode {

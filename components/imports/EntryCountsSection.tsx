@@ -8,9 +8,9 @@ import { ToggleItem } from '@/components/ui/ToggleItem';
 import { ENTRY_TYPES, UNITS_BY_ENTRY_TYPE, type EntryType } from '@/domain/entries';
 import type { ImportResemblance, ImportResult } from '@/lib/api/generated';
 import { formatEntryAmount } from '@/lib/entries/entryText';
+import { getCountOptions } from '@/lib/format/countOptions';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import { getCountOptions } from '@/lib/imports/importText';
 
 interface EntryCountsSectionProps {
   preview: ImportResult;

@@ -6,6 +6,7 @@ import { SelectItem } from '@/components/ui/SelectItem';
 import { IMPORT_FORMAT_NAMES } from '@/domain/imports';
 import type { ImportResult } from '@/lib/api/generated';
 import { createFormatter } from '@/lib/format/formatter';
+import { formatTimeZoneName } from '@/lib/format/timeZoneName';
 import { useFormatOptions } from '@/lib/format/useFormatter';
 import { formatDateSpan } from '@/lib/imports/importText';
 import { useUser } from '@/lib/session/useSession';
@@ -16,8 +17,6 @@ interface FileDetailsCardProps {
   preview: ImportResult;
   onChangeTimeZone: (timeZone: string) => void;
 }
-
-const formatTimeZone = (timeZone: string): string => timeZone.replaceAll('_', ' ');
 
 /** The time zone is a choice when the phone's zone differs from the profile's. */
 export function FileDetailsCard({ fileName, preview, onChangeTimeZone }: FileDetailsCardProps): ReactNode {
@@ -42,13 +41,13 @@ export function FileDetailsCard({ fileName, preview, onChangeTimeZone }: FileDet
         />
       )}
       {profileTimeZone === formatOptions.timeZone ? (
-        <ListItem icon="globe" title={t('imports.timeZone')} subtitle={formatTimeZone(timezone)} />
+        <ListItem icon="globe" title={t('imports.timeZone')} subtitle={formatTimeZoneName(timezone)} />
       ) : (
         <SelectItem
           icon="globe"
           label={t('imports.timeZone')}
           options={[profileTimeZone, formatOptions.timeZone]}
-          getOptionLabel={formatTimeZone}
+          getOptionLabel={formatTimeZoneName}
           value={timezone}
           onChange={onChangeTimeZone}
         />

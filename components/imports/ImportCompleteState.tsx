@@ -9,9 +9,10 @@ import { DAY_MS } from '@/domain/calendar';
 import { REPORT_DAY_COUNTS } from '@/domain/report/period';
 import type { ImportResult } from '@/lib/api/generated';
 import { showErrorToast } from '@/lib/feedback/toasts';
+import { getCountOptions } from '@/lib/format/countOptions';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useNow } from '@/lib/format/useNow';
-import { getCountOptions, sumEntryCounts } from '@/lib/imports/importText';
+import { sumEntryCounts } from '@/lib/imports/importText';
 import { useRecordStore, useSyncState } from '@/lib/sync/useRecords';
 
 /** Older entries can be outside the report's selected period, so the screen offers the logbook for them. */

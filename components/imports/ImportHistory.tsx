@@ -13,8 +13,9 @@ import { ListSkeleton } from '@/components/ui/Skeleton';
 import { IMPORT_FORMAT_NAMES } from '@/domain/imports';
 import { fetchNextPage } from '@/lib/api/fetchNextPage';
 import type { ImportSummary } from '@/lib/api/generated';
+import { getCountOptions } from '@/lib/format/countOptions';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import { formatDateSpan, getCountOptions, sumEntryCounts } from '@/lib/imports/importText';
+import { formatDateSpan, sumEntryCounts } from '@/lib/imports/importText';
 import { useUndoImport } from '@/lib/imports/useImports';
 import { useTheme } from '@/lib/theme/useTheme';
 

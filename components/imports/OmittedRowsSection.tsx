@@ -5,8 +5,8 @@ import { ListItem } from '@/components/ui/ListItem';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { ImportResult, SkippedRow } from '@/lib/api/generated';
+import { getCountOptions } from '@/lib/format/countOptions';
 import { useFormatter } from '@/lib/format/useFormatter';
-import { getCountOptions } from '@/lib/imports/importText';
 
 const INITIAL_ROW_COUNT = 3;
 const PAGE_ROW_COUNT = 50;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_ICONS } from '@/components/entries/entryIcons';
 import { GlucoseBandBadge } from '@/components/glucose/GlucoseBandBadge';
+import { GLUCOSE_BAND_STYLES } from '@/components/glucose/glucoseBandStyles';
 import { SyncStatusBadge } from '@/components/sync/SyncStatusBadge';
 import { ListItem } from '@/components/ui/ListItem';
 import { classifyGlucose } from '@/domain/glucose';
@@ -9,7 +10,6 @@ import type { Entry } from '@/lib/api/generated';
 import { formatEntryDetails, formatEntryTitle } from '@/lib/entries/entryText';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import type { SyncStatus } from '@/lib/sync/useRecords';
-import { GLUCOSE_BAND_STYLES } from '@/components/glucose/glucoseBandStyles';
 
 interface EntryListItemProps {
   entry: Entry;

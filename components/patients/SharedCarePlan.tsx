@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTimeZoneName } from '@/components/profile/useTimeZoneOffer';
 import { Card } from '@/components/ui/Card';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
@@ -8,6 +7,7 @@ import { ScreenBody } from '@/components/ui/Screen';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { RefreshHandler } from '@/components/ui/useRefreshControl';
 import type { SharedPatient } from '@/lib/api/generated';
+import { formatTimeZoneName } from '@/lib/format/timeZoneName';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 
 interface SharedCarePlanProps {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTimeZoneName } from '@/components/profile/useTimeZoneOffer';
 import { Footnote } from '@/components/ui/Footnote';
+import { formatTimeZoneName } from '@/lib/format/timeZoneName';
 import { useFormatOptions } from '@/lib/format/useFormatter';
 
 /** Renders only when the patient's `timeZone` differs from the phone's. */

@@ -3,15 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '@/components/ui/sheets';
 import { useIsOnline } from '@/lib/api/useIsOnline';
 import { showErrorToast, showSuccessToast } from '@/lib/feedback/toasts';
+import { formatTimeZoneName } from '@/lib/format/timeZoneName';
 import { useFormatOptions } from '@/lib/format/useFormatter';
 import { useUpdateProfile } from '@/lib/profile/useProfile';
 import { useDeviceServices } from '@/lib/runtime/appRuntime';
 import { useUser } from '@/lib/session/useSession';
 import { createStoredValue, getUserStorageKey } from '@/lib/storage/storedValue';
-
-export function formatTimeZoneName(timeZone: string): string {
-  return timeZone.replaceAll('_', ' ');
-}
 
 /** Returns a function that offers to adopt the phone's time zone, or undefined when the profile already has it. */
 export function useTimeZonePrompt(): (() => Promise<void>) | undefined {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListItem } from '@/components/ui/ListItem';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useNotificationRestrictions } from '@/lib/notifications/useNotificationPermission';
-import type { NextReminder } from '@/lib/reminders/useReminders';
+import type { NextReminder } from '@/lib/reminders/useUpcomingReminders';
 
 export function NextReminderItem({ title, timestampMs, nowMs }: NextReminder & { nowMs: number }): ReactNode {
   const { t } = useTranslation();

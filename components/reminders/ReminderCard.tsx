@@ -12,7 +12,7 @@ import { ToggleItem } from '@/components/ui/ToggleItem';
 import type { Reminder } from '@/lib/api/generated';
 import { showToast } from '@/lib/feedback/toasts';
 import { useFormatter } from '@/lib/format/useFormatter';
-import { listOccurrences } from '@/lib/reminders/occurrences';
+import { findNextOccurrence } from '@/lib/reminders/occurrences';
 import { formatReminderTime, formatWeekdays, getReminderTitle } from '@/lib/reminders/reminderText';
 import { useCapacityCheck, useSaveReminder } from '@/lib/reminders/useReminders';
 import { useSyncStatus } from '@/lib/sync/useRecords';
@@ -26,7 +26,7 @@ export function ReminderCard({ reminder, nowMs }: { reminder: Reminder; nowMs: n
   const syncStatus = useSyncStatus(reminder.id);
   const canSchedule = useCapacityCheck();
   const saveReminder = useSaveReminder();
-  const [nextMs] = listOccurrences(reminder, nowMs, formatter.timeZone);
+  const nextMs = findNextOccurrence(reminder, nowMs, formatter.timeZone);
   const title = getReminderTitle(reminder, t);
   const time = formatReminderTime(reminder.time, formatter);
   const days = formatWeekdays(reminder.weekdays, formatter, t);
@@ -44,9 +44,7 @@ export function ReminderCard({ reminder, nowMs }: { reminder: Reminder; nowMs: n
         {...(!reminder.enabled && { color: 'textSecondary' })}
         title={title}
         subtitle={
-          reminder.enabled && nextMs
-            ? t('reminders.next', { time: formatter.formatDateTime(nextMs, nowMs) })
-            : t('reminders.off')
+          nextMs ? t('reminders.next', { time: formatter.formatDateTime(nextMs, nowMs) }) : t('reminders.off')
         }
         isOn={reminder.enabled}
         onChange={setEnabled}

@@ -5,14 +5,14 @@ import { ChartFrame } from '@/components/charts/ChartFrame';
 import { ChartLabel } from '@/components/charts/ChartLabel';
 import { ChartTooltip } from '@/components/charts/ChartTooltip';
 import { calculateBarLayout, sumStacks, type DailyBar } from '@/lib/charts/barLayout';
-import { findNearestPoint } from '@/lib/charts/timelineLayout';
+import { AXIS_WIDTH, findNearestPoint } from '@/lib/charts/plot';
 import { formatEntryAmount, formatEntryValue } from '@/lib/entries/entryText';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import type { DailySeries } from '@/lib/report/dailySeries';
 import { useTheme } from '@/lib/theme/useTheme';
 import { DailyBars } from './DailyBars';
-import { AXIS_WIDTH, GridLine } from './GridLine';
+import { GridLine } from './GridLine';
 
 interface BarPlotProps {
   series: DailySeries;

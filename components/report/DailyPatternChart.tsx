@@ -6,10 +6,10 @@ import { ChartTooltip } from '@/components/charts/ChartTooltip';
 import { GLUCOSE_BAND_STYLES } from '@/components/glucose/glucoseBandStyles';
 import type { DailyPattern, PatternPercentiles, PatternPoint } from '@/domain/report/dailyPattern';
 import { calculatePatternLayout, PATTERN_OPACITIES } from '@/lib/charts/patternLayout';
-import { findNearestPoint } from '@/lib/charts/timelineLayout';
+import { AXIS_WIDTH, findNearestPoint, TICK_HOURS } from '@/lib/charts/plot';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { useTheme } from '@/lib/theme/useTheme';
-import { AXIS_WIDTH, GridLine } from './GridLine';
+import { GridLine } from './GridLine';
 
 interface DailyPatternChartProps {
   dailyPattern: DailyPattern;
@@ -18,7 +18,6 @@ interface DailyPatternChartProps {
 }
 
 const PLOT_HEIGHT = 160;
-const TICK_HOURS = [0, 6, 12, 18];
 export const DAILY_PATTERN_HEIGHT = PLOT_HEIGHT + 24;
 
 export function DailyPatternChart({ dailyPattern, width, touchX }: DailyPatternChartProps): ReactNode {

@@ -10,9 +10,6 @@ interface GridLineProps {
   isTarget: boolean;
 }
 
-/** The space that the labels need to the left of the plot. */
-export const AXIS_WIDTH = 36;
-
 /** A labelled horizontal line in plot coordinates. A bound of the target range is dashed. */
 export function GridLine({ y, plotWidth, label, isTarget }: GridLineProps): ReactNode {
   const { colors } = useTheme();

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTimeZoneName, useTimeZonePrompt } from '@/components/profile/useTimeZoneOffer';
+import { useTimeZonePrompt } from '@/components/profile/useTimeZoneOffer';
 import { ListItem } from '@/components/ui/ListItem';
 import { ListSection } from '@/components/ui/ListSection';
+import { formatTimeZoneName } from '@/lib/format/timeZoneName';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 
 export function DiabetesSection(): ReactNode {

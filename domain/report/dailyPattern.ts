@@ -1,6 +1,6 @@
-import type { LocalDate } from '../calendar';
+import { MINUTES_PER_DAY, type LocalDate } from '../calendar';
 import { roundToDecimals } from '../numbers';
-import { MINUTES_PER_DAY, type LocalDay } from './localDays';
+import type { LocalDay } from './localDays';
 import { calculatePercentile } from './statistics';
 
 const PATTERN_INTERVAL_MINUTES = 30;

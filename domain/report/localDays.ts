@@ -1,8 +1,5 @@
-import { getUtcOffsetMs, listLocalDates, MINUTE_MS, type LocalDate } from '../calendar';
+import { getUtcOffsetMs, listLocalDates, MINUTE_MS, MINUTES_PER_DAY, type LocalDate } from '../calendar';
 import type { ReportEntry, ReportInput, ReportMoodLog, ReportReading } from './input';
-
-export const MINUTES_PER_HOUR = 60;
-export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** A record with wall-clock minutes since midnight in place of its instant. */
 type WithLocalTime<Item> = Omit<Item, 'occurredAtMs'> & { minuteOfDay: number };

@@ -2,7 +2,7 @@ import type { LocalDate } from '@/domain/calendar';
 import { calculateSum } from '@/domain/numbers';
 import type { ColorName } from '@/lib/theme/tokens';
 import { createLinearScale, roundAxisMaximum } from './linearScale';
-import type { PlotSize } from './patternLayout';
+import type { PlotSize } from './plot';
 
 export interface DailyBar {
   date: LocalDate;
@@ -12,7 +12,6 @@ export interface DailyBar {
 
 export interface BarLayout {
   barWidth: number;
-  spacing: number;
   maxValue: number;
   getY: (value: number) => number;
   /** `x` is the centre of the bar. */
@@ -44,7 +43,6 @@ export function calculateBarLayout(
   const tickValues = isTarget ? targetValues : [axisMaximum / 2, axisMaximum];
   return {
     barWidth: step * BAR_WIDTH_RATIO,
-    spacing: step * (1 - BAR_WIDTH_RATIO),
     maxValue: getValue(0),
     getY,
     bars,

@@ -1,4 +1,5 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/calendar';
 import {
   classifyGlucose,
   GLUCOSE_BANDS,
@@ -7,15 +8,10 @@ import {
   type TargetRange,
 } from '@/domain/glucose';
 import type { DailyPattern, PatternPercentiles, PatternPoint } from '@/domain/report/dailyPattern';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/report/localDays';
 import { createLinearScale } from './linearScale';
+import type { PlotSize } from './plot';
 
-export interface PlotSize {
-  width: number;
-  height: number;
-}
-
-export interface PatternLayout {
+interface PatternLayout {
   /** SVG path data of the 5–95 band, the 25–75 band and the median. */
   outerBandPath: string;
   innerBandPath: string;

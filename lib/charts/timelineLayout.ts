@@ -3,14 +3,16 @@ import {
   HOUR_MS,
   listLocalDates,
   MINUTE_MS,
+  MINUTES_PER_HOUR,
   resolveLocalTime,
   type TimeWindow,
 } from '@/domain/calendar';
 import type { TargetRange } from '@/domain/glucose';
 import type { Entry } from '@/lib/api/generated';
+import { TICK_HOURS, type PlotSize } from './plot';
 import { createLinearScale } from './linearScale';
 
-export interface TimelinePoint {
+interface TimelinePoint {
   entry: Entry;
   x: number;
 }
@@ -28,15 +30,12 @@ export interface TimelineLayout {
   hourTicks: { hour: number; x: number }[];
 }
 
-interface TimelineOptions {
+interface TimelineOptions extends PlotSize {
   window: TimeWindow;
   timeZone: string;
   targetRange: TargetRange;
-  width: number;
-  height: number;
 }
 
-const TICK_HOURS = [0, 6, 12, 18];
 const HORIZONTAL_INSET = 8;
 const VERTICAL_MARGIN_MGDL = 20;
 const MAX_SENSOR_GAP_MS = 30 * MINUTE_MS;
@@ -82,16 +81,12 @@ export function calculateTimelineLayout(
     }),
     hourTicks: listLocalDates(getLocalDate(window.endMs, timeZone), 2)
       .flatMap((date) =>
-        TICK_HOURS.map((hour) => ({ hour, timeMs: resolveLocalTime(date, hour * 60, timeZone) })),
+        TICK_HOURS.map((hour) => ({
+          hour,
+          timeMs: resolveLocalTime(date, hour * MINUTES_PER_HOUR, timeZone),
+        })),
       )
       .filter(isVisible)
       .map(({ hour, timeMs }) => ({ hour, x: getX(timeMs) })),
   };
-}
-
-export function findNearestPoint<Point extends { x: number }>(points: Point[], x: number): Point | undefined {
-  return points.reduce<Point | undefined>(
-    (nearest, point) => (nearest && Math.abs(nearest.x - x) <= Math.abs(point.x - x) ? nearest : point),
-    undefined,
-  );
 }

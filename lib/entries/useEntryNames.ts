@@ -20,12 +20,14 @@ export function useRecentNames(type: 'insulin' | 'medication'): string[] {
 
 /** The server's list can be newer than the app's. The bundled one answers until it responds, and when it fails. */
 export function useInsulinSearch(searchText: string): Drug[] {
-  const q = searchText.trim();
+  const searchTerm = searchText.trim();
   const { data } = useQuery({
-    queryKey: ['drugs', q],
-    queryFn: ({ signal }) => getData(searchDrugs({ query: { q }, signal })),
-    enabled: q !== '',
+    queryKey: ['drugs', searchTerm],
+    queryFn: ({ signal }) => getData(searchDrugs({ query: { q: searchTerm }, signal })),
+    enabled: searchTerm !== '',
     staleTime: Infinity,
   });
-  return q === '' ? [] : (data?.items ?? searchInsulins(q)).slice(0, MAX_SEARCH_RESULT_COUNT);
+  return searchTerm === ''
+    ? []
+    : (data?.items ?? searchInsulins(searchTerm)).slice(0, MAX_SEARCH_RESULT_COUNT);
 }

@@ -24,7 +24,7 @@ export interface Exercise {
   hasIntensityRating?: boolean;
 }
 
-export const MUSCLE_GROUPS = ['hands', 'arms', 'shoulders', 'face', 'stomach', 'legs'] as const;
+const MUSCLE_GROUPS = ['hands', 'arms', 'shoulders', 'face', 'stomach', 'legs'] as const;
 export type MuscleGroup = (typeof MUSCLE_GROUPS)[number];
 
 export const EXERCISES: Record<ExerciseId, Exercise> = {

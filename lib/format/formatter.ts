@@ -9,6 +9,7 @@ import {
   getLocalDate,
   getMinuteOfDay,
   MINUTE_MS,
+  MINUTES_PER_HOUR,
   type LocalDate,
 } from '@/domain/calendar';
 import { roundToDecimals } from '@/domain/numbers';
@@ -37,7 +38,7 @@ const DATE_PATTERNS = {
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Epoch milliseconds or an ISO 8601 timestamp. */
 export type Instant = number | string;
@@ -69,8 +70,8 @@ function getTimeMs(instant: Instant): number {
 
 function formatElapsedTime(elapsedMs: number, t: TFunction): string {
   const totalMinutes = Math.floor(elapsedMs / MINUTE_MS);
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
   if (totalMinutes < 1) return t('common.justNow');
   if (hours === 0) return t('common.minutesAgo', { minutes });
   if (elapsedMs >= DAY_MS) return t('common.daysAgo', { count: Math.floor(elapsedMs / DAY_MS) });
@@ -122,7 +123,7 @@ export function createFormatter({
     getDate,
     formatDate,
     formatRelativeDate,
-    formatHour: (hour) => formatClock(hour * 60, 'h a'),
+    formatHour: (hour) => formatClock(hour * MINUTES_PER_HOUR, 'h a'),
     formatMinuteOfDay,
     formatTime,
     formatDateTime: (instant, nowMs) =>

@@ -6,10 +6,11 @@ import { IMPORT_FORMAT_NAMES, MAX_IMPORT_BYTES, type DateOrder } from '@/domain/
 import { calculateSum } from '@/domain/numbers';
 import { getErrorMessage, hasErrorCode } from '@/lib/api/errors';
 import type { EntryCounts, ImportResult } from '@/lib/api/generated';
+import { getCountOptions } from '@/lib/format/countOptions';
 import type { Formatter } from '@/lib/format/formatter';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
 
-export interface AmbiguousDate {
+interface AmbiguousDate {
   /** As the file spells it. */
   text: string;
   datesByOrder: Record<DateOrder, LocalDate>;
@@ -74,12 +75,4 @@ export function describeImportAlert(
     title: t(`imports.alert.titles.${levels.length > 1 ? 'both' : firstLevel}`),
     message: [...sentences, t('imports.alert.advice')].join('\n'),
   };
-}
-
-/** The options of a plural message that prints its count with digit grouping. */
-export function getCountOptions(
-  count: number,
-  { formatCount }: Formatter,
-): { count: number; formattedCount: string } {
-  return { count, formattedCount: formatCount(count) };
 }

@@ -3,11 +3,10 @@ import { UNITS_BY_ENTRY_TYPE } from '@/domain/entries';
 import { calculateSum } from '@/domain/numbers';
 import { calculateDisplayPercentages, countBands } from '@/domain/timeInRange';
 import type { Entry } from '@/lib/api/generated';
+import { listValues, TOTAL_TYPES } from '@/lib/entries/entryGroups';
 import { formatEntryAmount } from '@/lib/entries/entryText';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
-import { listValues } from './logbookRows';
 
-const SUMMED_TYPES = ['carbs', 'insulin', 'activity'] as const;
 /** More totals than this do not fit beside the date. */
 const MAX_TOTAL_COUNT = 3;
 
@@ -19,7 +18,7 @@ export function formatDayTotals(entries: Entry[], formatter: PatientFormatter, t
     const { inRange } = calculateDisplayPercentages(countBands(valuesMgdl, formatter.targetRange));
     totals.push(t('logbook.percentInRange', { percent: formatter.formatPercent(inRange) }));
   }
-  for (const type of SUMMED_TYPES) {
+  for (const type of TOTAL_TYPES) {
     const values = listValues(entries, type);
     const [unit] = UNITS_BY_ENTRY_TYPE[type];
     if (values.length > 0)

@@ -9,7 +9,7 @@ export interface MoodDay {
   averageScore: number | null;
 }
 
-export interface TagCount {
+interface TagCount {
   tag: string;
   count: number;
 }

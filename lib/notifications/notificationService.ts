@@ -1,5 +1,5 @@
 export const NOTIFICATION_CHANNEL_IDS = ['reminders', 'visits', 'messages'] as const;
-export type NotificationChannelId = (typeof NOTIFICATION_CHANNEL_IDS)[number];
+type NotificationChannelId = (typeof NOTIFICATION_CHANNEL_IDS)[number];
 
 export interface NotificationAction {
   /** `log` opens the app like a press on the notification. `snooze` runs in the background. */

@@ -1,17 +1,12 @@
-import { focusManager, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { focusManager } from '@tanstack/react-query';
 import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import { registerDeviceToken, type PushPayload } from '@/lib/api/generated';
-import { getData } from '@/lib/api/httpClient';
+import type { PushPayload } from '@/lib/api/generated';
 import { useSocketEvent } from '@/lib/api/useSocket';
-import type { KeyValueStorage } from '@/lib/device/keyValueStorage';
 import { showErrorToast } from '@/lib/feedback/toasts';
 import { useDeviceServices } from '@/lib/runtime/appRuntime';
 import { useUser } from '@/lib/session/useSession';
-import { createStoredValue, getUserStorageKey } from '@/lib/storage/storedValue';
 import type { LocalNotification } from './notificationService';
 import { useNotificationRestrictions } from './useNotificationPermission';
 
@@ -29,25 +24,6 @@ function getPushTarget({ type, resourceId }: PushPayload): Pick<LocalNotificatio
     case 'community_hidden':
       return { channelId: 'messages', path: '/community' };
   }
-}
-
-async function registerInstallation(storage: KeyValueStorage, userId: string): Promise<string> {
-  const storedToken = createStoredValue<string>(storage, getUserStorageKey(userId, 'deviceToken'));
-  const token = (await storedToken.read()) ?? randomUUID();
-  await storedToken.write(token);
-  await getData(registerDeviceToken({ body: { token, platform: Platform.OS } }));
-  return token;
-}
-
-/** A query, so that it waits for a connection and recovers. The server deletes the token with the session. */
-export function useDeviceTokenRegistration(): void {
-  const { keyValueStorage } = useDeviceServices();
-  const userId = useUser().id;
-  useQuery({
-    queryKey: ['deviceToken'],
-    queryFn: () => registerInstallation(keyValueStorage, userId),
-    staleTime: Infinity,
-  });
 }
 
 /** Shows each push as a local notification whose ID is its path, so that opening that screen dismisses it. */

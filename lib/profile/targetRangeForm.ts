@@ -8,7 +8,7 @@ import {
 import { isWithinRange, parseDecimal } from '@/domain/numbers';
 
 /** `text` is null until the user types, so an untouched bound is never converted again. */
-export interface RangeBoundInput {
+interface RangeBoundInput {
   text: string | null;
   valueMgdl: number | null;
 }

@@ -1,4 +1,10 @@
-import { addLocalDays, getLocalDate, getWeekday, resolveLocalTime } from '@/domain/calendar';
+import {
+  addLocalDays,
+  getLocalDate,
+  getWeekday,
+  MINUTES_PER_HOUR,
+  resolveLocalTime,
+} from '@/domain/calendar';
 import type { Reminder } from '@/lib/api/generated';
 
 /** In display order. 0 is Sunday. */
@@ -9,11 +15,11 @@ const SEARCH_DAY_COUNT = 23;
 
 /** Converts "HH:mm" to minutes since midnight. */
 export function parseReminderTime(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }
 
 export function serializeReminderTime(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+  return [Math.floor(minuteOfDay / MINUTES_PER_HOUR), minuteOfDay % MINUTES_PER_HOUR]
     .map((part) => String(part).padStart(2, '0'))
     .join(':');
 }
@@ -33,4 +39,9 @@ export function listOccurrences(
     .filter((date) => weekdays.includes(getWeekday(date)))
     .map((date) => resolveLocalTime(date, parseReminderTime(time), timeZone))
     .filter((timestampMs) => timestampMs > nowMs);
+}
+
+/** Returns undefined for a reminder that is turned off. */
+export function findNextOccurrence(reminder: Reminder, nowMs: number, timeZone: string): number | undefined {
+  return reminder.enabled ? listOccurrences(reminder, nowMs, timeZone)[0] : undefined;
 }

@@ -1,16 +1,13 @@
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import type { Reminder } from '@/lib/api/generated';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 import { useFormatter } from '@/lib/format/useFormatter';
-import { useRuntime } from '@/lib/runtime/appRuntime';
 import { listRecords } from '@/lib/sync/recordQueries';
 import { useRecordQuery, useRecordStore, useSyncState } from '@/lib/sync/useRecords';
-import { ALL_WEEKDAYS, listOccurrences } from './occurrences';
-import { canScheduleReminders, type OneOffReminder } from './planTriggers';
-import { getReminderTitle } from './reminderText';
+import { ALL_WEEKDAYS, findNextOccurrence } from './occurrences';
+import { canScheduleReminders } from './planTriggers';
 
 interface ReminderSnapshot {
   /** Ordered by time of day. */
@@ -60,43 +57,11 @@ export function useSaveReminder(meta?: {
     mutationFn: (reminder) => recordStore.saveRecords('reminders', [reminder]),
     onSuccess(_result, reminder) {
       const nowMs = Date.now();
-      const [nextMs] = listOccurrences(reminder, nowMs, timeZone);
+      const nextMs = findNextOccurrence(reminder, nowMs, timeZone);
       showSuccessToast(
-        reminder.enabled && nextMs
-          ? t('reminders.saved', { time: formatDateTime(nextMs, nowMs) })
-          : t('reminders.turnedOff'),
+        nextMs ? t('reminders.saved', { time: formatDateTime(nextMs, nowMs) }) : t('reminders.turnedOff'),
       );
     },
     meta,
   });
-}
-
-/** The pending snoozes and rechecks. */
-export function useOneOffReminders(nowMs: number): OneOffReminder[] {
-  const schedule = useStore(useRuntime().reminderScheduler.state);
-  return schedule?.oneOffReminders.filter(({ timestampMs }) => timestampMs > nowMs) ?? [];
-}
-
-export interface NextReminder {
-  title: string;
-  timestampMs: number;
-}
-
-export function useNextReminder(nowMs: number): NextReminder | undefined {
-  const { t } = useTranslation();
-  const { timeZone } = useFormatter();
-  const reminders = useReminders().data?.reminders ?? [];
-  const candidates = [
-    ...useOneOffReminders(nowMs).map(({ notification, timestampMs }) => ({
-      title: notification.title,
-      timestampMs,
-    })),
-    ...reminders
-      .filter(({ enabled }) => enabled)
-      .flatMap((reminder) => {
-        const [timestampMs] = listOccurrences(reminder, nowMs, timeZone);
-        return timestampMs ? [{ title: getReminderTitle(reminder, t), timestampMs }] : [];
-      }),
-  ];
-  return candidates.sort((first, second) => first.timestampMs - second.timestampMs)[0];
 }

@@ -5,12 +5,10 @@ import { roundToDecimals } from '@/domain/numbers';
 import type { Report } from '@/domain/report/buildReport';
 import type { DailyTotals } from '@/domain/report/dailySummaries';
 import type { DailyBar } from '@/lib/charts/barLayout';
+import type { TotalType } from '@/lib/entries/entryGroups';
 import { formatEntryAmount } from '@/lib/entries/entryText';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
 import type { ColorName } from '@/lib/theme/tokens';
-
-export const TOTAL_TYPES = ['carbs', 'insulin', 'activity'] as const;
-export type TotalType = (typeof TOTAL_TYPES)[number];
 
 export interface DailySeries {
   period: Report['period'];
@@ -19,7 +17,7 @@ export interface DailySeries {
   targetValues: number[];
 }
 
-export interface TotalSeries extends DailySeries {
+interface TotalSeries extends DailySeries {
   /** Rounded for display. Null when nothing of the type was logged. */
   average: number | null;
   loggedDayCount: number;

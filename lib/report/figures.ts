@@ -3,7 +3,7 @@ import type { Report } from '@/domain/report/buildReport';
 import { getUnitLabel } from '@/lib/entries/entryText';
 import { GLUCOSE_UNIT_LABELS, type PatientFormatter } from '@/lib/format/patientFormatter';
 
-export interface Figure {
+interface Figure {
   name: 'average' | 'estimatedA1c' | 'labA1c' | 'variability' | 'readingCount' | 'readingDayCount';
   value: string;
   unit: string;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
+import { MINUTES_PER_HOUR } from '@/domain/calendar';
 import type { Finding } from '@/domain/report/findings/listFindings';
-import { MINUTES_PER_HOUR } from '@/domain/report/localDays';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
 
 export interface FindingText {

@@ -13,6 +13,7 @@ import type { MedicationSummary } from '@/domain/report/medications';
 import { MIN_REPORT_READING_COUNT } from '@/domain/report/statistics';
 import { calculateDisplayPercentages, type BandCounts } from '@/domain/timeInRange';
 import { formatEntryAmount } from '@/lib/entries/entryText';
+import { getCountOptions } from '@/lib/format/countOptions';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
 
 interface BandRow {
@@ -73,8 +74,8 @@ export function formatChange(inRangePoints: number, t: TFunction): string {
   return t(inRangePoints > 0 ? 'report.change.up' : 'report.change.down', { count: Math.abs(inRangePoints) });
 }
 
-export function formatReadingCount(count: number, { formatCount }: PatientFormatter, t: TFunction): string {
-  return t('report.readingCount', { count, formattedCount: formatCount(count) });
+export function formatReadingCount(count: number, formatter: PatientFormatter, t: TFunction): string {
+  return t('report.readingCount', getCountOptions(count, formatter));
 }
 
 export function formatMissingReadings({ readingCount }: Report, t: TFunction): string {

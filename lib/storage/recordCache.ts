@@ -4,7 +4,7 @@ import type { SqlDatabase, SqliteService, SqlStatement } from '@/lib/device/sqli
 import type { SyncQueue } from '@/lib/sync/syncQueue';
 import { migrateCache } from './cacheMigrations';
 
-export interface RecordCache {
+interface RecordCache {
   readSyncState: () => Promise<{ cursor: number | null; hasCompletedSync: boolean }>;
   /** Stores a page of changes and its cursor in one transaction. */
   applySyncResult: (result: SyncResult) => Promise<void>;

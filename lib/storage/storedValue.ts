@@ -1,6 +1,6 @@
 import type { SecureStorage } from '@/lib/device/secureStorage';
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   read: () => Promise<Value | null>;
   write: (value: Value) => Promise<void>;
   remove: () => Promise<void>;

@@ -5,7 +5,7 @@ import { hasErrorCode } from '@/lib/api/errors';
 import type { CaptureEndReason } from '@/lib/device/audioCapture';
 import type { SpeechEngine, UnavailableReason, Utterance } from './speechEngines';
 
-export interface RecordingProgress {
+interface RecordingProgress {
   /** The latest input levels, oldest first. */
   levels: number[];
   partialTranscript: string;

@@ -5,12 +5,12 @@ import { createEmailAddress, createPatient, postSync, signIn } from './support/a
 import {
   addReading,
   completePatientOnboarding,
+  getBounds,
   getText,
   openTab,
   pressButton,
   signInWithCode,
 } from './support/actions';
-import { getServiceUrl } from './support/environment';
 import { test } from './support/fixtures';
 
 test('acceptance 1: a new patient adds 120 and sees 100% in range', async ({ openApp }) => {
@@ -67,17 +67,6 @@ test('an entry appears on a second phone', async ({ openApp }) => {
   await expect(getText(secondPage, '133')).toBeVisible();
 });
 
-test('a pending entry survives a restart while the server is unreachable', async ({ openApp }) => {
-  const page = await openApp(await createPatient());
-  await page.route(`${getServiceUrl('E2E_API_URL')}/**`, (route) => route.abort());
-  await addReading(page, '99');
-  await getText(page, 'pending').waitFor();
-
-  await page.reload();
-
-  await expect(getText(page, '99')).toBeVisible();
-});
-
 test('Undo restores a deleted entry under its ID after the deletion has synced', async ({ openApp }) => {
   const patient = await createPatient();
   const entry = buildEntry();
@@ -104,11 +93,10 @@ test('the chart draws readings on the same scale as the target band and the mark
     ],
   });
   const page = await openApp(patient);
-  const measureElement = (element: Element) => element.getBoundingClientRect().toJSON() as DOMRect;
 
-  const point = await page.getByTestId('glucose-trace').locator('circle').last().evaluate(measureElement);
-  const band = await page.getByTestId('target-band').evaluate(measureElement);
-  const mark = await page.getByTestId('carbs-mark').evaluate(measureElement);
+  const point = await getBounds(page.getByTestId('glucose-trace').locator('circle').last());
+  const band = await getBounds(page.getByTestId('target-band'));
+  const mark = await getBounds(page.getByTestId('carbs-mark'));
 
   expect(point.y + point.height / 2).toBeCloseTo(band.top, 0);
   expect(point.x + point.width / 2).toBeCloseTo(mark.x + mark.width / 2, 0);

@@ -9,7 +9,7 @@ import { buildEntry, getTimestamp } from '@/test/factories/records';
 import { createMemorySqlite } from '@/test/fakes/memorySqlite';
 import { createMemoryStorage } from '@/test/fakes/memoryStorage';
 import { createPatient, postSync, signIn, type Account } from './support/accounts';
-import { openTab, pressButton, selectOption } from './support/actions';
+import { getBounds, openTab, pressButton, selectOption } from './support/actions';
 import { printHtml, readSharedFile } from './support/files';
 import { test } from './support/fixtures';
 
@@ -38,7 +38,7 @@ test('acceptance 6: 7 of 10 readings in range give 70% in the 7-day report', asy
   await expect(page.getByTestId('time-in-range')).toHaveText('70%');
 });
 
-test('a daily bar ends on the grid line of its value', async ({ openApp }) => {
+test('a daily bar is drawn on the same scale as the axes', async ({ openApp }) => {
   const patient = await createPatient();
   await postSync(patient, {
     entries: Array.from({ length: 10 }, () =>
@@ -47,16 +47,17 @@ test('a daily bar ends on the grid line of its value', async ({ openApp }) => {
   });
   const page = await openApp(patient, { path: '/patient/report' });
   const chart = page.getByRole('img', { name: /^Average by day/ });
-  const measureTop = (element: Element) => element.getBoundingClientRect().top;
 
   const bar = chart
     .getByTestId('daily-bars')
     .locator('[style*="background-color: rgb("]')
     .filter({ visible: true });
-  const barTop = await bar.evaluate(measureTop);
-  const lineTop = await chart.locator('line[stroke-dasharray]').last().evaluate(measureTop);
+  const barBounds = await getBounds(bar);
+  const lineBounds = await getBounds(chart.locator('line[stroke-dasharray]').last());
 
-  expect(barTop).toBeCloseTo(lineTop, 0);
+  expect(barBounds.top).toBeCloseTo(lineBounds.top, 0);
+  // The bar is the 12th of 14.
+  expect(barBounds.x + barBounds.width / 2).toBeCloseTo(lineBounds.x + (lineBounds.width * 11.5) / 14, 0);
 });
 
 for (const name of ['sam', 'priya']) {

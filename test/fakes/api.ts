@@ -1,7 +1,7 @@
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import type { ErrorCode } from '@/lib/api/generated';
 
-export interface FakeRequest {
+interface FakeRequest {
   /** Method and path, such as `GET /me`. */
   route: string;
   body: unknown;

@@ -2,7 +2,7 @@ import { COLLECTION_NAMES, type CollectionName } from '@/domain/sync';
 import type { SyncRequest } from '@/lib/api/generated';
 import { fakeApi } from './api';
 
-export type ServerRecords = Partial<Record<CollectionName, { id: string }[]>>;
+type ServerRecords = Partial<Record<CollectionName, { id: string }[]>>;
 
 /** Serves `POST /sync` with `initialRecords` as the history. Every upload is accepted. */
 export function serveSync(initialRecords: ServerRecords = {}): void {

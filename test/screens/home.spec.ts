@@ -146,11 +146,12 @@ describe('Logbook', () => {
     expect(screen.getByText('Your logbook is empty')).toBeOnTheScreen();
   });
 
-  it('marks an entry saved offline as pending', async () => {
+  it('keeps an entry saved offline as pending after a restart', async () => {
     await renderApp('/patient/logbook');
     await setOnline(false);
-
     await addReading('120');
+
+    await launchApp('/patient/logbook');
 
     expect(screen.getByText('pending')).toBeOnTheScreen();
   });

@@ -68,14 +68,12 @@ describe('the preview', () => {
     expect(listUploadedValues('dryRun')).toEqual(['true']);
   });
 
-  it.each(['Dexcom Clarity', 'Jan 1, 2027 – Jan 8, 2027', 'UTC', '2,000 entries'])(
-    'shows "%s"',
-    async (text) => {
-      await renderPreview();
+  it('describes the file by format, dates, time zone and count', async () => {
+    await renderPreview();
 
-      expect(screen.getByText(text)).toBeOnTheScreen();
-    },
-  );
+    for (const expectedText of ['Dexcom Clarity', 'Jan 1, 2027 – Jan 8, 2027', 'UTC', '2,000 entries'])
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
 
   it.each<[RegExp, Partial<ImportResult>]>([
     [/^12 already imported/, { duplicateCount: 12 }],

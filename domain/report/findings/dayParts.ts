@@ -1,5 +1,6 @@
+import { MINUTES_PER_HOUR } from '../../calendar';
 import type { TargetRange } from '../../glucose';
-import { filterByTimeOfDay, MINUTES_PER_HOUR, type LocalDay, type LocalReading } from '../localDays';
+import { filterByTimeOfDay, type LocalDay, type LocalReading } from '../localDays';
 import {
   HIGH_RECURRENCE,
   isRecurring,

@@ -1,11 +1,6 @@
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../calendar';
 import type { TargetRange } from '../../glucose';
-import {
-  filterByTimeOfDay,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  type LocalDay,
-  type LocalReading,
-} from '../localDays';
+import { filterByTimeOfDay, type LocalDay, type LocalReading } from '../localDays';
 import { calculatePercentile } from '../statistics';
 import { HIGH_RECURRENCE, isRecurring, type Evidence } from './evidence';
 

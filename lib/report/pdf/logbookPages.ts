@@ -1,9 +1,9 @@
 import type { LocalDate } from '@/domain/calendar';
 import { classifyGlucose } from '@/domain/glucose';
 import type { Entry } from '@/lib/api/generated';
+import { groupEntriesByDate, listValues, separateSensorReadings } from '@/lib/entries/entryGroups';
 import { formatEntryTitle } from '@/lib/entries/entryText';
 import { formatDayTotals } from '@/lib/logbook/dayTotals';
-import { groupEntriesByDate, listValues, separateSensorReadings } from '@/lib/logbook/logbookRows';
 import { formatSensorSummary } from '@/lib/logbook/sensorSummary';
 import { html, type Html } from './html';
 import type { PdfContext } from './page';

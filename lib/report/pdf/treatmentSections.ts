@@ -1,5 +1,6 @@
+import { TOTAL_TYPES, type TotalType } from '@/lib/entries/entryGroups';
 import { formatEntryAmount } from '@/lib/entries/entryText';
-import { buildTotalSeries, listInsulinAverages, TOTAL_TYPES, type TotalType } from '../dailySeries';
+import { buildTotalSeries, listInsulinAverages } from '../dailySeries';
 import { describeMedication } from '../reportText';
 import { renderBarChart, renderSwatch } from './charts';
 import { html, type Html } from './html';

@@ -45,3 +45,8 @@ export async function addReading(page: Page, valueText: string): Promise<void> {
   await page.getByLabel('Glucose reading').fill(valueText);
   await pressButton(page, 'Save');
 }
+
+/** Unlike `boundingBox`, this leaves out the stroke of an SVG shape. */
+export function getBounds(locator: Locator): Promise<DOMRect> {
+  return locator.evaluate((element) => element.getBoundingClientRect().toJSON() as DOMRect);
+}

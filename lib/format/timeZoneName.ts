@@ -1,0 +1,3 @@
+export function formatTimeZoneName(timeZone: string): string {
+  return timeZone.replaceAll('_', ' ');
+}
