@@ -15,7 +15,7 @@ export default function MemberRoute(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const teamQuery = useCareTeam();
-  const removal = useRemoveMember(id, t('careLinks.member.removed'));
+  const mutation = useRemoveMember(id, t('careLinks.member.removed'));
   const member = teamQuery.data?.filter(isActiveMember).find((candidate) => candidate.id === id);
 
   function confirmRemoval(name: string): void {
@@ -24,7 +24,7 @@ export default function MemberRoute(): ReactNode {
       message: t('careLinks.member.removeMessage'),
       confirmLabel: t('careLinks.member.removeConfirm'),
       isDestructive: true,
-      onConfirm: () => removal.mutate(undefined, { onSuccess: closeScreen }),
+      onConfirm: () => mutation.mutate(undefined, { onSuccess: closeScreen }),
     });
   }
 
@@ -39,7 +39,7 @@ export default function MemberRoute(): ReactNode {
                 label={t('careLinks.member.remove')}
                 icon="person-remove-outline"
                 variant="danger"
-                isLoading={removal.isPending}
+                isLoading={mutation.isPending}
                 onPress={() => confirmRemoval(member.clinician.displayName)}
               />
             </>

@@ -18,20 +18,20 @@ const STEPS = [
 export default function InviteRoute(): ReactNode {
   const { t } = useTranslation();
   const [emailText, setEmailText] = useState('');
-  const invitation = useInviteClinician();
+  const mutation = useInviteClinician();
   const email = emailText.trim().toLowerCase();
   const isValid = EMAIL_PATTERN.test(email);
-  const isAddressRejected = hasErrorCode(invitation.error, 'self_invitation', 'already_invited');
+  const isAddressRejected = hasErrorCode(mutation.error, 'self_invitation', 'already_invited');
   const rejectionMessage =
-    isAddressRejected && invitation.variables === email ? getErrorMessage(invitation.error, t) : undefined;
-  useFormExit({ hasChanges: email !== '', isFinished: invitation.isSuccess });
+    isAddressRejected && mutation.variables === email ? getErrorMessage(mutation.error, t) : undefined;
+  useFormExit({ hasChanges: email !== '', isFinished: mutation.isSuccess });
 
   return (
     <FormScreen
       title={t('careLinks.invitation.title')}
       submitLabel={t('careLinks.invitation.send')}
       input={isValid ? email : null}
-      mutation={{ ...invitation, error: isAddressRejected ? null : invitation.error }}
+      mutation={{ ...mutation, error: isAddressRejected ? null : mutation.error }}
     >
       {(showsErrors) => (
         <>

@@ -18,22 +18,22 @@ export default function DeleteAccountRoute(): ReactNode {
   const [confirmation, setConfirmation] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const inputRef = useRef<TextInput>(null);
-  const deleteAccount = useDeleteAccount();
+  const mutation = useDeleteAccount();
   const isConfirmed = confirmation.trim() === DELETION_CONFIRMATION;
 
   function submitDeletion(): void {
     setIsSubmitted(true);
-    if (isConfirmed) deleteAccount.mutate();
+    if (isConfirmed) mutation.mutate();
     else inputRef.current?.focus();
   }
 
   const footer = (
     <>
-      <ErrorBanner error={deleteAccount.error} onRetry={submitDeletion} />
+      <ErrorBanner error={mutation.error} onRetry={submitDeletion} />
       <Button
         label={t('account.deletion.submit')}
         variant="danger"
-        isLoading={deleteAccount.isPending}
+        isLoading={mutation.isPending}
         onPress={submitDeletion}
       />
     </>

@@ -30,12 +30,12 @@ export default function DevicesRoute(): ReactNode {
   return (
     <Screen title={t('account.devices.title')} onRefresh={sessionsQuery.refetch}>
       <QueryContent query={sessionsQuery} skeleton={<ListSkeleton rowCount={3} />}>
-        {({ items }) => (
+        {(sessions) => (
           <>
             <SectionHeader title={t('account.devices.current')} />
-            <DeviceSessionList sessions={items.filter(({ isCurrent }) => isCurrent)} />
+            <DeviceSessionList sessions={sessions.filter(({ isCurrent }) => isCurrent)} />
             <SectionHeader title={t('account.devices.others')} />
-            {items.every(({ isCurrent }) => isCurrent) ? (
+            {sessions.every(({ isCurrent }) => isCurrent) ? (
               <EmptyState
                 icon="shield-checkmark-outline"
                 title={t('account.devices.emptyTitle')}
@@ -43,7 +43,7 @@ export default function DevicesRoute(): ReactNode {
               />
             ) : (
               <>
-                <DeviceSessionList sessions={items.filter(({ isCurrent }) => !isCurrent)} />
+                <DeviceSessionList sessions={sessions.filter(({ isCurrent }) => !isCurrent)} />
                 <SignOutOtherDevicesButton />
                 <Footnote icon="shield-checkmark-outline" text={t('account.devices.advice')} />
               </>

@@ -17,16 +17,16 @@ import { useDeviceServices } from '@/lib/runtime/appRuntime';
 export default function PasskeysRoute(): ReactNode {
   const { t } = useTranslation();
   const nowMs = useNow();
-  const { passkeys } = useDeviceServices();
+  const isSupported = useDeviceServices().passkeys.isSupported();
   const passkeysQuery = usePasskeys();
-  const registerPasskey = useRegisterPasskey();
+  const registerMutation = useRegisterPasskey();
 
-  const addAction = passkeys.isSupported() ? (
+  const addAction = isSupported ? (
     <Button
       label={t('passkeys.add')}
       icon="add"
-      isLoading={registerPasskey.isPending}
-      onPress={registerPasskey.mutate}
+      isLoading={registerMutation.isPending}
+      onPress={registerMutation.mutate}
     />
   ) : (
     <Banner icon="information-circle" message={t('passkeys.unsupported')} />
@@ -35,8 +35,8 @@ export default function PasskeysRoute(): ReactNode {
   return (
     <Screen title={t('passkeys.title')} onRefresh={passkeysQuery.refetch}>
       <QueryContent query={passkeysQuery} skeleton={<ListSkeleton rowCount={2} />}>
-        {({ items }) =>
-          items.length === 0 ? (
+        {(passkeys) =>
+          passkeys.length === 0 ? (
             <EmptyState
               icon="finger-print"
               title={t('passkeys.emptyTitle')}
@@ -48,7 +48,7 @@ export default function PasskeysRoute(): ReactNode {
             <>
               <ThemedText color="textSecondary">{t('passkeys.explanation')}</ThemedText>
               <ListCard>
-                {items.map((passkey) => (
+                {passkeys.map((passkey) => (
                   <PasskeyItem key={passkey.id} passkey={passkey} nowMs={nowMs} />
                 ))}
               </ListCard>

@@ -31,7 +31,7 @@ export default function NewSlotsRoute(): ReactNode {
     date: addLocalDays(getDate(nowMs), 1),
   });
   const [schedule, setSchedule] = useState(initialSchedule);
-  const existingSlots = useSchedule().data?.items ?? [];
+  const existingSlots = useSchedule().data ?? [];
   const { slots, skippedCount, error } = planSlots(schedule, existingSlots, timeZone, nowMs);
   const lastSlot = slots.at(-1);
   const mutation = useCreateSlots();

@@ -10,7 +10,7 @@ import { useFormatter } from '@/lib/format/useFormatter';
 export function DeviceSessionItem({ session, nowMs }: { session: DeviceSession; nowMs: number }): ReactNode {
   const { t } = useTranslation();
   const { formatAge, formatDate, getDate } = useFormatter();
-  const revokeSession = useRevokeDeviceSession(session.id);
+  const mutation = useRevokeDeviceSession(session.id);
   const name = session.deviceName ?? t('account.devices.unnamed');
   const details = [
     session.isCurrent
@@ -25,7 +25,7 @@ export function DeviceSessionItem({ session, nowMs }: { session: DeviceSession; 
       message: t('account.devices.signOutMessage'),
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
-      onConfirm: () => revokeSession.mutate(),
+      onConfirm: () => mutation.mutate(),
     });
   }
 
@@ -38,7 +38,7 @@ export function DeviceSessionItem({ session, nowMs }: { session: DeviceSession; 
       subtitle={details}
       aria-label={t('account.devices.signOutLabel', { name, details })}
       trailing={<Icon name="log-out-outline" color="lowText" />}
-      isDisabled={revokeSession.isPending}
+      isDisabled={mutation.isPending}
       onPress={confirmSignOut}
     />
   );

@@ -6,7 +6,7 @@ import { useRevokeOtherDeviceSessions } from '@/lib/account/useDeviceSessions';
 
 export function SignOutOtherDevicesButton(): ReactNode {
   const { t } = useTranslation();
-  const revokeSessions = useRevokeOtherDeviceSessions();
+  const mutation = useRevokeOtherDeviceSessions();
 
   function confirmSignOut(): void {
     confirmAction({
@@ -14,7 +14,7 @@ export function SignOutOtherDevicesButton(): ReactNode {
       message: t('account.devices.signOutOthersMessage'),
       confirmLabel: t('auth.signOut'),
       isDestructive: true,
-      onConfirm: () => revokeSessions.mutate(),
+      onConfirm: () => mutation.mutate(),
     });
   }
 
@@ -22,7 +22,7 @@ export function SignOutOtherDevicesButton(): ReactNode {
     <Button
       label={t('account.devices.signOutOthers')}
       variant="danger"
-      isLoading={revokeSessions.isPending}
+      isLoading={mutation.isPending}
       onPress={confirmSignOut}
     />
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { RestrictionBanners } from '@/components/notifications/RestrictionBanners';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -21,7 +22,6 @@ import { formatClinicianRole } from '@/lib/careLinks/clinicianText';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { AppointmentStatusBadge } from './AppointmentStatusBadge';
 import { CancellationSection } from './CancellationSection';
-import { MessageButton } from './MessageButton';
 import { PersonCard } from './PersonCard';
 
 interface AppointmentProps {
@@ -63,7 +63,7 @@ function PeerCard({ appointment }: AppointmentProps): ReactNode {
     <PersonCard name={peer.name} subtitle={subtitle}>
       {peer.id !== null && (
         <View style={layoutStyles.wrappingRow}>
-          <MessageButton appointment={appointment} isInRow />
+          <MessageButton {...ROW_BUTTON_PROPS} recipientId={peer.id} />
           {peer.hasSharedReport && (
             <Button
               {...ROW_BUTTON_PROPS}

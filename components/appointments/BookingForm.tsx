@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { useFormExit } from '@/components/navigation/useFormExit';
 import { DayPicker } from '@/components/slots/DayPicker';
 import { TimePicker } from '@/components/slots/TimePicker';
@@ -49,11 +49,7 @@ function NoSlotsState({ clinician: { id, displayName } }: { clinician: Appointme
       title={t('appointments.noSlotsTitle')}
       message={t('appointments.noSlotsMessage', { name: displayName })}
     >
-      <Button
-        label={t('appointments.message')}
-        icon="chatbubble-outline"
-        onPress={() => router.push(`/messages/with/${id}`)}
-      />
+      <MessageButton recipientId={id} variant="primary" />
     </EmptyState>
   );
 }

@@ -12,7 +12,8 @@ import { formatCallDuration } from '@/lib/calls/callDuration';
 import type { Call } from '@/lib/calls/useCall';
 import { showErrorToast, showSuccessToast } from '@/lib/feedback/toasts';
 import { useNow } from '@/lib/format/useNow';
-import { CallButton, CallControls } from './CallControls';
+import { CallButton } from './CallButton';
+import { CallControls } from './CallControls';
 import { CallLayout } from './CallLayout';
 import { CallVideo } from './CallVideo';
 

@@ -1,64 +1,13 @@
-import { selectionAsync } from 'expo-haptics';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { layoutStyles } from '@/components/ui/layoutStyles';
-import { PressableArea } from '@/components/ui/PressableArea';
-import { ThemedText } from '@/components/ui/ThemedText';
 import type { JoinSettings, MediaSettings } from '@/lib/calls/callSnapshot';
-import { RADIUS, SPACING, type ColorName } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
-
-const CONTROL_COLORS = {
-  normal: { foreground: 'text', background: 'divider' },
-  active: { foreground: 'background', background: 'text' },
-  danger: { foreground: 'text', background: 'veryLow' },
-} satisfies Record<string, { foreground: ColorName; background: ColorName }>;
-
-interface CallButtonProps {
-  icon: IconName;
-  label: string;
-  accessibilityLabel?: string;
-  variant?: keyof typeof CONTROL_COLORS;
-  isDisabled?: boolean;
-  onPress: () => void;
-}
+import { SPACING } from '@/lib/theme/tokens';
+import { CallButton } from './CallButton';
 
 interface CallControlsProps extends PropsWithChildren {
   settings: JoinSettings;
   onChange: (changes: Partial<MediaSettings>) => void;
-}
-
-export function CallButton({
-  icon,
-  label,
-  accessibilityLabel = label,
-  variant = 'normal',
-  isDisabled,
-  onPress,
-}: CallButtonProps): ReactNode {
-  const { colors } = useTheme();
-  const { foreground, background } = CONTROL_COLORS[variant];
-  function handlePress(): void {
-    void selectionAsync();
-    onPress();
-  }
-  return (
-    <PressableArea
-      aria-label={accessibilityLabel}
-      disabled={isDisabled}
-      onPress={handlePress}
-      style={styles.button}
-    >
-      <View style={[layoutStyles.centered, styles.disc, { backgroundColor: colors[background] }]}>
-        <Icon name={icon} color={foreground} size={28} />
-      </View>
-      <ThemedText variant="caption" align="center" maxScale={1.15}>
-        {label}
-      </ThemedText>
-    </PressableArea>
-  );
 }
 
 /** The microphone and camera switches. `children` are further `CallButton`s. */
@@ -91,6 +40,4 @@ export function CallControls({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -SPACING.sm },
-  button: { flex: 1, maxWidth: 104, alignItems: 'center', gap: 6 },
-  disc: { width: 62, height: 62, borderRadius: RADIUS.pill },
 });

@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { MessageButton } from '@/components/appointments/MessageButton';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { closeScreen } from '@/components/navigation/closeScreen';
 import { Button } from '@/components/ui/Button';
 import type { IconName } from '@/components/ui/Icon';
@@ -30,13 +30,13 @@ const EXIT_STYLES: Record<CallExit['reason'], { icon: IconName; tone: Tone; canR
 
 export function CallExitNotice({ appointment, exit, onRejoin }: CallExitNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const { name } = usePeer(appointment);
+  const peer = usePeer(appointment);
   const { icon, tone, canRejoin } = EXIT_STYLES[exit.reason];
   const title = t(`calls.exits.${exit.reason}.title`);
   const message =
     exit.reason === 'rejected'
       ? getErrorMessage(exit.error, t)
-      : t(`calls.exits.${exit.reason}.message`, { name });
+      : t(`calls.exits.${exit.reason}.message`, { name: peer.name });
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -49,7 +49,7 @@ export function CallExitNotice({ appointment, exit, onRejoin }: CallExitNoticePr
       ) : (
         <Button label={t('common.done')} onPress={closeScreen} />
       )}
-      <MessageButton appointment={appointment} />
+      <MessageButton recipientId={peer.id} />
     </CallNotice>
   );
 }

@@ -1,7 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { MessageButton } from '@/components/appointments/MessageButton';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { closeScreen } from '@/components/navigation/closeScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -30,6 +31,7 @@ export function CameraCheck({ appointment, onJoin }: CameraCheckProps): ReactNod
   const { displayName } = useUser();
   const peer = usePeer(appointment);
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
   const permissions = useCapturePermissions();
   const [media, setMedia] = useState<MediaSettings>({ isMuted: false, isCameraOff: false });
   const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
@@ -46,7 +48,7 @@ export function CameraCheck({ appointment, onJoin }: CameraCheckProps): ReactNod
         message={t(`calls.denied.${deniedDevices}.message`)}
       >
         <Button label={t('common.openSettings')} icon="settings-outline" onPress={openSettings} />
-        <MessageButton appointment={appointment} />
+        <MessageButton recipientId={peer.id} />
       </CallNotice>
     );
   }
@@ -87,7 +89,8 @@ export function CameraCheck({ appointment, onJoin }: CameraCheckProps): ReactNod
             title={t(permissions ? 'calls.ownCameraOff' : 'calls.startingCamera')}
           />
         ) : (
-          <camera.Preview onError={() => setHasPreviewFailed(true)} />
+          // A screen stays mounted under another one, where the preview would keep the camera on.
+          isFocused && <camera.Preview onError={() => setHasPreviewFailed(true)} />
         )}
       </VideoFrame>
     </CallLayout>

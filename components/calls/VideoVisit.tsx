@@ -17,7 +17,7 @@ interface VideoVisitProps {
   appointment: Appointment;
 }
 
-function BeforeJoining({
+function JoinStep({
   appointment,
   onJoin,
 }: VideoVisitProps & { onJoin: (settings: JoinSettings) => void }): ReactNode {
@@ -50,7 +50,7 @@ function BeforeJoining({
   }
 }
 
-function AfterJoining({
+function CallStep({
   appointment,
   settings,
   onRejoin,
@@ -67,8 +67,8 @@ function AfterJoining({
 export function VideoVisit({ appointment }: VideoVisitProps): ReactNode {
   const [settings, setSettings] = useState<JoinSettings | null>(null);
   return settings ? (
-    <AfterJoining appointment={appointment} settings={settings} onRejoin={() => setSettings(null)} />
+    <CallStep appointment={appointment} settings={settings} onRejoin={() => setSettings(null)} />
   ) : (
-    <BeforeJoining appointment={appointment} onJoin={setSettings} />
+    <JoinStep appointment={appointment} onJoin={setSettings} />
   );
 }

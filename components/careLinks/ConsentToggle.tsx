@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { ToggleItem } from '@/components/ui/ToggleItem';
-import { getErrorMessage } from '@/lib/api/errors';
-import { useSetReportConsent, type ActiveMember } from '@/lib/careLinks/useCareTeam';
+import type { ActiveMember } from '@/lib/careLinks/useCareTeam';
+import { useReportConsent } from '@/lib/careLinks/useReportConsent';
 import { formatPastDate } from '@/lib/format/pastDate';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useNow } from '@/lib/format/useNow';
@@ -17,25 +17,21 @@ export function ConsentToggle({ member }: { member: ActiveMember }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMs = useNow();
-  const setConsent = useSetReportConsent(member);
+  const { setConsent, isPending, errorMessage } = useReportConsent(member);
   const name = member.clinician.displayName;
-  // A request can fail after the server has applied it, in which case a refetch shows the requested value.
-  const hasFailed = setConsent.isError && setConsent.variables !== member.reportConsent;
 
-  async function changeConsent(reportConsent: boolean): Promise<void> {
-    const isConfirmed =
-      !reportConsent ||
-      (await requestConfirmation({
-        title: t('careLinks.consent.title', { name }),
-        details: <ConsentDetails verifiedEmail={member.inviteEmail} />,
-        confirmLabel: t('careLinks.consent.confirm'),
-        cancelLabel: t('common.notNow'),
-      }));
-    if (isConfirmed) setConsent.mutate(reportConsent);
+  function confirmGrant(): void {
+    confirmAction({
+      title: t('careLinks.consent.title', { name }),
+      details: <ConsentDetails verifiedEmail={member.inviteEmail} />,
+      confirmLabel: t('careLinks.consent.confirm'),
+      cancelLabel: t('common.notNow'),
+      onConfirm: () => setConsent(true),
+    });
   }
 
   function formatStatus(): string {
-    if (setConsent.isPending) return t('careLinks.consent.saving');
+    if (isPending) return t('careLinks.consent.saving');
     if (!member.reportConsent) return t('careLinks.consent.off');
     if (member.lastOpenedAt === null) return t('careLinks.consent.neverOpened');
     return t('careLinks.consent.lastOpened', {
@@ -52,21 +48,16 @@ export function ConsentToggle({ member }: { member: ActiveMember }): ReactNode {
         subtitle={status}
         aria-label={`${name}: ${title}. ${status}`}
         isOn={member.reportConsent}
-        isDisabled={setConsent.isPending}
-        onChange={(isOn) => void changeConsent(isOn)}
+        isDisabled={isPending}
+        onChange={(isOn) => (isOn ? confirmGrant() : setConsent(false))}
       />
-      {hasFailed && (
+      {errorMessage !== null && (
         <View style={styles.error}>
           <Banner
             tone="danger"
             icon="alert-circle"
-            message={t(
-              member.reportConsent ? 'careLinks.consent.revokeFailed' : 'careLinks.consent.grantFailed',
-              {
-                reason: getErrorMessage(setConsent.error, t),
-              },
-            )}
-            action={{ label: t('common.retry'), onPress: () => setConsent.mutate(setConsent.variables) }}
+            message={errorMessage}
+            action={{ label: t('common.retry'), onPress: () => setConsent(!member.reportConsent) }}
           />
         </View>
       )}

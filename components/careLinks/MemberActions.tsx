@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { Button } from '@/components/ui/Button';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import type { ActiveMember } from '@/lib/careLinks/useCareTeam';
@@ -11,17 +12,14 @@ export function MemberActions({ member: { clinicianId, clinician } }: { member: 
   const name = clinician.displayName;
   return (
     <View style={layoutStyles.wrappingRow}>
-      <Button
-        label={t('careLinks.message')}
+      <MessageButton
+        recipientId={clinicianId}
         accessibilityLabel={t('careLinks.messageMember', { name })}
-        icon="chatbubble-outline"
-        variant="tonal"
         size="small"
         isInRow
-        onPress={() => router.push(`/messages/with/${clinicianId}`)}
       />
       <Button
-        label={t('careLinks.book')}
+        label={t('appointments.book')}
         accessibilityLabel={t('careLinks.bookMember', { name })}
         icon="calendar-outline"
         variant="tonal"

@@ -22,9 +22,9 @@ function InvitationCard({ invitation }: { invitation: CareInvitation }): ReactNo
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMs = useNow();
-  const response = useRespondToInvitation(invitation);
+  const mutation = useRespondToInvitation(invitation);
   const name = invitation.patientName;
-  const submittedDecision = response.isError ? undefined : response.variables;
+  const submittedDecision = mutation.isError ? undefined : mutation.variables;
 
   function confirmDecline(): void {
     confirmAction({
@@ -32,7 +32,7 @@ function InvitationCard({ invitation }: { invitation: CareInvitation }): ReactNo
       message: t('careLinks.received.declineMessage', { name }),
       confirmLabel: t('careLinks.received.decline'),
       isDestructive: true,
-      onConfirm: () => response.mutate('decline'),
+      onConfirm: () => mutation.mutate('decline'),
     });
   }
 
@@ -63,7 +63,7 @@ function InvitationCard({ invitation }: { invitation: CareInvitation }): ReactNo
           isInRow
           isLoading={submittedDecision === 'accept'}
           isDisabled={submittedDecision === 'decline'}
-          onPress={() => response.mutate('accept')}
+          onPress={() => mutation.mutate('accept')}
         />
       </View>
     </Card>

@@ -13,7 +13,7 @@ export function SentInvitationItem({ careLink }: { careLink: CareLink }): ReactN
   const { t } = useTranslation();
   const formatter = useFormatter();
   const nowMs = useNow();
-  const withdrawal = useRemoveMember(careLink.id, t('careLinks.invitation.withdrawn'));
+  const mutation = useRemoveMember(careLink.id, t('careLinks.invitation.withdrawn'));
 
   function confirmWithdrawal(): void {
     confirmAction({
@@ -22,7 +22,7 @@ export function SentInvitationItem({ careLink }: { careLink: CareLink }): ReactN
       confirmLabel: t('careLinks.invitation.withdraw'),
       cancelLabel: t('careLinks.invitation.keep'),
       isDestructive: true,
-      onConfirm: () => withdrawal.mutate(),
+      onConfirm: () => mutation.mutate(),
     });
   }
 
@@ -36,7 +36,7 @@ export function SentInvitationItem({ careLink }: { careLink: CareLink }): ReactN
       })}
       badge={<Badge label={t('careLinks.invitation.status')} />}
       trailing={null}
-      isDisabled={withdrawal.isPending}
+      isDisabled={mutation.isPending}
       onPress={confirmWithdrawal}
     />
   );

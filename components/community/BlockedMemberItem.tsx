@@ -9,7 +9,7 @@ import { useUnblockMember } from '@/lib/community/useBlocks';
 
 export function BlockedMemberItem({ member }: { member: CommunityMember }): ReactNode {
   const { t } = useTranslation();
-  const unblock = useUnblockMember();
+  const mutation = useUnblockMember();
   const { alias } = member;
 
   function confirmUnblock(): void {
@@ -17,7 +17,7 @@ export function BlockedMemberItem({ member }: { member: CommunityMember }): Reac
       title: t('community.blocks.unblockTitle', { alias }),
       message: t('community.blocks.unblockMessage'),
       confirmLabel: t('community.blocks.unblock'),
-      onConfirm: () => unblock.mutate(member),
+      onConfirm: () => mutation.mutate(member),
     });
   }
 
@@ -28,7 +28,7 @@ export function BlockedMemberItem({ member }: { member: CommunityMember }): Reac
       title={alias}
       badge={<Badge tone="primary" label={t('community.blocks.unblock')} />}
       trailing={null}
-      isDisabled={unblock.isPending}
+      isDisabled={mutation.isPending}
       onPress={confirmUnblock}
     />
   );

@@ -18,12 +18,12 @@ const EXCERPT_LINE_COUNT = 2;
 export function NoticeCard({ notice }: { notice: ModerationNotice }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const deletion = useDeletePost();
+  const mutation = useDeletePost();
   const kind = getPostKind(notice);
   const status = notice.status === 'removed' ? 'removed' : 'hidden';
 
   async function deletePost(): Promise<void> {
-    if (await confirmDeletion(notice, t)) deletion.mutate(notice);
+    if (await confirmDeletion(notice, t)) mutation.mutate(notice);
   }
 
   return (
@@ -41,7 +41,7 @@ export function NoticeCard({ notice }: { notice: ModerationNotice }): ReactNode 
         label={t(`community.${kind}.delete`)}
         variant="plain"
         size="small"
-        isLoading={deletion.isPending}
+        isLoading={mutation.isPending}
         onPress={() => void deletePost()}
       />
     </Card>

@@ -20,10 +20,10 @@ export function PostForm({ alias, initialTopic }: { alias: string; initialTopic?
   const { t } = useTranslation();
   const { formatCount } = useFormatter();
   const { draft, editDraft } = usePostDraft(initialTopic);
-  const publication = usePublishPost(null);
+  const mutation = usePublishPost(null);
   const text = draft.text.trim();
   const excessCount = text.length - MAX_POST_LENGTH;
-  useFormExit({ hasChanges: text !== '', isFinished: publication.isSuccess });
+  useFormExit({ hasChanges: text !== '', isFinished: mutation.isSuccess });
 
   function getTextError(showsErrors: boolean): string | undefined {
     if (excessCount > 0) return t('conversation.tooLong', { count: excessCount });
@@ -35,7 +35,7 @@ export function PostForm({ alias, initialTopic }: { alias: string; initialTopic?
       title={t('community.composer.title')}
       submitLabel={t('community.publish')}
       input={text === '' || excessCount > 0 ? null : { ...draft, text }}
-      mutation={publication}
+      mutation={mutation}
     >
       {(showsErrors) => (
         <>

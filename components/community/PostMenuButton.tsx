@@ -18,9 +18,9 @@ type MenuAction = 'delete' | 'report' | 'block' | ModerationAction;
 export function PostMenuButton({ post }: { post: Post }): ReactNode {
   const { t } = useTranslation();
   const { isModerator } = useUser();
-  const deletion = useDeletePost();
-  const report = useReportPost();
-  const block = useBlockMember();
+  const deleteMutation = useDeletePost();
+  const reportMutation = useReportPost();
+  const blockMutation = useBlockMember();
   const { getActionLabel, applyAction } = useModeratorActions(post);
   const kind = getPostKind(post);
   const { alias } = post.author;
@@ -51,14 +51,14 @@ export function PostMenuButton({ post }: { post: Post }): ReactNode {
       case undefined:
         return;
       case 'delete':
-        if (await confirmDeletion(post, t)) deletion.mutate(post);
+        if (await confirmDeletion(post, t)) deleteMutation.mutate(post);
         return;
       case 'block':
-        if (await confirmBlock(alias, t)) block.mutate(post.author);
+        if (await confirmBlock(alias, t)) blockMutation.mutate(post.author);
         return;
       case 'report': {
         const reason = await requestReportReason(t);
-        if (reason) report.mutate({ postId: post.id, reason });
+        if (reason) reportMutation.mutate({ postId: post.id, reason });
         return;
       }
       default:

@@ -20,6 +20,8 @@ interface ComposerProps {
   isSending?: boolean;
   /** Blocks sending, while the text stays editable. */
   isSendDisabled?: boolean;
+  /** The conversation accepts no more messages. The input stays only while it holds text, which can be copied. */
+  isClosed?: boolean;
 }
 
 const COUNTER_THRESHOLD_CHARACTERS = 100;
@@ -35,6 +37,7 @@ export function Composer({
   placeholder,
   isSending = false,
   isSendDisabled = false,
+  isClosed = false,
 }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -42,8 +45,11 @@ export function Composer({
   const remainingCount = maxLength - text.length;
   const isTooLong = remainingCount < 0;
 
+  if (isClosed && text === '') return null;
+
   return (
     <View style={styles.composer}>
+      {isClosed && <ThemedText variant="caption">{t('conversation.closedDraft')}</ThemedText>}
       {isTooLong && <FieldError message={t('conversation.tooLong', { count: -remainingCount })} />}
       {!isTooLong && remainingCount <= COUNTER_THRESHOLD_CHARACTERS && (
         <ThemedText variant="caption">{t('conversation.remaining', { count: remainingCount })}</ThemedText>
@@ -72,7 +78,7 @@ export function Composer({
             label={t('conversation.send')}
             variant="primary"
             size={CONTROL_HEIGHT.primary}
-            isDisabled={isSendDisabled || isTooLong || text === ''}
+            isDisabled={isSendDisabled || isClosed || isTooLong || text === ''}
             onPress={() => onSend(text)}
           />
         )}

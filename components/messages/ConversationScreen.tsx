@@ -19,7 +19,7 @@ function ParticipantShortcut({ thread: { participant, patientId } }: { thread: T
   return participant.id === patientId ? (
     <IconButton
       icon="stats-chart-outline"
-      label={t('messages.openReport')}
+      label={t('appointments.openReport')}
       onPress={() => router.push(`/patients/${patientId}`)}
     />
   ) : (

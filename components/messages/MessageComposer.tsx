@@ -14,23 +14,27 @@ export function MessageComposer({ conversation }: { conversation: Conversation }
   const { t } = useTranslation();
   const { id: threadId, isReadOnly } = conversation.thread;
   const { text, unconfirmedRequest } = useDraft(threadId);
-  const sendMessage = useSendMessage(conversation);
+  const mutation = useSendMessage(conversation);
   const isConnected = useSocketStatus() === 'connected';
 
-  if (isReadOnly) return <Banner icon="lock-closed-outline" message={t('messages.readOnly')} />;
   return (
     <>
-      <ConnectionBanner message={t('messages.disconnectedDraft')} />
-      {isConnected && unconfirmedRequest?.text === text.trim() && (
-        <ErrorBanner error={sendMessage.error} onRetry={() => sendMessage.mutate(unconfirmedRequest.text)} />
+      {isReadOnly ? (
+        <Banner icon="lock-closed-outline" message={t('messages.readOnly')} />
+      ) : (
+        <ConnectionBanner message={t('messages.disconnectedDraft')} />
+      )}
+      {isConnected && !isReadOnly && unconfirmedRequest?.text === text.trim() && (
+        <ErrorBanner error={mutation.error} onRetry={() => mutation.mutate(unconfirmedRequest.text)} />
       )}
       <Composer
         value={text}
         onChangeText={(newText) => updateDraft(threadId, { text: newText })}
-        onSend={sendMessage.mutate}
+        onSend={mutation.mutate}
         maxLength={MAX_MESSAGE_LENGTH}
-        isSending={sendMessage.isPending}
+        isSending={mutation.isPending}
         isSendDisabled={!isConnected}
+        isClosed={isReadOnly}
       />
     </>
   );

@@ -1,14 +1,14 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConversationList } from '@/components/conversation/ConversationList';
 import { MessageBubble } from '@/components/conversation/MessageBubble';
-import type { Message } from '@/lib/api/generated';
+import { NextPageStatus } from '@/components/ui/NextPageStatus';
 import { fetchNextPage } from '@/lib/api/fetchNextPage';
+import type { Message } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useReadReceipts } from '@/lib/messages/useReadReceipts';
 import type { Conversation } from '@/lib/messages/useThreads';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { NextPageStatus } from '@/components/ui/NextPageStatus';
 import { ConversationStart } from './ConversationStart';
 
 interface MessageListProps {

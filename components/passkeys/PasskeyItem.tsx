@@ -10,7 +10,7 @@ import { useDeletePasskey } from '@/lib/passkeys/usePasskeys';
 export function PasskeyItem({ passkey, nowMs }: { passkey: Passkey; nowMs: number }): ReactNode {
   const { t } = useTranslation();
   const { formatAge, formatDate, getDate } = useFormatter();
-  const deletePasskey = useDeletePasskey(passkey.id);
+  const mutation = useDeletePasskey(passkey.id);
   const name = passkey.deviceName ?? t('passkeys.unnamed');
   const details = [
     t('passkeys.addedOn', { date: formatDate(getDate(passkey.createdAt), 'withYear') }),
@@ -25,7 +25,7 @@ export function PasskeyItem({ passkey, nowMs }: { passkey: Passkey; nowMs: numbe
       message: t('passkeys.removeMessage', { name }),
       confirmLabel: t('passkeys.remove'),
       isDestructive: true,
-      onConfirm: () => deletePasskey.mutate(),
+      onConfirm: () => mutation.mutate(),
     });
   }
 
@@ -36,7 +36,7 @@ export function PasskeyItem({ passkey, nowMs }: { passkey: Passkey; nowMs: numbe
       subtitle={details}
       aria-label={t('passkeys.removeLabel', { name, details })}
       trailing={<Icon name="trash-outline" color="lowText" />}
-      isDisabled={deletePasskey.isPending}
+      isDisabled={mutation.isPending}
       onPress={confirmRemoval}
     />
   );

@@ -13,7 +13,7 @@ export function PasskeyOfferCard(): ReactNode {
   const { passkeys } = useDeviceServices();
   const { passkeyOfferStatus } = useSettings();
   const updateSettings = useUpdateSettings();
-  const registerPasskey = useRegisterPasskey();
+  const registerMutation = useRegisterPasskey();
   if (passkeyOfferStatus !== 'open' || !passkeys.isSupported()) return null;
 
   return (
@@ -32,8 +32,8 @@ export function PasskeyOfferCard(): ReactNode {
           variant="tonal"
           size="small"
           isInRow
-          isLoading={registerPasskey.isPending}
-          onPress={registerPasskey.mutate}
+          isLoading={registerMutation.isPending}
+          onPress={registerMutation.mutate}
         />
       </View>
     </IconCard>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MessageButton } from '@/components/messages/MessageButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenBody } from '@/components/ui/Screen';
@@ -22,12 +23,7 @@ export function AccessNotGrantedState({ patient }: { patient: PatientListItem | 
         }
       >
         {patient ? (
-          <Button
-            label={t('patients.sendMessage')}
-            icon="chatbubble-outline"
-            variant="tonal"
-            onPress={() => router.push(`/messages/with/${patient.patientId}`)}
-          />
+          <MessageButton recipientId={patient.patientId} label={t('patients.sendMessage')} />
         ) : (
           <Button
             label={t('patients.openList')}

@@ -9,7 +9,7 @@ import { useLeaveCareTeam } from '@/lib/patients/usePatients';
 
 export function PatientActions({ patient }: { patient: PatientListItem }): ReactNode {
   const { t } = useTranslation();
-  const leaveCareTeam = useLeaveCareTeam(patient, () => router.dismissTo('/clinician'));
+  const mutation = useLeaveCareTeam(patient, () => router.dismissTo('/clinician'));
   const name = patient.displayName;
 
   function confirmLeaving(): void {
@@ -18,7 +18,7 @@ export function PatientActions({ patient }: { patient: PatientListItem }): React
       message: t('patients.leave.message'),
       confirmLabel: t('patients.leave.confirm'),
       isDestructive: true,
-      onConfirm: () => leaveCareTeam.mutate(),
+      onConfirm: () => mutation.mutate(),
     });
   }
 
@@ -32,7 +32,7 @@ export function PatientActions({ patient }: { patient: PatientListItem }): React
       <IconButton
         icon="person-remove-outline"
         label={t('patients.leave.action')}
-        isDisabled={leaveCareTeam.isPending}
+        isDisabled={mutation.isPending}
         onPress={confirmLeaving}
       />
     </View>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DEFAULT_REPORT_DAY_COUNT } from '@/components/report/PeriodSelector';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -9,7 +10,6 @@ import { dismissAllSheets } from '@/lib/feedback/sheetQueue';
 import { DisplayProfileContext } from '@/lib/format/usePatientFormatter';
 import { useSharedPatient, type LogbookFilter } from '@/lib/patients/usePatientData';
 import { SPACING } from '@/lib/theme/tokens';
-import { DEFAULT_REPORT_DAY_COUNT } from '@/components/report/PeriodSelector';
 import { SharedCarePlan } from './SharedCarePlan';
 import { SharedLogbook } from './SharedLogbook';
 import { SharedReport } from './SharedReport';

@@ -1,15 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
-import { hasEnoughReadings, type ReviewStatus } from '@/domain/patientReview';
-import { calculateDisplayPercentages, getReadingCount } from '@/domain/timeInRange';
-import type { PatientListItem } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/format/useFormatter';
-
-interface ReviewFlagBadgeProps {
-  reviewStatus: Exclude<ReviewStatus, 'meetingTargets' | 'notSharing'>;
-  glucose: NonNullable<PatientListItem['glucose']>;
-}
+import { formatReviewFlag, type ReviewFlag } from '@/lib/patients/reviewFlagText';
 
 const BADGE_STYLES = {
   veryLow: { tone: 'danger', icon: 'arrow-down' },
@@ -21,22 +14,8 @@ const BADGE_STYLES = {
   tooFewReadings: { tone: 'neutral', icon: 'water-outline' },
 } as const;
 
-export function ReviewFlagBadge({ reviewStatus, glucose }: ReviewFlagBadgeProps): ReactNode {
+export function ReviewFlagBadge(flag: ReviewFlag): ReactNode {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  const { bandCounts, inRangeChangePoints } = glucose;
-
-  function formatLabel(): string {
-    if (reviewStatus === 'noRecentReading') return t('patients.flags.noRecentReading');
-    if (reviewStatus === 'tooFewReadings')
-      return t('patients.flags.readingCount', { count: getReadingCount(bandCounts) });
-    if (reviewStatus === 'timeInRangeDrop')
-      return t('patients.flags.timeInRangeDrop', { points: Math.abs(inRangeChangePoints ?? 0) });
-    if (reviewStatus === 'veryLow' && !hasEnoughReadings(bandCounts))
-      return t('patients.flags.veryLowCount', { count: bandCounts.veryLow });
-    const percent = formatPercent(calculateDisplayPercentages(bandCounts)[reviewStatus]);
-    return t(`patients.flags.${reviewStatus}`, { percent });
-  }
-
-  return <Badge {...BADGE_STYLES[reviewStatus]} label={formatLabel()} />;
+  const formatter = useFormatter();
+  return <Badge {...BADGE_STYLES[flag.reviewStatus]} label={formatReviewFlag(flag, formatter, t)} />;
 }

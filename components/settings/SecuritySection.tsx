@@ -10,7 +10,7 @@ import { useSettings } from '@/lib/settings/useSettings';
 export function SecuritySection(): ReactNode {
   const { t } = useTranslation();
   const { isAppLockEnabled } = useSettings();
-  const setAppLockEnabled = useSetAppLockEnabled();
+  const appLockMutation = useSetAppLockEnabled();
   return (
     <ListSection title={t('account.securitySection')}>
       <ToggleItem
@@ -18,8 +18,8 @@ export function SecuritySection(): ReactNode {
         title={t('appLock.title')}
         subtitle={t('appLock.description')}
         isOn={isAppLockEnabled}
-        isDisabled={setAppLockEnabled.isPending}
-        onChange={setAppLockEnabled.mutate}
+        isDisabled={appLockMutation.isPending}
+        onChange={appLockMutation.mutate}
       />
       <ListItem
         icon="key"

@@ -39,7 +39,7 @@ export function SlotsSection(): ReactNode {
   const query = useSchedule();
   return (
     <ScreenBody onRefresh={query.refetch}>
-      <QueryContent query={query}>{({ items }) => <SlotCalendar slots={items} />}</QueryContent>
+      <QueryContent query={query}>{(slots) => <SlotCalendar slots={slots} />}</QueryContent>
     </ScreenBody>
   );
 }

@@ -16,7 +16,7 @@ export const BUTTON_COLORS: Record<ButtonVariant, { foreground: ColorName; backg
   plain: { foreground: 'primary' },
 };
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

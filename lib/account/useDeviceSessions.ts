@@ -13,16 +13,17 @@ import {
   type DeviceSession,
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { restartQueries } from '@/lib/api/restartQueries';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 
 type Revocation = UseMutationResult<unknown, Error, void>;
 
 const DEVICE_SESSIONS_QUERY_KEY = ['deviceSessions'];
 
-export function useDeviceSessions(): UseQueryResult<{ items: DeviceSession[] }> {
+export function useDeviceSessions(): UseQueryResult<DeviceSession[]> {
   return useQuery({
     queryKey: DEVICE_SESSIONS_QUERY_KEY,
-    queryFn: ({ signal }) => getData(listDeviceSessions({ signal })),
+    queryFn: async () => (await getData(listDeviceSessions())).items,
   });
 }
 
@@ -31,7 +32,7 @@ function useRevocation(sendRequest: () => Promise<unknown>, successMessage: stri
   return useMutation({
     mutationFn: sendRequest,
     onSuccess: () => showSuccessToast(successMessage),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: DEVICE_SESSIONS_QUERY_KEY }),
+    onSettled: () => restartQueries(queryClient, DEVICE_SESSIONS_QUERY_KEY),
   });
 }
 

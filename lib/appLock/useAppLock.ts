@@ -45,7 +45,7 @@ export function useAppLock(): AppLock {
       const result = await device.appLock.authenticateOwner(t('appLock.unlockPrompt'));
       if (result === 'failed') return;
       // Android's passcode screen sends the app to the background, and that time must not lock it again.
-      timeoutStartMsRef.current &&= Date.now();
+      if (timeoutStartMsRef.current !== null) timeoutStartMsRef.current = Date.now();
       setIsLocked(false);
       // Only the owner can remove the passcode, and without one the app could never be unlocked.
       if (result === 'notEnrolled') {

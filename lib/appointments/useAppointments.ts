@@ -19,22 +19,14 @@ import {
 import { getData } from '@/lib/api/httpClient';
 import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
 import { showSuccessToast } from '@/lib/feedback/toasts';
+import { APPOINTMENTS_QUERY_KEY, refetchAppointments } from './appointmentCache';
 
 export const APPOINTMENT_PERIODS = ['upcoming', 'past'] as const;
 export type AppointmentPeriod = (typeof APPOINTMENT_PERIODS)[number];
 
-/** Slot queries share this prefix, because a booking or a cancellation also changes a slot. */
-export const APPOINTMENTS_QUERY_KEY = 'appointments';
-
-/** Returns a function that refetches every appointment and slot query. */
-export function useAppointmentRefresh(): () => void {
-  const queryClient = useQueryClient();
-  return () => void queryClient.invalidateQueries({ queryKey: [APPOINTMENTS_QUERY_KEY] });
-}
-
 export function useAppointments(period: AppointmentPeriod): UseInfiniteQueryResult<Appointment[]> {
   return useInfiniteQuery(
-    createPagedQueryOptions([APPOINTMENTS_QUERY_KEY, 'list', period], (cursor) =>
+    createPagedQueryOptions([...APPOINTMENTS_QUERY_KEY, 'list', period], (cursor) =>
       listAppointments({ query: { period, cursor } }),
     ),
   );
@@ -42,7 +34,7 @@ export function useAppointments(period: AppointmentPeriod): UseInfiniteQueryResu
 
 export function useAppointment(id: string): UseQueryResult<Appointment> {
   return useQuery({
-    queryKey: [APPOINTMENTS_QUERY_KEY, 'detail', id],
+    queryKey: [...APPOINTMENTS_QUERY_KEY, 'detail', id],
     queryFn: () => getData(getAppointment({ path: { id } })),
   });
 }
@@ -50,19 +42,22 @@ export function useAppointment(id: string): UseQueryResult<Appointment> {
 export function useBookAppointment(
   onBooked: (appointment: Appointment) => void,
 ): UseMutationResult<Appointment, Error, BookingRequest> {
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (body: BookingRequest) => getData(bookAppointment({ body })),
     meta: { showsErrorInline: true },
     onSuccess: onBooked,
-    onSettled: useAppointmentRefresh(),
+    onSettled: () => void refetchAppointments(queryClient),
   });
 }
 
 export function useCancelAppointment(): UseMutationResult<Appointment, Error, string> {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (id: string) => getData(cancelAppointment({ path: { id } })),
     onSuccess: () => showSuccessToast(t('appointments.cancelled')),
-    onSettled: useAppointmentRefresh(),
+    // The returned promise keeps the mutation pending, and its control disabled, until the new status shows.
+    onSettled: () => refetchAppointments(queryClient),
   });
 }

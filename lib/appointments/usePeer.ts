@@ -17,6 +17,6 @@ export function usePeer({ patient, clinician, clinicianId, reportConsent }: Appo
   if (useUser().role === 'clinician') {
     return { id: patient.id, role: 'patient', name: patient.displayName, hasSharedReport: reportConsent };
   }
-  const name = clinician?.displayName ?? t('appointments.deletedAccount');
+  const name = clinician?.displayName ?? t('careLinks.deletedAccount');
   return { id: clinicianId, role: 'clinician', name, hasSharedReport: false };
 }

@@ -14,8 +14,7 @@ import {
 } from '@/lib/api/generated';
 import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
 import { showSuccessToast } from '@/lib/feedback/toasts';
-import { refetchCareLinkQueries } from './useCareLinkUpdates';
-import { CARE_LINKS_QUERY_KEY } from './useCareTeam';
+import { CARE_LINKS_QUERY_KEY, refetchCareLinkQueries } from './careLinkCache';
 
 type InvitationDecision = 'accept' | 'decline';
 

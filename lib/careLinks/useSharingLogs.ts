@@ -1,12 +1,12 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
-import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
 import {
   listAccessEvents,
   listConsentEvents,
   type AccessEvent,
   type ConsentEvent,
 } from '@/lib/api/generated';
-import { CARE_LINKS_QUERY_KEY } from './useCareTeam';
+import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
+import { CARE_LINKS_QUERY_KEY } from './careLinkCache';
 
 export function useConsentLog(): UseInfiniteQueryResult<ConsentEvent[]> {
   return useInfiniteQuery(

@@ -31,7 +31,11 @@ export function useSaveMembership(
       getData(updateCommunityMembership({ body: { alias, hasAcceptedGuidelines: true } })),
     onSuccess(membership) {
       refetchCommunity(queryClient);
-      queryClient.setQueryData(MEMBERSHIP_QUERY_KEY, membership);
+      // A response that arrives after sign-out must not seed the cache for the next account.
+      queryClient.setQueryData<CommunityMembership>(
+        MEMBERSHIP_QUERY_KEY,
+        (cachedValue) => cachedValue && membership,
+      );
       showSuccessToast(successMessage);
     },
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { PostTopic } from '@/domain/community';
+import { removeSentText } from '@/lib/conversation/removeSentText';
 
 export interface PostDraft {
   /** Changes with each edit. A retry reuses it, so the server stores the post only once. */
@@ -13,7 +14,7 @@ interface PostDraftState {
   draft: PostDraft;
   editDraft: (changes: Partial<Omit<PostDraft, 'id'>>) => void;
   /** Keeps whatever was typed while `sentText` was being sent. */
-  removeSentText: (sentText: string) => void;
+  confirmDelivery: (sentText: string) => void;
 }
 
 export function usePostDraft(initialTopic?: PostTopic): PostDraftState {
@@ -21,9 +22,9 @@ export function usePostDraft(initialTopic?: PostTopic): PostDraftState {
   return {
     draft,
     editDraft: (changes) => setDraft({ ...draft, ...changes, id: randomUUID() }),
-    removeSentText(sentText) {
+    confirmDelivery(sentText) {
       const id = randomUUID();
-      setDraft(({ text }) => ({ id, text: text.replace(sentText, '').trimStart() }));
+      setDraft(({ text }) => ({ id, text: removeSentText(text, sentText) }));
     },
   };
 }

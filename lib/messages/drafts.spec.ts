@@ -1,5 +1,4 @@
-import { renderHook } from '@testing-library/react-native';
-import { clearDrafts, confirmDelivery, prepareSendRequest, updateDraft, useDraft } from './drafts';
+import { clearDrafts, confirmDelivery, prepareSendRequest } from './drafts';
 
 const THREAD_ID = 'thread-1';
 
@@ -23,20 +22,5 @@ describe('prepareSendRequest', () => {
     confirmDelivery(request);
 
     expect(prepareSendRequest(THREAD_ID, 'OK').id).not.toBe(request.id);
-  });
-});
-
-describe('confirmDelivery', () => {
-  it.each([
-    [' Hello\n', ''],
-    ['Hello and one more thing', 'and one more thing'],
-    ['Rewritten', 'Rewritten'],
-  ])('reduces the draft %j to %j after delivering "Hello"', (text, expectedText) => {
-    const request = prepareSendRequest(THREAD_ID, 'Hello');
-    updateDraft(THREAD_ID, { text });
-
-    confirmDelivery(request);
-
-    expect(renderHook(() => useDraft(THREAD_ID)).result.current.text).toBe(expectedText);
   });
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import type { SendMessageRequest } from '@/lib/api/generated';
+import { removeSentText } from '@/lib/conversation/removeSentText';
 
 interface Draft {
   text: string;
@@ -34,13 +35,8 @@ export function prepareSendRequest(threadId: string, text: string): SendMessageR
   return request;
 }
 
-/** Removes the delivered text from the draft, and keeps whatever was typed after it. */
-export function confirmDelivery({ threadId, text: deliveredText }: SendMessageRequest): void {
-  const draftText = getDraft(threadId).text.trimStart();
-  const text = draftText.startsWith(deliveredText)
-    ? draftText.slice(deliveredText.length).trimStart()
-    : draftText;
-  updateDraft(threadId, { text, unconfirmedRequest: null });
+export function confirmDelivery({ threadId, text }: SendMessageRequest): void {
+  updateDraft(threadId, { text: removeSentText(getDraft(threadId).text, text), unconfirmedRequest: null });
 }
 
 export function clearDrafts(): void {

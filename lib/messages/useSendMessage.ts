@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { Message } from '@/lib/api/generated';
 import { useSocket } from '@/lib/api/useSocket';
 import { confirmDelivery, prepareSendRequest, useDraft } from './drafts';
-import { cacheMessage } from './useMessageUpdates';
+import { cacheMessage } from './messageCache';
 import type { Conversation } from './useThreads';
 
 export function useSendMessage({

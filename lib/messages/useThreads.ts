@@ -2,7 +2,6 @@ import {
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
-  type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -17,19 +16,12 @@ import {
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
 import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
+import { getConversationQueryKey, INBOX_QUERY_KEY, MESSAGES_QUERY_KEY } from './messageCache';
 
 export interface Conversation {
   thread: Thread;
   /** Newest first. */
   messages: Message[];
-}
-
-export const MESSAGES_QUERY_KEY = ['messages'];
-/** The thread list and the unread count. */
-export const INBOX_QUERY_KEY = [...MESSAGES_QUERY_KEY, 'inbox'];
-
-export function getConversationQueryKey(threadId: string): QueryKey {
-  return [...MESSAGES_QUERY_KEY, 'conversation', threadId];
 }
 
 export function useThreads(): UseInfiniteQueryResult<Thread[]> {

@@ -47,10 +47,9 @@ export function useReportPost(): UseMutationResult<unknown, Error, { postId: str
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ postId, reason }) => reportPost({ path: { id: postId }, body: { reason } }),
-    onSuccess() {
-      refetchCommunity(queryClient);
-      showSuccessToast(t('moderation.reportSent'));
-    },
+    onSuccess: () => showSuccessToast(t('moderation.reportSent')),
+    // A post whose report failed because it is already hidden has to leave the feed too.
+    onSettled: () => refetchCommunity(queryClient),
   });
 }
 

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
   createPasskeyRegistrationOptions,
@@ -10,21 +16,23 @@ import {
   type Passkey,
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { restartQueries } from '@/lib/api/restartQueries';
 import { showSuccessToast, showToast } from '@/lib/feedback/toasts';
 import { useRuntime } from '@/lib/runtime/appRuntime';
 
 const PASSKEYS_QUERY_KEY = ['passkeys'];
 
-export function usePasskeys(): UseQueryResult<{ items: Passkey[] }> {
+export function usePasskeys(): UseQueryResult<Passkey[]> {
   return useQuery({
     queryKey: PASSKEYS_QUERY_KEY,
-    queryFn: ({ signal }) => getData(listPasskeys({ signal })),
+    queryFn: async () => (await getData(listPasskeys())).items,
   });
 }
 
 export function useRegisterPasskey(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
-  const { device, queryClient, settingsStore } = useRuntime();
+  const queryClient = useQueryClient();
+  const { device, settingsStore } = useRuntime();
   return useMutation({
     async mutationFn() {
       const result = await device.passkeys.createCredential(
@@ -33,7 +41,7 @@ export function useRegisterPasskey(): UseMutationResult<void, Error, void> {
       if (result.status === 'failed') showToast('error', t('passkeys.creationFailed'));
       if (result.status !== 'success') return;
       await registerPasskey({ body: { credential: result.credential, deviceName: device.deviceName } });
-      await queryClient.invalidateQueries({ queryKey: PASSKEYS_QUERY_KEY });
+      await restartQueries(queryClient, PASSKEYS_QUERY_KEY);
       await settingsStore.update({ passkeyOfferStatus: 'closed' });
       showSuccessToast(t('passkeys.added'));
     },
@@ -42,11 +50,11 @@ export function useRegisterPasskey(): UseMutationResult<void, Error, void> {
 
 export function useDeletePasskey(id: string): UseMutationResult<unknown, Error, void> {
   const { t } = useTranslation();
-  const { queryClient } = useRuntime();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: () => deletePasskey({ path: { id } }),
     onSuccess: () => showSuccessToast(t('passkeys.removed')),
-    onSettled: () => queryClient.invalidateQueries({ queryKey: PASSKEYS_QUERY_KEY }),
+    onSettled: () => restartQueries(queryClient, PASSKEYS_QUERY_KEY),
   });
 }
 

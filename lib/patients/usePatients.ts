@@ -8,7 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { endCareLink, listPatients, type PatientListItem } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
-import { refetchCareLinkQueries } from '@/lib/careLinks/useCareLinkUpdates';
+import { refetchCareLinkQueries } from '@/lib/careLinks/careLinkCache';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 import { clearPatientData, PATIENT_LIST_QUERY_KEY } from './patientCache';
 

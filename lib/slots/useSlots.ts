@@ -1,4 +1,10 @@
-import { useMutation, useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { SlotInterval } from '@/domain/slots';
 import {
@@ -7,27 +13,31 @@ import {
   getAvailability,
   listSlots,
   type Availability,
-  type Schedule,
+  type ScheduleSlot,
   type Slot,
   type SlotList,
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
-import { APPOINTMENTS_QUERY_KEY, useAppointmentRefresh } from '@/lib/appointments/useAppointments';
+import { APPOINTMENTS_QUERY_KEY, refetchAppointments } from '@/lib/appointments/appointmentCache';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 
 export function useAvailability(clinicianId: string): UseQueryResult<Availability> {
   return useQuery({
-    queryKey: [APPOINTMENTS_QUERY_KEY, 'availability', clinicianId],
+    queryKey: [...APPOINTMENTS_QUERY_KEY, 'availability', clinicianId],
     queryFn: () => getData(getAvailability({ path: { clinicianId } })),
   });
 }
 
-export function useSchedule(): UseQueryResult<Schedule> {
-  return useQuery({ queryKey: [APPOINTMENTS_QUERY_KEY, 'schedule'], queryFn: () => getData(listSlots()) });
+export function useSchedule(): UseQueryResult<ScheduleSlot[]> {
+  return useQuery({
+    queryKey: [...APPOINTMENTS_QUERY_KEY, 'schedule'],
+    queryFn: async () => (await getData(listSlots())).items,
+  });
 }
 
 export function useCreateSlots(): UseMutationResult<SlotList, Error, SlotInterval[]> {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn(intervals: SlotInterval[]) {
       const slots = intervals.map(({ start, end }) => ({
@@ -38,18 +48,18 @@ export function useCreateSlots(): UseMutationResult<SlotList, Error, SlotInterva
     },
     meta: { showsErrorInline: true },
     onSuccess: ({ items }) => showSuccessToast(t('slots.added', { count: items.length })),
-    onSettled: useAppointmentRefresh(),
+    onSettled: () => void refetchAppointments(queryClient),
   });
 }
 
 /** The success toast offers Undo, which publishes the same times again. */
 export function useDeleteSlots(): UseMutationResult<void, Error, Slot[]> {
   const { t } = useTranslation();
-  const onSettled = useAppointmentRefresh();
+  const queryClient = useQueryClient();
   const { mutate: restoreSlots } = useMutation({
     mutationFn: (slots: Slot[]) =>
       createSlots({ body: { slots: slots.map(({ start, end }) => ({ start, end })) } }),
-    onSettled,
+    onSettled: () => refetchAppointments(queryClient),
   });
   return useMutation({
     async mutationFn(slots: Slot[]) {
@@ -60,6 +70,6 @@ export function useDeleteSlots(): UseMutationResult<void, Error, Slot[]> {
         label: t('common.undo'),
         onPress: () => restoreSlots(slots),
       }),
-    onSettled,
+    onSettled: () => refetchAppointments(queryClient),
   });
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MembershipGate } from '@/components/community/MembershipGate';
-import { ThreadScreen } from '@/components/community/ThreadScreen';
+import { PostScreen } from '@/components/community/PostScreen';
 
 export default function PostRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <MembershipGate>{() => <ThreadScreen postId={id} />}</MembershipGate>;
+  return <MembershipGate>{() => <PostScreen postId={id} />}</MembershipGate>;
 }

@@ -4,7 +4,6 @@ export const appointments = {
   visitKind: 'Video visit · {{minutes}} min',
   nextVisit: 'Visit · {{time}}',
   yourTime: 'Your time ({{zone}})',
-  deletedAccount: 'Deleted account',
   roles: {
     patient: 'Patient',
     clinician: 'Care team member',
@@ -35,7 +34,6 @@ export const appointments = {
   join: 'Join visit',
   joinShort: 'Join',
   joinHint: 'You can join 10 minutes before the start.',
-  message: 'Message',
   report: 'Report',
   openReport: 'Open report',
   reason: 'Reason for the visit',

@@ -1,11 +1,11 @@
 export const messages = {
   title: 'Messages',
+  write: 'Message',
   emergencyNotice: 'Messages are not monitored for emergencies.',
   disconnected: "You're offline. Reconnecting…",
   disconnectedDraft: "You're offline. Your draft stays here while we reconnect.",
   readOnly: "You're no longer on the same care team, so this conversation is read-only.",
   conversationStart: 'This is the start of your conversation.',
-  openReport: 'Open report',
   ownPreview: 'You: {{text}}',
   sent: 'Sent',
   read: 'Read',

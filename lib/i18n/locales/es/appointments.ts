@@ -4,7 +4,6 @@ export const appointments = {
   visitKind: 'Videoconsulta · {{minutes}} min',
   nextVisit: 'Consulta · {{time}}',
   yourTime: 'Tu hora ({{zone}})',
-  deletedAccount: 'Cuenta eliminada',
   roles: {
     patient: 'Paciente',
     clinician: 'Miembro del equipo',
@@ -35,7 +34,6 @@ export const appointments = {
   join: 'Entrar',
   joinShort: 'Entrar',
   joinHint: 'Puedes entrar 10 minutos antes del inicio.',
-  message: 'Escribir',
   report: 'Informe',
   openReport: 'Abrir informe',
   reason: 'Motivo de la consulta',

@@ -50,7 +50,7 @@ export const calls = {
       message: 'Se cortó la conexión. Quédate aquí y la consulta continuará.',
     },
     offline: {
-      title: 'No tienes conexión',
+      title: 'Estás sin conexión',
       message: 'La consulta seguirá en cuanto recuperes la conexión.',
     },
   },
@@ -84,7 +84,7 @@ export const calls = {
       message: 'Cierra otras apps que los usen y vuelve a entrar.',
     },
     rejected: {
-      title: 'No pudimos entrar a la consulta',
+      title: 'No pudimos entrar en la consulta',
     },
   },
 };

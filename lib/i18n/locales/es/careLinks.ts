@@ -3,12 +3,10 @@ export const careLinks = {
   sections: {
     team: 'Miembros',
     messages: 'Mensajes',
-    visits: 'Citas',
+    visits: 'Consultas',
   },
   invite: 'Invitar',
-  message: 'Escribir',
   messageMember: 'Escribir a {{name}}',
-  book: 'Reservar',
   bookMember: 'Reservar con {{name}}',
   onDate: 'el {{date}}',
   privacyNote: 'Nadie ve tus datos de salud hasta que tú le das acceso.',
@@ -115,7 +113,7 @@ export const careLinks = {
     declineMessage: 'Para que te unas a su equipo más adelante, {{name}} tendrá que volver a invitarte.',
     showMore: 'Ver más invitaciones',
     results: {
-      accept: 'Te has unido al equipo de {{name}}',
+      accept: 'Te uniste al equipo de {{name}}',
       decline: 'Invitación rechazada',
     },
   },

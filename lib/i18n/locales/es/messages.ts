@@ -1,11 +1,11 @@
 export const messages = {
   title: 'Mensajes',
+  write: 'Escribir',
   emergencyNotice: 'Los mensajes no son para emergencias.',
   disconnected: 'Sin conexión. Reconectando…',
   disconnectedDraft: 'Sin conexión. Tu borrador se queda aquí mientras reconectamos.',
   readOnly: 'Ya no hay un equipo en común, así que esta conversación es de solo lectura.',
   conversationStart: 'Aquí empieza la conversación.',
-  openReport: 'Abrir informe',
   ownPreview: 'Tú: {{text}}',
   sent: 'Enviado',
   read: 'Leído',

@@ -53,6 +53,6 @@ export const patients = {
     message:
       'Perderás al instante el acceso a sus datos de salud y se cancelarán las próximas consultas. La conversación se podrá leer, pero no continuar.',
     confirm: 'Salir',
-    done: 'Has salido del equipo de {{name}}',
+    done: 'Saliste del equipo de {{name}}',
   },
 };

@@ -14,7 +14,7 @@ export const slots = {
   bookedCount_one: '{{count}} reservado',
   bookedCount_other: '{{count}} reservados',
   bookedBy: 'Reservado por {{name}}',
-  dayIsFull: 'Este día está completo. Elige otro.',
+  dayIsFull: 'Este día está lleno. Elige otro.',
   dayPeriods: {
     morning: 'Por la mañana',
     afternoon: 'Por la tarde',

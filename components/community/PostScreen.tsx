@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Footnote } from '@/components/ui/Footnote';
 import { PagedList } from '@/components/ui/PagedList';
-import { Screen } from '@/components/ui/Screen';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MAX_POST_LENGTH } from '@/domain/community';
 import { hasErrorCode } from '@/lib/api/errors';
@@ -22,10 +22,10 @@ import { PostCard } from './PostCard';
 import { PostSkeleton } from './PostSkeleton';
 import { usePublishPost } from './usePublishPost';
 
-function UnavailablePostScreen(): ReactNode {
+function UnavailablePostState(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('community.post.title')}>
+    <ScreenBody>
       <EmptyState
         icon="eye-off-outline"
         tone="neutral"
@@ -38,7 +38,7 @@ function UnavailablePostScreen(): ReactNode {
           onPress={() => router.dismissTo('/community')}
         />
       </EmptyState>
-    </Screen>
+    </ScreenBody>
   );
 }
 
@@ -51,62 +51,67 @@ function RepliesHeader({ replyCount }: { replyCount: number }): ReactNode {
   );
 }
 
-export function ThreadScreen({ postId }: { postId: string }): ReactNode {
+export function PostScreen({ postId }: { postId: string }): ReactNode {
   const { t } = useTranslation();
   const query = usePostThread(postId);
-  const { draft, editDraft, removeSentText } = usePostDraft();
-  const publication = usePublishPost(postId);
+  const { draft, editDraft, confirmDelivery } = usePostDraft();
+  const mutation = usePublishPost(postId);
   const listRef = useRef<FlashListRef<Post>>(null);
   const post = query.data?.find(({ parentId }) => parentId === null);
-  const newReplyId = query.data?.find(({ id }) => id === publication.data?.id)?.id;
+  const newReplyId = query.data?.find(({ id }) => id === mutation.data?.id)?.id;
   const isRemovedByViewer = query.data !== undefined && !post;
-  useFormExit({ hasChanges: draft.text.trim() !== '', isFinished: isRemovedByViewer });
+  const isUnavailable = isRemovedByViewer || hasErrorCode(query.error, 'not_found', 'invalid_request');
+  const hasDraft = draft.text.trim() !== '';
+  useFormExit({ hasChanges: hasDraft, isFinished: isRemovedByViewer && !hasDraft });
 
   useEffect(() => {
     if (newReplyId) listRef.current?.scrollToEnd();
   }, [newReplyId]);
 
   function sendReply(text: string): void {
-    publication.mutate({ id: draft.id, text }, { onSuccess: () => removeSentText(text) });
+    mutation.mutate({ id: draft.id, text }, { onSuccess: () => confirmDelivery(text) });
   }
 
-  if (hasErrorCode(query.error, 'not_found', 'invalid_request') && !isRemovedByViewer)
-    return <UnavailablePostScreen />;
+  function renderNotice(): ReactNode {
+    if (isUnavailable) return null;
+    if (post?.hidden) return <Banner icon="lock-closed-outline" message={t('community.thread.closed')} />;
+    if (mutation.isError) return <ErrorBanner error={mutation.error} />;
+    return <ConnectionBanner message={t('community.offline')} />;
+  }
 
-  const footer = post?.hidden ? (
-    <Banner icon="lock-closed-outline" message={t('community.thread.closed')} />
-  ) : (
+  const footer = (
     <>
-      {publication.isError ? (
-        <ErrorBanner error={publication.error} />
-      ) : (
-        <ConnectionBanner message={t('community.offline')} />
-      )}
+      {renderNotice()}
       <Composer
         placeholder={t('community.thread.placeholder')}
         value={draft.text}
         onChangeText={(text) => editDraft({ text })}
         onSend={sendReply}
         maxLength={MAX_POST_LENGTH}
-        isSending={publication.isPending}
+        isSending={mutation.isPending}
+        isClosed={isUnavailable || post?.hidden}
       />
     </>
   );
 
   return (
-    <Screen layout="fixed" title={t('community.post.title')} footer={post && footer}>
-      <PagedList
-        ref={listRef}
-        variant="cards"
-        query={query}
-        skeleton={<PostSkeleton />}
-        renderItem={(item) => (
-          <>
-            <PostCard post={item} />
-            {item.parentId === null && <RepliesHeader replyCount={item.replyCount} />}
-          </>
-        )}
-      />
+    <Screen layout="fixed" title={t('community.post.title')} footer={query.data && footer}>
+      {isUnavailable ? (
+        <UnavailablePostState />
+      ) : (
+        <PagedList
+          ref={listRef}
+          variant="cards"
+          query={query}
+          skeleton={<PostSkeleton />}
+          renderItem={(item) => (
+            <>
+              <PostCard post={item} />
+              {item.parentId === null && <RepliesHeader replyCount={item.replyCount} />}
+            </>
+          )}
+        />
+      )}
     </Screen>
   );
 }
