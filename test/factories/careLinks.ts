@@ -20,21 +20,24 @@ export function buildCareTeamMember(overrides: Partial<CareTeamMember> = {}): Ca
   };
 }
 
-export function buildPatientListItem(
-  overrides: Partial<PatientListItem> = {},
-  bandCounts: Partial<BandCounts> = { inRange: 100 },
-): PatientListItem {
+export function buildGlucoseSummary(
+  bandCounts: Partial<BandCounts>,
+): NonNullable<PatientListItem['glucose']> {
+  return {
+    bandCounts: { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0, ...bandCounts },
+    inRangeChangePoints: -18,
+    lastReadingAt: '2027-01-08T02:00:00.000Z',
+    timezone: 'America/New_York',
+  };
+}
+
+export function buildPatientListItem(overrides: Partial<PatientListItem> = {}): PatientListItem {
   return {
     patientId: randomUUID(),
     careLinkId: 'link-1',
     displayName: 'Jo Martin',
     reviewStatus: 'meetingTargets',
-    glucose: {
-      bandCounts: { veryLow: 0, low: 0, inRange: 0, high: 0, veryHigh: 0, ...bandCounts },
-      inRangeChangePoints: -18,
-      lastReadingAt: '2027-01-08T02:00:00.000Z',
-      timezone: 'America/New_York',
-    },
+    glucose: buildGlucoseSummary({ inRange: 100 }),
     ...overrides,
   };
 }

@@ -38,7 +38,7 @@ describe('with the lock off', () => {
   it('never locks', async () => {
     await leaveAndReturn();
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
   });
 
   it('hides the app in the task switcher once it is turned on', async () => {
@@ -91,7 +91,7 @@ describe('with the lock on', () => {
 
     await setAppState('background');
 
-    expect(screen.queryByText('No readings yet')).toBeNull();
+    expect(screen.queryByText('No readings yet')).not.toBeOnTheScreen();
   });
 
   it('covers an open sheet', async () => {
@@ -100,7 +100,7 @@ describe('with the lock on', () => {
 
     await leaveAndReturn();
 
-    expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
+    expect(screen.queryByRole('radio', { name: 'Dark' })).not.toBeOnTheScreen();
   });
 
   it('keeps a half-typed form', async () => {
@@ -139,7 +139,7 @@ describe('with the lock on', () => {
     await advanceTime(2 * LOCK_TIMEOUT_MS);
     await setAppState('active');
 
-    expect(queryLockScreen()).toBeNull();
+    expect(queryLockScreen()).not.toBeOnTheScreen();
   });
 
   it('does not lock a new sign-in after the locked session was revoked', async () => {

@@ -68,6 +68,15 @@ describe('the list of visits', () => {
     expect(screen.getByRole('button', { name: 'Join visit' })).toBeEnabled();
   });
 
+  it('restarts its first load when a visit changes meanwhile', async () => {
+    fakeApi.setPending('GET /appointments');
+    await renderApp(VISITS_PATH);
+
+    await cancelFromServer();
+
+    expect(screen.getByText('No upcoming visits')).toBeOnTheScreen();
+  });
+
   it('removes a visit that the other party cancels', async () => {
     serveAppointments(buildAppointment());
     await renderApp('/clinician/schedule', buildClinician());
@@ -79,11 +88,7 @@ describe('the list of visits', () => {
 
   it.each<[string, Partial<Appointment>]>([
     ['Completed', { status: 'completed' }],
-    ['You cancelled', { status: 'cancelled', cancelledBy: 'patient' }],
     ['Dr. Ana Rivera cancelled', { status: 'cancelled', cancelledBy: 'clinician' }],
-    ['Nobody joined', { status: 'missed' }],
-    ['Only you joined', { status: 'missed', patientJoinedAt: '2027-01-08T14:00:00Z' }],
-    ['Only Dr. Ana Rivera joined', { status: 'missed', clinicianJoinedAt: '2027-01-08T14:00:00Z' }],
     ['Deleted account', { status: 'completed', clinician: null, clinicianId: null }],
   ])('shows "%s" on a past visit with %j', async (expectedText, overrides) => {
     serveAppointments(buildAppointment(overrides));

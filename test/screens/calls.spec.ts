@@ -83,6 +83,14 @@ describe('before joining', () => {
     expect(device.webRtc.openLocalMedia).toHaveBeenCalledWith(expect.objectContaining({ hasVideo: false }));
   });
 
+  it('releases the camera while another screen is on top', async () => {
+    await openCall();
+
+    await triggerEvent(() => router.push('/settings'));
+
+    expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
   it('disables joining while offline', async () => {
     await openCall();
 

@@ -1,9 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import type { CareTeamMember } from '@/lib/api/generated';
+import { REQUEST_TIMEOUT_MS } from '@/lib/api/httpClient';
 import { buildCareTeamMember } from '@/test/factories/careLinks';
 import { getTimestamp } from '@/test/factories/records';
-import { fakeApi } from '@/test/fakes/api';
-import { enterText, pressButton, pressControl, setOnline } from '@/test/support/interactions';
+import { fakeApi, FakeApiError } from '@/test/fakes/api';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  selectOption,
+  setOnline,
+} from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const TEAM_ROUTE = 'GET /care-links';
@@ -64,6 +73,34 @@ describe('report consent', () => {
     expect(screen.getByRole('switch')).toBeChecked();
   });
 
+  it('reports a revoke that fails after the patient has left the list', async () => {
+    await renderTeam({ reportConsent: true });
+    fakeApi.setHandler(
+      CONSENT_ROUTE,
+      () =>
+        new Promise((_resolve, reject) =>
+          setTimeout(reject, REQUEST_TIMEOUT_MS, new FakeApiError('timeout')),
+        ),
+    );
+    await toggleConsent();
+    await selectOption('Messages');
+
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(screen.getByText(/^Sharing is still on/)).toBeOnTheScreen();
+  });
+
+  it('clears the error of a revoke that the server did apply', async () => {
+    await renderTeam({ reportConsent: true });
+    fakeApi.setError(CONSENT_ROUTE, 'timeout');
+    await toggleConsent();
+    fakeApi.setResponse(TEAM_ROUTE, { items: [buildCareTeamMember({ reportConsent: false })] });
+
+    await pullToRefresh();
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
   it('says that sharing is still on after an offline revoke', async () => {
     await renderTeam({ reportConsent: true });
     await setOnline(false);
@@ -92,6 +129,15 @@ describe('the team list', () => {
     await pressButton('Remove');
 
     expect(screen.getByText('Bring your team together')).toBeOnTheScreen();
+  });
+
+  it('reports a pull to refresh that times out', async () => {
+    await renderTeam();
+    fakeApi.setError(TEAM_ROUTE, 'timeout');
+
+    await pullToRefresh();
+
+    expect(screen.getByText(/^That took too long/)).toBeOnTheScreen();
   });
 
   it('shows a failed load as an error', async () => {

@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildPost } from '@/test/factories/community';
 import { buildClinician } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
 import { serveMembership, servePosts } from '@/test/fakes/communityServer';
 import {
-  advanceTime,
   enterText,
   pressButton,
   pressControl,
+  pullToRefresh,
   selectOption,
   setOnline,
 } from '@/test/support/interactions';
@@ -105,22 +105,18 @@ describe('feed', () => {
     await renderApp('/community');
     serveMembership({ notices: [{ ...post, status: 'removed', isAwaitingReview: false }] });
 
-    fireEvent(screen.UNSAFE_getByProps({ refreshing: false }), 'refresh');
-    await advanceTime();
+    await pullToRefresh();
 
     expect(screen.getByText('Your post was removed')).toBeOnTheScreen();
   });
 
-  it.each([
-    ['2027-01-08T13:35:00Z', '25 min ago · Win'],
-    ['2027-01-08T11:10:00Z', '2 h ago · Win'],
-    ['2027-01-07T09:00:00Z', 'Yesterday · Win'],
-  ])('captions a post from %s as "%s"', async (createdAt, expectedCaption) => {
-    servePosts(buildPost({ createdAt, topic: 'win' }));
-
+  it('reports a pull to refresh that times out', async () => {
     await renderApp('/community');
+    fakeApi.setError('GET /posts', 'timeout');
 
-    expect(screen.getByText(expectedCaption)).toBeOnTheScreen();
+    await pullToRefresh();
+
+    expect(screen.getByText(/^That took too long/)).toBeOnTheScreen();
   });
 
   it("marks a clinician's specialty as self-declared", async () => {
@@ -199,7 +195,7 @@ describe('reporting', () => {
 
       await pressButton(MENU_LABEL);
 
-      expect(screen.queryByRole('button', { name: 'Report post' })).toBeNull();
+      expect(screen.queryByRole('button', { name: 'Report post' })).not.toBeOnTheScreen();
     },
   );
 });

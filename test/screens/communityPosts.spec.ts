@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { buildPost } from '@/test/factories/community';
 import { fakeApi } from '@/test/fakes/api';
 import { serveMembership, servePosts } from '@/test/fakes/communityServer';
-import { advanceTime, enterText, pressButton, pressControl, setOnline } from '@/test/support/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+  setOnline,
+} from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
 const post = buildPost();
@@ -163,6 +170,16 @@ describe('post screen', () => {
     expect(screen.getByText("This post isn't available")).toBeOnTheScreen();
   });
 
+  it('keeps a draft whose post is hidden or deleted meanwhile', async () => {
+    await renderApp(POST_PATH);
+    await enterText('Your message', 'Rest well.');
+    fakeApi.setError(`GET /posts/${post.id}`, 'not_found');
+
+    await pullToRefresh();
+
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Rest well.');
+  });
+
   it('removes a deleted reply even when the refetch fails', async () => {
     const reply = buildPost({ parentId: post.id, isOwn: true, text: 'Rest well.' });
     servePosts(post, reply);
@@ -174,7 +191,7 @@ describe('post screen', () => {
     await pressButton('Delete reply');
     await pressButton('Delete');
 
-    expect(screen.queryByText(reply.text)).toBeNull();
+    expect(screen.queryByText(reply.text)).not.toBeOnTheScreen();
     expect(screen.getByText(post.text)).toBeOnTheScreen();
   });
 

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { DAY_MS } from '@/domain/calendar';
 import type { Message, SendMessageRequest, Thread } from '@/lib/api/generated';
 import { createSettingsStore } from '@/lib/settings/settingsStore';
+import { buildCareTeamMember } from '@/test/factories/careLinks';
 import { buildMessage, buildThread } from '@/test/factories/messages';
 import { getTimestamp } from '@/test/factories/records';
 import { fakeApi } from '@/test/fakes/api';
@@ -110,6 +111,18 @@ describe('sending', () => {
     await enterText(INPUT_LABEL, ` ${'a'.repeat(length)} `);
 
     expect(screen.getByRole('button', { name: 'Send', disabled })).toBeOnTheScreen();
+  });
+
+  it('keeps a draft when the thread becomes read-only', async () => {
+    await renderConversation();
+    await enterText(INPUT_LABEL, 'Hello');
+    serveHistory([], { isReadOnly: true });
+
+    await triggerEvent(() =>
+      fakeSocketServer.emit('careLink:changed', buildCareTeamMember({ status: 'removed' })),
+    );
+
+    expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue('Hello');
   });
 
   it('is replaced by a notice in a read-only thread', async () => {

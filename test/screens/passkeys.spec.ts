@@ -45,7 +45,7 @@ describe('signing in with a passkey', () => {
 
     await launchApp();
 
-    expect(screen.queryByRole('button', { name: 'Use a passkey' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Use a passkey' })).not.toBeOnTheScreen();
   });
 });
 
@@ -74,7 +74,7 @@ describe('the passkey offer', () => {
 
     await pressButton('Set up a passkey');
 
-    expect(queryOffer()).toBeNull();
+    expect(queryOffer()).not.toBeOnTheScreen();
   });
 
   it('does not return at the next sign-in after "Not now"', async () => {
@@ -86,7 +86,7 @@ describe('the passkey offer', () => {
 
     await signInWithCode(patient);
 
-    expect(queryOffer()).toBeNull();
+    expect(queryOffer()).not.toBeOnTheScreen();
   });
 });
 

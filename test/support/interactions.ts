@@ -40,6 +40,12 @@ export async function enterText(label: string, text: string): Promise<void> {
   await advanceTime();
 }
 
+export async function pullToRefresh(): Promise<void> {
+  // A RefreshControl has no role or label to query it by.
+  fireEvent(screen.UNSAFE_getByProps({ refreshing: false }), 'refresh');
+  await advanceTime();
+}
+
 /** Opens the date picker behind `buttonName` and chooses `timestamp` the way the platform does. */
 export async function pickDate(buttonName: string | RegExp, timestamp: string): Promise<void> {
   pickerSelection.date = new Date(timestamp);
