@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { closeScreen } from './closeScreen';
 export function useFormExit({ hasChanges, isFinished }: { hasChanges: boolean; isFinished: boolean }): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
 
   usePreventRemove(hasChanges && !isFinished, ({ data }) => {
     void requestConfirmation({
@@ -22,7 +23,8 @@ export function useFormExit({ hasChanges, isFinished }: { hasChanges: boolean; i
     });
   });
 
+  // closeScreen removes the top screen, so a form that finishes under another screen waits for the focus.
   useEffect(() => {
-    if (isFinished) closeScreen();
-  }, [isFinished]);
+    if (isFinished && isFocused) closeScreen();
+  }, [isFinished, isFocused]);
 }
