@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { DELETION_CONFIRMATION } from '@/domain/account';
 import { useDeleteAccount } from '@/lib/account/useDeleteAccount';
+import { useIsExporting } from '@/lib/exports/useShareExport';
 import { useUser } from '@/lib/session/useSession';
 
 export default function DeleteAccountRoute(): ReactNode {
@@ -19,6 +20,8 @@ export default function DeleteAccountRoute(): ReactNode {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const mutation = useDeleteAccount();
+  // A deletion would cut short an export that is still downloading.
+  const isExporting = useIsExporting();
   const isConfirmed = confirmation.trim() === DELETION_CONFIRMATION;
 
   function submitDeletion(): void {
@@ -29,11 +32,12 @@ export default function DeleteAccountRoute(): ReactNode {
 
   const footer = (
     <>
-      <ErrorBanner error={mutation.error} onRetry={submitDeletion} />
+      <ErrorBanner error={mutation.error} onRetry={isExporting ? undefined : submitDeletion} />
       <Button
         label={t('account.deletion.submit')}
         variant="danger"
         isLoading={mutation.isPending}
+        isDisabled={isExporting}
         onPress={submitDeletion}
       />
     </>

@@ -1,10 +1,11 @@
-import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { showHelpSheet } from '@/components/crisisHelp/showHelpSheet';
 import { getResponseType } from '@/domain/screening/categories';
 import { screenMessage } from '@/domain/screening/screenMessage';
 import { createPost, createReply, type CreatedPost } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { refetchCommunity } from '@/lib/community/communityCache';
 import { getPostKind } from '@/lib/community/postText';
 import type { PostDraft } from '@/lib/community/usePostDraft';
@@ -15,7 +16,7 @@ export function usePublishPost(parentId: string | null): UseMutationResult<Creat
   const { t } = useTranslation();
   const queryClient = useQueryClient();
 
-  return useMutation({
+  return useExclusiveMutation({
     meta: { showsErrorInline: true },
     mutationFn: (body) =>
       getData(parentId === null ? createPost({ body }) : createReply({ path: { id: parentId }, body })),

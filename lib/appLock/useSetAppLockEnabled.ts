@@ -1,5 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { showSuccessToast, showToast } from '@/lib/feedback/toasts';
 import { useRuntime } from '@/lib/runtime/appRuntime';
 
@@ -7,7 +8,7 @@ import { useRuntime } from '@/lib/runtime/appRuntime';
 export function useSetAppLockEnabled(): UseMutationResult<void, Error, boolean> {
   const { t } = useTranslation();
   const { device, settingsStore } = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(isAppLockEnabled) {
       const result = await device.appLock.authenticateOwner(t('appLock.changePrompt'));
       if (result === 'failed') return;

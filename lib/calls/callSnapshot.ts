@@ -30,7 +30,7 @@ export interface CallSnapshot extends JoinSettings {
   exit: CallExit | null;
 }
 
-export type CallPhase = 'connecting' | 'waiting' | 'peerLeft' | 'connected' | 'reconnecting';
+type CallPhase = 'connecting' | 'waiting' | 'peerLeft' | 'connected' | 'reconnecting';
 
 export function createInitialSnapshot(settings: JoinSettings): CallSnapshot {
   return {

@@ -14,6 +14,7 @@ import {
   type CareTeamMember,
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 import { CARE_TEAM_QUERY_KEY, refetchCareLinkQueries, updateCachedCareTeam } from './careLinkCache';
 
@@ -37,7 +38,7 @@ export function useCareTeam(): UseQueryResult<CareTeamMember[]> {
 export function useInviteClinician(): UseMutationResult<CareLink, Error, string> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     meta: { showsErrorInline: true },
     mutationFn: (inviteEmail) => getData(inviteClinician({ body: { inviteEmail } })),
     onSuccess() {

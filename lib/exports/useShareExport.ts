@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { MINUTE_MS } from '@/domain/calendar';
 import { RequestError } from '@/lib/api/errors';
 import { getCurrentUser, type ExportAccountData, type ExportLogbookData } from '@/lib/api/generated';
@@ -9,6 +9,7 @@ import { useSession } from '@/lib/session/useSession';
 
 export type ExportKind = 'logbook' | 'account';
 
+const EXPORT_MUTATION_KEY = ['export'];
 const EXPORT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 const EXPORTS: Record<
@@ -27,6 +28,7 @@ export function useShareExport(kind: ExportKind): UseMutationResult<void, Error,
   const { path, fileType } = EXPORTS[kind];
 
   return useMutation({
+    mutationKey: EXPORT_MUTATION_KEY,
     async mutationFn() {
       // The download bypasses the HTTP client, so this request refreshes an expired access token first.
       await getCurrentUser();
@@ -43,4 +45,8 @@ export function useShareExport(kind: ExportKind): UseMutationResult<void, Error,
       await exportedFiles.shareFile(uri, fileType);
     },
   });
+}
+
+export function useIsExporting(): boolean {
+  return useIsMutating({ mutationKey: EXPORT_MUTATION_KEY }) > 0;
 }

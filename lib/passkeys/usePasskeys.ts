@@ -17,6 +17,7 @@ import {
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
 import { restartQueries } from '@/lib/api/restartQueries';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { showSuccessToast, showToast } from '@/lib/feedback/toasts';
 import { useRuntime } from '@/lib/runtime/appRuntime';
 
@@ -33,7 +34,7 @@ export function useRegisterPasskey(): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const { device, settingsStore } = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn() {
       const result = await device.passkeys.createCredential(
         await getData(createPasskeyRegistrationOptions()),
@@ -61,7 +62,7 @@ export function useDeletePasskey(id: string): UseMutationResult<unknown, Error, 
 /** `requiresCode` is true when the prompt ended without a credential. */
 export function usePasskeySignIn(): UseMutationResult<{ requiresCode: boolean }, Error, void> {
   const { device, sessionManager } = useRuntime();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn() {
       const result = await device.passkeys.getCredential(await getData(createPasskeySignInOptions()));
       if (result.status !== 'success') return { requiresCode: true };

@@ -11,7 +11,7 @@ import type { Slot } from '@/lib/api/generated';
 
 type SlotPlanError = 'spanTooShort' | 'noFreeTime' | 'tooManySlots' | 'tooFarAhead';
 
-export interface SlotPlan {
+interface SlotPlan {
   slots: SlotInterval[];
   /** The number of slots left out because they are in the past or overlap an existing one. */
   skippedCount: number;

@@ -18,6 +18,7 @@ import {
   type SlotList,
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { APPOINTMENTS_QUERY_KEY, refetchAppointments } from '@/lib/appointments/appointmentCache';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 
@@ -38,7 +39,7 @@ export function useSchedule(): UseQueryResult<ScheduleSlot[]> {
 export function useCreateSlots(): UseMutationResult<SlotList, Error, SlotInterval[]> {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn(intervals: SlotInterval[]) {
       const slots = intervals.map(({ start, end }) => ({
         start: start.toISOString(),
@@ -61,7 +62,7 @@ export function useDeleteSlots(): UseMutationResult<void, Error, Slot[]> {
       createSlots({ body: { slots: slots.map(({ start, end }) => ({ start, end })) } }),
     onSettled: () => refetchAppointments(queryClient),
   });
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(slots: Slot[]) {
       for (const { id } of slots) await deleteSlot({ path: { id } });
     },

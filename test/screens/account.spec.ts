@@ -78,6 +78,15 @@ describe('deleting the account', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/in capital letters/);
   });
 
+  it('is disabled while an export is being prepared', async () => {
+    fakeApi.setPending('GET /me');
+    await renderApp('/settings/delete-account');
+
+    await pressButton(/^Export all my data/);
+
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  });
+
   it('clears the phone', async () => {
     fakeApi.setResponse('DELETE /me', '');
 

@@ -21,7 +21,7 @@ const CONSENT_ROUTE = 'PUT /care-links/link-1/consent';
 /** Later refetches never respond, so that the screen can show only what a mutation has confirmed. */
 async function renderTeam(member: Partial<CareTeamMember> = {}) {
   fakeApi.setResponse(TEAM_ROUTE, { items: [buildCareTeamMember(member)] });
-  fakeApi.setHandler(CONSENT_ROUTE, ({ body }) => body);
+  fakeApi.setHandler(CONSENT_ROUTE, ({ body }) => Object.assign(buildCareTeamMember(member), body));
   fakeApi.setResponse('DELETE /care-links/link-1', undefined);
   await renderApp('/patient/care');
   fakeApi.setPending(TEAM_ROUTE);
