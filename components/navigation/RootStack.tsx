@@ -14,11 +14,9 @@ function CloseButton(): ReactNode {
   return <IconButton icon="close" label={t('common.close')} onPress={closeScreen} />;
 }
 
-const renderCloseButton = (): ReactNode => <CloseButton />;
-
 const OPTIONS_BY_ROUTE_KIND = {
   // A native iOS modal would cover the app's sheets and toasts, so forms are cards that slide up.
-  modal: { animation: 'slide_from_bottom', headerBackVisible: false, headerLeft: renderCloseButton },
+  modal: { animation: 'slide_from_bottom', headerBackVisible: false, headerLeft: () => <CloseButton /> },
   headerless: { headerShown: false, animation: 'fade' },
   redirect: { animation: 'none' },
 } satisfies Record<string, NativeStackNavigationOptions>;
@@ -29,14 +27,9 @@ export function RootStack(): ReactNode {
   return (
     <>
       <Stack
-        screenOptions={({ navigation, route }) => ({
+        screenOptions={{
           // iOS 26 otherwise goes back on a swipe anywhere, which includes a drag across a chart.
           fullScreenGestureEnabled: false,
-          // A screen that a link opened at launch has no screen to go back to.
-          headerLeft:
-            route.name !== 'onboarding/index' && navigation.getState().routes[0]?.key === route.key
-              ? renderCloseButton
-              : undefined,
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
           headerTintColor: colors.primary,
@@ -46,7 +39,7 @@ export function RootStack(): ReactNode {
             color: colors.text,
           },
           title: '',
-        })}
+        }}
       >
         {Object.entries(ROUTE_TABLE).map(([name, { stages, kind }]) => (
           <Stack.Protected key={name} guard={stages.includes(stage)}>
