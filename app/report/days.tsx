@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { LogbookList } from '@/components/logbook/LogbookList';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
@@ -27,7 +26,7 @@ export default function FindingDaysRoute(): ReactNode {
   const entriesQuery = useDayEntries(dates?.split(',') ?? [], useUser().timezone);
   const emptyState = (
     <EmptyState
-      illustration={<Illustration icon="book-outline" />}
+      icon="book-outline"
       title={t('report.findings.daysEmptyTitle')}
       message={t('report.findings.daysEmptyMessage')}
     />

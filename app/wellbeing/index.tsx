@@ -6,9 +6,8 @@ import { ExerciseItem } from '@/components/exercises/ExerciseItem';
 import { MoodCheckInCard } from '@/components/moods/MoodCheckInCard';
 import { MoodWeekCard } from '@/components/moods/MoodWeekCard';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { ListCard } from '@/components/ui/ListCard';
+import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { EXERCISES } from '@/lib/exercises/exerciseCatalog';
 import { useRecordStore } from '@/lib/sync/useRecords';
 
@@ -21,12 +20,11 @@ export default function WellbeingRoute(): ReactNode {
       <MoodCheckInCard />
       <MoodWeekCard />
       <AiChatLink />
-      <SectionHeader title={t('wellbeing.exercisesSection')} />
-      <ListCard>
+      <ListSection title={t('wellbeing.exercisesSection')}>
         {Object.values(EXERCISES).map((exercise) => (
           <ExerciseItem key={exercise.id} exercise={exercise} />
         ))}
-      </ListCard>
+      </ListSection>
     </Screen>
   );
 }

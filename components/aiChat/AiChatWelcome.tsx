@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 
 interface AiChatWelcomeProps {
   isAvailable: boolean;
@@ -19,7 +18,8 @@ export function AiChatWelcome({ isAvailable, onSelectSuggestion }: AiChatWelcome
   if (!isAvailable) {
     return (
       <EmptyState
-        illustration={<Illustration icon="moon-outline" tone="neutral" />}
+        icon="moon-outline"
+        tone="neutral"
         title={t('aiChat.unavailable.title')}
         message={t('aiChat.unavailable.message')}
       >
@@ -34,7 +34,7 @@ export function AiChatWelcome({ isAvailable, onSelectSuggestion }: AiChatWelcome
   }
   return (
     <EmptyState
-      illustration={<Illustration icon="chatbubble-ellipses-outline" />}
+      icon="chatbubble-ellipses-outline"
       title={t('aiChat.welcome.title')}
       message={t('aiChat.welcome.message')}
     >

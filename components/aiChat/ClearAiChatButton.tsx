@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { useClearAiChat } from '@/lib/aiChat/useAiChat';
 
 export function ClearAiChatButton(): ReactNode {
   const { t } = useTranslation();
   const clearChat = useClearAiChat();
 
-  async function confirmClearing(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmClearing(): void {
+    confirmAction({
       title: t('aiChat.clear.title'),
       message: t('aiChat.clear.message'),
       confirmLabel: t('aiChat.clear.confirm'),
       isDestructive: true,
+      onConfirm: () => clearChat.mutate(),
     });
-    if (isConfirmed) clearChat.mutate();
   }
 
   return (
@@ -23,7 +23,7 @@ export function ClearAiChatButton(): ReactNode {
       icon="trash-outline"
       label={t('aiChat.clear.label')}
       isDisabled={clearChat.isPending}
-      onPress={() => void confirmClearing()}
+      onPress={confirmClearing}
     />
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { ListCard } from '@/components/ui/ListCard';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { useUser } from '@/lib/session/useSession';
 import { ExportItem } from './ExportItem';
 
@@ -8,12 +7,9 @@ import { ExportItem } from './ExportItem';
 export function ExportSection({ title }: { title: string }): ReactNode {
   const isPatient = useUser().role === 'patient';
   return (
-    <>
-      <SectionHeader title={title} />
-      <ListCard>
-        {isPatient && <ExportItem kind="logbook" />}
-        <ExportItem kind="account" />
-      </ListCard>
-    </>
+    <ListSection title={title}>
+      {isPatient && <ExportItem kind="logbook" />}
+      <ExportItem kind="account" />
+    </ListSection>
   );
 }

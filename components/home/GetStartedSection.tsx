@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 
 const STEPS = [
   { name: 'reminder', icon: 'alarm', href: '/reminders' },
@@ -14,19 +13,16 @@ const STEPS = [
 export function GetStartedSection(): ReactNode {
   const { t } = useTranslation();
   return (
-    <>
-      <SectionHeader title={t('home.getStarted.title')} />
-      <ListCard>
-        {STEPS.map(({ name, icon, href }) => (
-          <ListItem
-            key={name}
-            icon={icon}
-            title={t(`home.getStarted.${name}.title`)}
-            subtitle={t(`home.getStarted.${name}.description`)}
-            onPress={() => router.push(href)}
-          />
-        ))}
-      </ListCard>
-    </>
+    <ListSection title={t('home.getStarted.title')}>
+      {STEPS.map(({ name, icon, href }) => (
+        <ListItem
+          key={name}
+          icon={icon}
+          title={t(`home.getStarted.${name}.title`)}
+          subtitle={t(`home.getStarted.${name}.description`)}
+          onPress={() => router.push(href)}
+        />
+      ))}
+    </ListSection>
   );
 }

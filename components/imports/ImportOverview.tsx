@@ -4,11 +4,9 @@ import { ExportSection } from '@/components/exports/ExportSection';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
+import { ListSection } from '@/components/ui/ListSection';
 import { Screen } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionHeader';
 import { IMPORT_FORMAT_NAMES, IMPORT_FORMATS } from '@/domain/imports';
 import { useIsOnline } from '@/lib/api/useIsOnline';
 import { MAX_IMPORT_MEGABYTES } from '@/lib/imports/importText';
@@ -24,7 +22,7 @@ export function ImportOverview({ onSelectFile }: { onSelectFile: () => void }): 
     <Screen title={t('imports.title')} onRefresh={importsQuery.refetch}>
       {!isOnline && <Banner icon="cloud-offline-outline" message={t('imports.offline')} />}
       <EmptyState
-        illustration={<Illustration icon="download-outline" />}
+        icon="download-outline"
         title={t('imports.introTitle')}
         message={t('imports.introMessage', { megabytes: MAX_IMPORT_MEGABYTES })}
       >
@@ -36,8 +34,7 @@ export function ImportOverview({ onSelectFile }: { onSelectFile: () => void }): 
         />
       </EmptyState>
       <ImportHistory query={importsQuery} />
-      <SectionHeader title={t('imports.sourcesTitle')} />
-      <ListCard>
+      <ListSection title={t('imports.sourcesTitle')}>
         {IMPORT_FORMATS.map((format) => (
           <ListItem
             key={format}
@@ -46,7 +43,7 @@ export function ImportOverview({ onSelectFile }: { onSelectFile: () => void }): 
             subtitle={t(`imports.sources.${format}`)}
           />
         ))}
-      </ListCard>
+      </ListSection>
       <ExportSection title={t('imports.exportTitle')} />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useTheme } from '@/lib/theme/useTheme';
 
@@ -15,7 +14,7 @@ interface ImportProgressStateProps {
 export function ImportProgressState({ title, message, fraction }: ImportProgressStateProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <EmptyState illustration={<Illustration icon="document-text-outline" />} title={title} message={message}>
+    <EmptyState icon="document-text-outline" title={title} message={message}>
       {fraction < 1 ? (
         <ProgressBar label={title} fraction={fraction} />
       ) : (

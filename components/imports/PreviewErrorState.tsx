@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { DATE_ORDERS } from '@/domain/imports';
 import { isConnectionError } from '@/lib/api/errors';
 import { useFormatter } from '@/lib/format/useFormatter';
@@ -31,7 +30,7 @@ export function PreviewErrorState({
   if (ambiguousDate) {
     return (
       <EmptyState
-        illustration={<Illustration icon="calendar-outline" />}
+        icon="calendar-outline"
         title={t('imports.dateOrderTitle')}
         message={t('imports.dateOrderMessage', { example: ambiguousDate.text })}
       >
@@ -48,7 +47,8 @@ export function PreviewErrorState({
   }
   return (
     <EmptyState
-      illustration={<Illustration icon="alert-circle-outline" tone="warning" />}
+      icon="alert-circle-outline"
+      tone="warning"
       title={t('imports.errors.title')}
       message={request.document.name}
     >

@@ -5,7 +5,6 @@ import { ENTRY_ICONS } from '@/components/entries/entryIcons';
 import { HistoryPendingState } from '@/components/sync/HistoryPendingState';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import type { EntryType } from '@/domain/entries';
 import { useSyncState } from '@/lib/sync/useRecords';
 
@@ -15,7 +14,7 @@ export function EmptyLogbookState({ type }: { type: EntryType | undefined }): Re
   if (!hasCompletedSync) return <HistoryPendingState />;
   return (
     <EmptyState
-      illustration={<Illustration icon={type ? ENTRY_ICONS[type].icon : 'book-outline'} />}
+      icon={type ? ENTRY_ICONS[type].icon : 'book-outline'}
       title={t(type ? 'logbook.emptyFilterTitle' : 'logbook.emptyTitle')}
       message={t('logbook.emptyMessage')}
     >

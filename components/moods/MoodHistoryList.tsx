@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { ListCardRow } from '@/components/ui/ListCardRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -30,7 +29,7 @@ function EmptyHistoryState(): ReactNode {
   const state = hasCompletedSync ? 'empty' : 'firstSync';
   return (
     <EmptyState
-      illustration={<Illustration icon={hasCompletedSync ? 'happy-outline' : 'cloud-download-outline'} />}
+      icon={hasCompletedSync ? 'happy-outline' : 'cloud-download-outline'}
       title={t(`moods.${state}.title`)}
       message={t(`moods.${state}.message`)}
     >

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { showErrorToast } from '@/lib/feedback/toasts';
 import {
   useNotificationRestrictions,
@@ -26,8 +25,7 @@ export function NotificationSection(): ReactNode {
 
   return (
     <>
-      <SectionHeader title={t('notifications.sectionTitle')} />
-      <ListCard>
+      <ListSection title={t('notifications.sectionTitle')}>
         <ListItem
           icon={isDenied ? 'notifications-off' : 'notifications'}
           title={t('notifications.title')}
@@ -42,7 +40,7 @@ export function NotificationSection(): ReactNode {
           }
           onPress={() => void changePermission().catch(showErrorToast)}
         />
-      </ListCard>
+      </ListSection>
       <RestrictionBanners omit="permission" />
     </>
   );

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import type { Reminder } from '@/lib/api/generated';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { formatReminderTime } from '@/lib/reminders/reminderText';
@@ -30,24 +29,21 @@ export function ReminderSuggestions({ reminders }: { reminders: Reminder[] }): R
   if (hasOwnReminder || unusedSuggestions.length === 0) return null;
 
   return (
-    <>
-      <SectionHeader title={t('reminders.suggestionsTitle')} />
-      <ListCard>
-        {unusedSuggestions.map(({ name, type, time }) => {
-          const label = t(`reminders.suggestions.${name}`);
-          return (
-            <ListItem
-              key={name}
-              {...REMINDER_ICONS[type]}
-              title={label}
-              subtitle={`${formatReminderTime(time, formatter)} · ${t('reminders.everyDay')}`}
-              trailing={<Icon name="add-circle" size={28} />}
-              isDisabled={saveReminder.isPending}
-              onPress={() => saveReminder.mutate(createDailyReminder({ type, time, label }))}
-            />
-          );
-        })}
-      </ListCard>
-    </>
+    <ListSection title={t('reminders.suggestionsTitle')}>
+      {unusedSuggestions.map(({ name, type, time }) => {
+        const label = t(`reminders.suggestions.${name}`);
+        return (
+          <ListItem
+            key={name}
+            {...REMINDER_ICONS[type]}
+            title={label}
+            subtitle={`${formatReminderTime(time, formatter)} · ${t('reminders.everyDay')}`}
+            trailing={<Icon name="add-circle" size={28} />}
+            isDisabled={saveReminder.isPending}
+            onPress={() => saveReminder.mutate(createDailyReminder({ type, time, label }))}
+          />
+        );
+      })}
+    </ListSection>
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ENTRY_ICONS } from '@/components/entries/entryIcons';
 import type { IconName } from '@/components/ui/Icon';
 import type { IconTileProps } from '@/components/ui/IconTile';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import type { Report } from '@/domain/report/buildReport';
 import type { DayPart } from '@/domain/report/findings/dayParts';
 import type { Finding } from '@/domain/report/findings/listFindings';
@@ -37,29 +36,26 @@ export function FindingsSection({ report, onOpenFinding }: FindingsSectionProps)
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
   return (
-    <>
-      <SectionHeader title={t('report.findings.title')} />
-      <ListCard>
-        {report.findings.length === 0 && (
+    <ListSection title={t('report.findings.title')}>
+      {report.findings.length === 0 && (
+        <ListItem
+          icon="search"
+          title={t('report.findings.emptyTitle')}
+          subtitle={t('report.findings.emptyMessage')}
+        />
+      )}
+      {report.findings.map((finding) => {
+        const text = describeFinding(finding, report.period.dayCount, formatter, t);
+        return (
           <ListItem
-            icon="search"
-            title={t('report.findings.emptyTitle')}
-            subtitle={t('report.findings.emptyMessage')}
+            key={text.title}
+            {...getFindingIcon(finding)}
+            title={text.title}
+            subtitle={text.evidence}
+            onPress={onOpenFinding && (() => onOpenFinding(finding, text))}
           />
-        )}
-        {report.findings.map((finding) => {
-          const text = describeFinding(finding, report.period.dayCount, formatter, t);
-          return (
-            <ListItem
-              key={text.title}
-              {...getFindingIcon(finding)}
-              title={text.title}
-              subtitle={text.evidence}
-              onPress={onOpenFinding && (() => onOpenFinding(finding, text))}
-            />
-          );
-        })}
-      </ListCard>
-    </>
+        );
+      })}
+    </ListSection>
   );
 }

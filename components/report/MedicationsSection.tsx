@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_ICONS } from '@/components/entries/entryIcons';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import type { MedicationSummary } from '@/domain/report/medications';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { describeMedication } from '@/lib/report/reportText';
@@ -13,14 +12,11 @@ export function MedicationsSection({ medications }: { medications: MedicationSum
   const formatter = usePatientFormatter();
   if (medications.length === 0) return null;
   return (
-    <>
-      <SectionHeader title={t('report.medications.title')} />
-      <ListCard>
-        {medications.map((medication) => {
-          const text = describeMedication(medication, formatter, t);
-          return <ListItem key={text.title} {...ENTRY_ICONS.medication} {...text} />;
-        })}
-      </ListCard>
-    </>
+    <ListSection title={t('report.medications.title')}>
+      {medications.map((medication) => {
+        const text = describeMedication(medication, formatter, t);
+        return <ListItem key={text.title} {...ENTRY_ICONS.medication} {...text} />;
+      })}
+    </ListSection>
   );
 }

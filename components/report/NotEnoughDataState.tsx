@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { Report } from '@/domain/report/buildReport';
 import { MIN_REPORT_READING_COUNT } from '@/domain/report/statistics';
@@ -11,7 +10,7 @@ export function NotEnoughDataState({ report, children }: PropsWithChildren<{ rep
   const { t } = useTranslation();
   return (
     <EmptyState
-      illustration={<Illustration icon="stats-chart" />}
+      icon="stats-chart"
       title={t('report.notEnoughData')}
       message={formatMissingReadings(report, t)}
     >

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { SPACING } from '@/lib/theme/tokens';
 import { ThemeContext, useResolvedTheme } from '@/lib/theme/useTheme';
 
@@ -17,7 +16,7 @@ export function RecoveryScreen({ retry }: ErrorBoundaryProps): ReactNode {
     <ThemeContext value={theme}>
       <ScrollView style={{ backgroundColor: theme.colors.background }} contentContainerStyle={styles.content}>
         <EmptyState
-          illustration={<Illustration icon="construct-outline" />}
+          icon="construct-outline"
           title={t('common.recoveryTitle')}
           message={t('common.recoveryMessage')}
         >

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { closeScreen } from '@/components/navigation/closeScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { CardSkeleton } from '@/components/ui/Skeleton';
@@ -44,7 +43,8 @@ export function RecordLoader<Name extends CollectionName>({
       <QueryContent query={recordQuery} skeleton={<CardSkeleton />}>
         {() => (
           <EmptyState
-            illustration={<Illustration icon="trash-outline" tone="neutral" />}
+            icon="trash-outline"
+            tone="neutral"
             title={t('sync.missingTitle')}
             message={t('sync.missingMessage')}
           >

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import type { IconName } from '@/components/ui/Icon';
-import { Illustration } from '@/components/ui/Illustration';
 import type { IncompleteState } from '@/lib/voice/speechAttempt';
 import { VoiceLayout, type StepActions } from './VoiceLayout';
 
@@ -50,11 +49,7 @@ export function RecoveryStep({
         )
       }
     >
-      <EmptyState
-        illustration={<Illustration icon={ICONS[state.status]} />}
-        title={title}
-        message={t(`voice.${state.status}.message`)}
-      >
+      <EmptyState icon={ICONS[state.status]} title={title} message={t(`voice.${state.status}.message`)}>
         {hasRecording && recordButton}
       </EmptyState>
       {'error' in state && <ErrorBanner error={state.error} />}

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Footnote } from '@/components/ui/Footnote';
-import { Illustration } from '@/components/ui/Illustration';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { validateEntryForm, type EntryFormValues } from '@/lib/entries/entryForm';
 import { useNow } from '@/lib/format/useNow';
@@ -124,11 +123,7 @@ export function ReviewStep({
       {drafts.length > 0 ? (
         <SectionHeader title={t('voice.reviewTitle')} />
       ) : (
-        <EmptyState
-          illustration={<Illustration icon="mic" />}
-          title={t('voice.emptyTitle')}
-          message={t('voice.emptyMessage')}
-        />
+        <EmptyState icon="mic" title={t('voice.emptyTitle')} message={t('voice.emptyMessage')} />
       )}
       {drafts.map(renderDraft)}
       {drafts.some(isUnanswered) && (

@@ -6,7 +6,6 @@ export const common = {
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   gotIt: 'Got it',
   more: 'More',
   notNow: 'Not now',

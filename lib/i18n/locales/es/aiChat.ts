@@ -11,7 +11,7 @@ export const aiChat = {
   },
   suggestions: {
     burnout: 'La diabetes me agota',
-    worry: 'Me inquieta una cita',
+    worry: 'Me inquieta una consulta',
     success: 'Hoy algo salió bien',
   },
   unavailable: {

@@ -6,7 +6,6 @@ export const common = {
   continue: 'Continuar',
   delete: 'Eliminar',
   done: 'Listo',
-  edit: 'Editar',
   gotIt: 'Entendido',
   more: 'Más',
   notNow: 'Ahora no',

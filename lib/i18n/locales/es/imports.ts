@@ -2,7 +2,7 @@ export const imports = {
   title: 'Importar y exportar',
   subtitle: 'Archivos de sensor y medidor, tus datos',
   fileTitle: 'Importar un archivo',
-  offline: 'No tienes conexión. La necesitas para importar y exportar.',
+  offline: 'Estás sin conexión. La necesitas para importar y exportar.',
   introTitle: 'Trae tus lecturas',
   introMessage: 'Elige un archivo CSV de hasta {{megabytes}} MB. Podrás revisarlo antes de añadirlo.',
   chooseFile: 'Elegir un archivo',

@@ -16,7 +16,7 @@ export const privacyNotice = {
         'El teléfono de un paciente guarda el diario para funcionar sin conexión, y se borra al cerrar sesión. El de un profesional no guarda lecturas. Evenday nunca ve los datos de tu cara ni de tu huella.',
     },
     careTeam: {
-      title: 'Qué ve el equipo de atención',
+      title: 'Qué ve el equipo de salud',
       message:
         'El acceso al informe empieza desactivado, y el paciente puede darlo o quitarlo a cada miembro cuando quiera. Incluye los registros con sus notas, el informe, el plan de cuidados y el recuento de estados de ánimo. El equipo nunca ve las notas y etiquetas de ánimo ni el chat de apoyo.',
     },

@@ -43,7 +43,7 @@ export const voice = {
   },
   unavailable: {
     microphoneDenied: 'Evenday necesita el micrófono para oírte. Permítelo en Ajustes o escribe abajo.',
-    offline: 'No tienes conexión, así que la voz no está disponible. Puedes escribir.',
+    offline: 'Estás sin conexión, así que la voz no está disponible. Puedes escribir.',
     serverUnavailable: 'La voz no está disponible ahora. Puedes escribir.',
     uploadDeclined:
       'Elegiste no enviar grabaciones y este teléfono no puede convertir la voz en texto por sí solo.',
