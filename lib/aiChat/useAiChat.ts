@@ -16,6 +16,7 @@ import {
   type AiChatResult,
 } from '@/lib/api/generated';
 import { getData } from '@/lib/api/httpClient';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 
 const AI_CHAT_QUERY_KEY = ['aiChat'];
 const REPLY_TIMEOUT_MS = 30 * SECOND_MS;
@@ -38,7 +39,7 @@ export function useAiChat(): UseQueryResult<AiChat> {
 
 export function useSendAiChatMessage(): UseMutationResult<AiChatResult, Error, { id: string; text: string }> {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (body) => getData(sendAiChatMessage({ body, timeout: REPLY_TIMEOUT_MS })),
     onSuccess: ({ messages }) => updateCachedChat(queryClient, { messages }),
     meta: { showsErrorInline: true },

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/lib/api/errors';
 import { listImports, undoImport, type ImportResult, type ImportSummary } from '@/lib/api/generated';
 import { createPagedQueryOptions } from '@/lib/api/pagedQuery';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { showErrorToast, showSuccessToast } from '@/lib/feedback/toasts';
 import { useSession } from '@/lib/session/useSession';
 import { useRecordStore } from '@/lib/sync/useRecords';
@@ -49,7 +50,7 @@ export function useConfirmImport(
   const recordStore = useRecordStore();
   const queryClient = useQueryClient();
   const { signal } = useSession();
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(request) {
       const result = await uploadImport(request, {
         isDryRun: false,

@@ -1,7 +1,8 @@
-import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import type { Reminder } from '@/lib/api/generated';
+import { useExclusiveMutation } from '@/lib/api/useExclusiveMutation';
 import { showSuccessToast } from '@/lib/feedback/toasts';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { listRecords } from '@/lib/sync/recordQueries';
@@ -53,7 +54,7 @@ export function useSaveReminder(meta?: {
   const { t } = useTranslation();
   const { formatDateTime, timeZone } = useFormatter();
   const recordStore = useRecordStore();
-  return useMutation({
+  return useExclusiveMutation({
     mutationFn: (reminder) => recordStore.saveRecords('reminders', [reminder]),
     onSuccess(_result, reminder) {
       const nowMs = Date.now();

@@ -6,7 +6,7 @@ import type { PatientReport } from '@/lib/api/generated';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientProfile, useUser } from '@/lib/session/useSession';
 import { RECORDS_QUERY_KEY } from '@/lib/sync/recordQueries';
-import { RECORD_QUERY_OPTIONS, useRecordStore } from '@/lib/sync/useRecords';
+import { RECORD_QUERY_OPTIONS, useRecordStore, useSyncState } from '@/lib/sync/useRecords';
 import { loadReport } from './loadReport';
 
 /** The signed-in patient's report for the `dayCount` days that end today. It works offline. */
@@ -21,6 +21,8 @@ export function useReport(dayCount: ReportDayCount): UseQueryResult<PatientRepor
     ...RECORD_QUERY_OPTIONS,
     queryKey: [RECORDS_QUERY_KEY, 'report', period, patient, targetRange],
     queryFn: async () => ({ patient, ...(await loadReport(recordStore, period, targetRange)) }),
+    // A partial history would give wrong figures.
+    enabled: useSyncState((state) => state.hasCompletedSync),
     // While the tab is hidden, a save only marks the report as stale.
     subscribed: useIsFocused(),
   });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { DAY_MS } from '@/domain/calendar';
 import { buildMoodLog } from '@/test/factories/moodLogs';
-import { getTimestamp } from '@/test/factories/records';
+import { buildSyncResult, getTimestamp } from '@/test/factories/records';
 import { fakeApi } from '@/test/fakes/api';
 import { phoneLocale } from '@/test/fakes/localization';
 import { listUploadedRecords, serveSync } from '@/test/fakes/syncServer';
@@ -132,14 +132,10 @@ describe('mood history', () => {
     const moodLog = buildMoodLog();
     serveSync({ moodLogs: [moodLog] });
     await renderApp('/moods');
-    fakeApi.setResponse('POST /sync', {
-      entries: [],
-      moodLogs: [],
-      reminders: [],
-      cursor: 2,
-      hasMore: false,
-      rejectedRecords: [{ collection: 'moodLogs', id: moodLog.id, code: 'time_out_of_range' }],
-    });
+    fakeApi.setResponse(
+      'POST /sync',
+      buildSyncResult({ rejectedRecords: [{ id: moodLog.id, code: 'time_out_of_range' }] }),
+    );
     await pressButton(/^Good/);
     await pressButton('Save');
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createPatient, signIn } from '@/test/e2e/support/accounts';
-import { getText, pressButton } from '@/test/e2e/support/actions';
+import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
 import { stubTranscription } from '@/test/e2e/support/voice';
 import { captureScreen } from './captureScreen';
@@ -64,7 +64,9 @@ test('typing and checking values', async ({ openApp }) => {
   await captureScreen(page, 'voice/microphone-denied');
   await typeSentence(page, 'Sugar 5.5 and took 60 units of Humalog last night');
   await captureScreen(page, 'voice/out-of-range');
-  await pressButton(page, /^Use 5.5/);
+  await pressButton(page, 'Edit Glucose 5.5');
+  await selectOption(page, 'mmol/L');
+  await captureScreen(page, 'voice/edit-unit');
   await pressButton(page, 'Confirm 2 entries');
   await getText(page, 'Did you take 60 units?').waitFor();
   await captureScreen(page, 'voice/high-dose');

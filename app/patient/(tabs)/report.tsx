@@ -44,24 +44,24 @@ export default function ReportRoute(): ReactNode {
   return (
     <TabScreen
       title={t('report.title')}
-      headerAction={hasCompletedSync && reportQuery.data && <SharePdfButton report={reportQuery.data} />}
+      headerAction={reportQuery.data && <SharePdfButton report={reportQuery.data} />}
       header={<PeriodSelector value={dayCount} onChange={setDayCount} />}
       onRefresh={recordStore.sync}
     >
       <SyncBanner />
-      <QueryContent query={reportQuery} skeleton={<ReportSkeleton />}>
-        {(report) =>
-          hasCompletedSync ? (
+      {hasCompletedSync ? (
+        <QueryContent query={reportQuery} skeleton={<ReportSkeleton />}>
+          {(report) => (
             <ReportView
               report={report}
               onOpenFinding={openFindingDays}
               emptyActions={<AddReadingsActions />}
             />
-          ) : (
-            <HistoryPendingState />
-          )
-        }
-      </QueryContent>
+          )}
+        </QueryContent>
+      ) : (
+        <HistoryPendingState />
+      )}
     </TabScreen>
   );
 }
