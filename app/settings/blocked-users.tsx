@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlockedMemberItem } from '@/components/community/BlockedMemberItem';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -21,7 +23,13 @@ export default function BlockedUsersRoute(): ReactNode {
             icon="ban"
             title={t('community.blocks.emptyTitle')}
             message={t('community.blocks.emptyMessage')}
-          />
+          >
+            <Button
+              label={t('community.thread.openFeed')}
+              variant="tonal"
+              onPress={() => router.navigate('/community')}
+            />
+          </EmptyState>
         }
       />
     </Screen>

@@ -12,6 +12,7 @@ export function AiChatLink(): ReactNode {
     <Card style={{ paddingVertical: 0, backgroundColor: colors.primaryContainer }}>
       <ListItem
         icon="chatbubble-ellipses"
+        color="onPrimaryContainer"
         title={t('aiChat.title')}
         subtitle={t('aiChat.notice')}
         onPress={() => router.push('/wellbeing/chat')}

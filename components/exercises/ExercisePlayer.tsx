@@ -24,7 +24,6 @@ import {
 } from '@/lib/exercises/exerciseTimer';
 import { useNow } from '@/lib/format/useNow';
 import { CONTROL_HEIGHT } from '@/lib/theme/tokens';
-import { useTheme } from '@/lib/theme/useTheme';
 import { ExerciseStepView } from './ExerciseStepView';
 
 interface ExercisePlayerProps {
@@ -65,11 +64,9 @@ function CurrentStep({ exerciseId, timeline, timer, onFinish }: CurrentStepProps
 
 export function ExercisePlayer({ exercise, durationMinutes, onFinish }: ExercisePlayerProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
   const timeline = useMemo(() => buildTimeline(exercise, durationMinutes), [exercise, durationMinutes]);
   const [timer, setTimer] = useState(() => startTimer(Date.now()));
   const isPaused = timer.resumedAtMs === null;
-  const pauseIcon = isPaused ? 'play' : 'pause';
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function renderSkipButton(direction: 'previous' | 'next'): ReactNode {
@@ -95,7 +92,7 @@ export function ExercisePlayer({ exercise, durationMinutes, onFinish }: Exercise
       <View style={layoutStyles.fill}>
         <Button
           label={t(isPaused ? 'exercises.resume' : 'exercises.pause')}
-          icon={isCompact ? undefined : pauseIcon}
+          icon={isPaused ? 'play' : 'pause'}
           variant={isPaused ? 'primary' : 'tonal'}
           onPress={() => setTimer(togglePause(timer, Date.now()))}
         />

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PasskeyOfferCard } from '@/components/passkeys/PasskeyOfferCard';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layoutStyles } from '@/components/ui/layoutStyles';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -36,7 +38,14 @@ function NoPatientsState({ isSearching }: { isSearching: boolean }): ReactNode {
       icon="people-outline"
       title={t('patients.emptyTitle')}
       message={t('patients.emptyMessage', { email })}
-    />
+    >
+      <Button
+        label={t('patients.addSlots')}
+        icon="calendar-outline"
+        variant="tonal"
+        onPress={() => router.push('/slots/new')}
+      />
+    </EmptyState>
   );
 }
 

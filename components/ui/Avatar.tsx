@@ -26,9 +26,7 @@ function getInitials(name: string): string {
 }
 
 function selectColor(name: string): ColorName {
-  const checksum = calculateSum(
-    Array.from(name, (character, index) => character.charCodeAt(0) * (index + 1)),
-  );
+  const checksum = calculateSum(Array.from(name, (character) => character.charCodeAt(0)));
   return AVATAR_COLORS[checksum % AVATAR_COLORS.length] ?? 'primary';
 }
 

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { Icon } from './Icon';
@@ -13,9 +13,10 @@ interface ChipProps {
   onPress: () => void;
   isSelected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function Chip({ label, onPress, isSelected, role = 'button' }: ChipProps): ReactNode {
+export function Chip({ label, onPress, isSelected, role = 'button', onLayout }: ChipProps): ReactNode {
   const { colors } = useTheme();
   function handlePress(): void {
     void selectionAsync();
@@ -27,6 +28,7 @@ export function Chip({ label, onPress, isSelected, role = 'button' }: ChipProps)
       aria-label={label}
       aria-checked={isSelected}
       onPress={handlePress}
+      onLayout={onLayout}
       style={[
         styles.chip,
         isSelected

@@ -1,5 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type Role } from 'react-native';
+import { useRef, type PropsWithChildren, type ReactNode, type Ref } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+  type Role,
+} from 'react-native';
 import { SPACING } from '@/lib/theme/tokens';
 import { Chip } from './Chip';
 
@@ -9,6 +16,7 @@ interface ChipLayoutProps extends PropsWithChildren {
   role?: Role;
   /** One line that scrolls to the screen edges, instead of wrapping. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 export interface SelectionProps<Value> {
@@ -20,7 +28,13 @@ export interface SelectionProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function ChipLayout({ label, role = 'group', isScrollable, children }: ChipLayoutProps): ReactNode {
+export function ChipLayout({
+  label,
+  role = 'group',
+  isScrollable,
+  scrollViewRef,
+  children,
+}: ChipLayoutProps): ReactNode {
   const chips = (
     <View
       role={role}
@@ -33,6 +47,7 @@ export function ChipLayout({ label, role = 'group', isScrollable, children }: Ch
   if (!isScrollable) return chips;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"
@@ -51,8 +66,16 @@ export function ChipGroup<Value extends string | number>({
   onChange,
   ...layoutProps
 }: SelectionProps<Value> & Pick<ChipLayoutProps, 'isScrollable'>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  // Selecting a chip adds its check mark, so this runs for each selection as well as for the initial value.
+  function centerChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    scrollViewRef.current?.scrollTo({ x: Math.max(layout.x + (layout.width - windowWidth) / 2, 0) });
+  }
+
   return (
-    <ChipLayout {...layoutProps} role="radiogroup">
+    <ChipLayout {...layoutProps} role="radiogroup" scrollViewRef={scrollViewRef}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -60,6 +83,9 @@ export function ChipGroup<Value extends string | number>({
           label={getOptionLabel(option)}
           isSelected={option === value}
           onPress={() => onChange(option)}
+          onLayout={(event) => {
+            if (option === value) centerChip(event);
+          }}
         />
       ))}
     </ChipLayout>

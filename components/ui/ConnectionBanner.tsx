@@ -7,7 +7,5 @@ import { Banner } from './Banner';
 export function ConnectionBanner({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
   if (useSocketStatus() !== 'disconnected') return null;
-  return (
-    <Banner tone="warning" icon="cloud-offline-outline" message={message ?? t('messages.disconnected')} />
-  );
+  return <Banner icon="cloud-offline-outline" message={message ?? t('messages.disconnected')} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, RADIUS, SPACING } from '@/lib/theme/tokens';
+import { getTintColor, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -27,9 +27,7 @@ export function FeatureCard({
   return (
     <PressableArea onPress={() => onPress()}>
       <Card style={[!isCompact && layoutStyles.row, styles.card]}>
-        <View
-          style={[layoutStyles.centered, styles.disc, { backgroundColor: applyOpacity(colors[color], 0.13) }]}
-        >
+        <View style={[layoutStyles.centered, styles.disc, { backgroundColor: getTintColor(colors, color) }]}>
           <View style={[styles.sun, { backgroundColor: colors.sun }]} />
           <Icon name={icon} color={color} size={34} />
         </View>

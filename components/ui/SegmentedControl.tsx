@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CONTROL_HEIGHT, RADIUS, SPACING } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
 import type { SelectionProps } from './ChipGroup';
@@ -12,6 +12,9 @@ interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   getOptionBadgeCount?: (option: Value) => number;
 }
 
+/** The window width that four unscaled labels need to stay on one line. */
+const MIN_WINDOW_WIDTH = 290;
+
 export function SegmentedControl<Value extends string | number>({
   label,
   options,
@@ -21,6 +24,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors, isDark } = useTheme();
+  const { width: windowWidth } = useWindowDimensions();
   const selectedStyle = [styles.selected, { backgroundColor: isDark ? colors.background : colors.surface }];
   return (
     <View
@@ -41,7 +45,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="caption"
               weight="semibold"
               color={option === value ? 'text' : 'textSecondary'}
-              maxScale={1.5}
+              maxScale={Math.max(windowWidth / MIN_WINDOW_WIDTH, 1)}
             >
               {getOptionLabel(option)}
             </ThemedText>

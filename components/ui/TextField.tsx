@@ -32,7 +32,7 @@ export function TextField({
   maxHeight = 260,
   ...inputProps
 }: TextFieldProps): ReactNode {
-  const { colors, isCompact } = useTheme();
+  const { colors } = useTheme();
   // On iOS, lineHeight misaligns the text of an input.
   const { lineHeight, ...textStyle } = useTextStyle('body');
   const [isFocused, setIsFocused] = useState(false);
@@ -48,7 +48,7 @@ export function TextField({
           isFocused && { boxShadow: `0 0 0 1px ${borderColor}` },
         ]}
       >
-        {icon && !isCompact && <Icon name={icon} color="textSecondary" />}
+        {icon && <Icon name={icon} color="textSecondary" />}
         <TextInput
           {...inputProps}
           aria-label={label}

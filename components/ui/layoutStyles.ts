@@ -19,6 +19,6 @@ export const layoutStyles = StyleSheet.create({
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap },
   baselineRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.xs },
   /** For the content container of a list that fills a screen. */
-  listContent: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.page },
+  listContent: { paddingHorizontal: SPACING.page, paddingTop: SPACING.xs, paddingBottom: SPACING.page },
   pageMargins: { paddingHorizontal: SPACING.page },
 });

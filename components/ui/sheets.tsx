@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { showSheet } from '@/lib/feedback/sheetQueue';
 import { i18n } from '@/lib/i18n/i18n';
 import { SPACING } from '@/lib/theme/tokens';
 import { Button } from './Button';
+import { Divider } from './Divider';
 import { Icon, type IconName } from './Icon';
 import { ListItem } from './ListItem';
 import { ThemedText } from './ThemedText';
@@ -75,6 +76,14 @@ export function confirmAction({
   });
 }
 
+function RadioIndicator({ isSelected }: { isSelected: boolean }): ReactNode {
+  return isSelected ? (
+    <Icon name="checkmark-circle" size={26} />
+  ) : (
+    <Icon name="ellipse-outline" color="outline" size={26} />
+  );
+}
+
 export function requestChoice<Value extends string | number>(
   header: SheetHeaderProps,
   options: SheetOption<Value>[],
@@ -83,19 +92,21 @@ export function requestChoice<Value extends string | number>(
     <>
       <SheetHeader {...header} />
       <View>
-        {options.map(({ value, label, description, icon, leading, isSelected, isDestructive }) => (
-          <ListItem
-            key={value}
-            role={isSelected === undefined ? 'button' : 'radio'}
-            aria-checked={isSelected}
-            title={label}
-            subtitle={description}
-            icon={icon}
-            leading={leading}
-            {...(isDestructive && { color: 'lowText', titleColor: 'lowText' })}
-            trailing={isSelected ? <Icon name="checkmark-circle" /> : null}
-            onPress={() => close(value)}
-          />
+        {options.map(({ value, label, description, icon, leading, isSelected, isDestructive }, index) => (
+          <Fragment key={value}>
+            {index > 0 && <Divider />}
+            <ListItem
+              role={isSelected === undefined ? 'button' : 'radio'}
+              aria-checked={isSelected}
+              title={label}
+              subtitle={description}
+              icon={icon}
+              leading={leading}
+              {...(isDestructive && { color: 'lowText', titleColor: 'lowText' })}
+              trailing={isSelected === undefined ? undefined : <RadioIndicator isSelected={isSelected} />}
+              onPress={() => close(value)}
+            />
+          </Fragment>
         ))}
       </View>
     </>

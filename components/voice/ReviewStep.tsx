@@ -9,7 +9,6 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { validateEntryForm, type EntryFormValues } from '@/lib/entries/entryForm';
 import { useNow } from '@/lib/format/useNow';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
-import { useTheme } from '@/lib/theme/useTheme';
 import {
   changeDraftType,
   isUnanswered,
@@ -39,7 +38,6 @@ export function ReviewStep({
 }: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
   const formatter = usePatientFormatter();
-  const { isCompact } = useTheme();
   const nowMs = useNow();
   const isConfirmDelayed = useConfirmDelay();
   const [editedDraftId, setEditedDraftId] = useState<string | null>(null);
@@ -102,7 +100,7 @@ export function ReviewStep({
       }
       primaryButton={
         <Button
-          icon={isCompact ? undefined : 'checkmark'}
+          icon="checkmark"
           label={
             answeredDrafts.length > 0
               ? t('voice.confirm', { count: answeredDrafts.length })

@@ -20,6 +20,8 @@ export interface BarLayout {
 }
 
 const BAR_WIDTH_RATIO = 0.72;
+/** Narrower steps get no gap, because gaps under one point render as uneven stripes. */
+const MIN_STEP_WITH_GAP = 4;
 /** Leaves room for half of the top label. */
 const TOP_INSET = 8;
 
@@ -42,7 +44,7 @@ export function calculateBarLayout(
   const getValue = createLinearScale([height, TOP_INSET], [0, axisMaximum]);
   const tickValues = isTarget ? targetValues : [axisMaximum / 2, axisMaximum];
   return {
-    barWidth: step * BAR_WIDTH_RATIO,
+    barWidth: step < MIN_STEP_WITH_GAP ? step : step * BAR_WIDTH_RATIO,
     maxValue: getValue(0),
     getY,
     bars,

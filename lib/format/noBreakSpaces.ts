@@ -1,5 +1,5 @@
 const NO_BREAK_SPACE = '\u00a0';
-const NUMBER_WITH_UNIT_PATTERN = /(\d) (mg\/dL|mmol\/L|[AP]M|min|[gh]|units?)(?![\wÀ-ÿ])/g;
+const NUMBER_WITH_UNIT_PATTERN = /(\d) (mg\/dL|mmol\/L|[AP]M|min|mc?g|[gh]|units?|unidad(?:es)?)(?![\wÀ-ÿ])/g;
 
 /** Prevents a line break between a number and its unit, as in "124 mg/dL" and "9:30 AM". */
 export function insertNoBreakSpaces(text: string): string {

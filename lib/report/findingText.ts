@@ -24,7 +24,6 @@ export function describeFinding(
   { formatHour, formatGlucose, formatGlucoseWithUnit }: PatientFormatter,
   t: TFunction,
 ): FindingText {
-  const formatUnbrokenHour = (hour: number): string => formatHour(hour).replace(' ', '\u00A0');
   switch (finding.kind) {
     case 'recurring_lows':
     case 'recurring_highs':
@@ -32,8 +31,8 @@ export function describeFinding(
         title: t(`report.findings.${finding.kind}.${finding.dayPart}`),
         evidence: t('report.findings.dayPartEvidence', {
           frequency: formatFrequency(finding, periodDayCount, t),
-          start: formatUnbrokenHour(finding.startHour),
-          end: formatUnbrokenHour(finding.endHour),
+          start: formatHour(finding.startHour),
+          end: formatHour(finding.endHour),
         }),
       };
     case 'highs_after_meal':
@@ -41,7 +40,7 @@ export function describeFinding(
         title: t(`report.findings.highs_after_meal.${finding.meal}`),
         evidence: t('report.findings.mealEvidence', {
           frequency: formatFrequency(finding, periodDayCount, t),
-          time: formatUnbrokenHour(Math.round(finding.peakMinuteOfDay / MINUTES_PER_HOUR)),
+          time: formatHour(Math.round(finding.peakMinuteOfDay / MINUTES_PER_HOUR)),
         }),
       };
     case 'activity_difference': {

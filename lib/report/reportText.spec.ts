@@ -37,13 +37,10 @@ describe('listBandRows', () => {
 
 describe('describeFinding', () => {
   it.each<[string, Finding]>([
-    ['On 4 of the last 14 nights, between 2\u00A0AM and 4\u00A0AM', { ...NIGHT_LOWS, observedDayCount: 14 }],
+    ['On 4 of the last 14 nights, between 2 AM and 4 AM', { ...NIGHT_LOWS, observedDayCount: 14 }],
+    ['On 4 of 6 nights with readings, between 2 AM and 4 AM', { ...NIGHT_LOWS, observedDayCount: 6 }],
     [
-      'On 4 of 6 nights with readings, between 2\u00A0AM and 4\u00A0AM',
-      { ...NIGHT_LOWS, observedDayCount: 6 },
-    ],
-    [
-      'On 4 of 7 days with readings, around 8\u00A0PM',
+      'On 4 of 7 days with readings, around 8 PM',
       { kind: 'highs_after_meal', meal: 'dinner', peakMinuteOfDay: 1190, dates: DATES, observedDayCount: 7 },
     ],
     [

@@ -164,7 +164,7 @@ it('shows the next enabled reminder on Home', async () => {
 
   await renderApp();
 
-  expect(screen.getByText('Next reminder · 2:30 PM')).toBeOnTheScreen();
+  expect(screen.getByText('Reminder · 2:30 PM')).toBeOnTheScreen();
 });
 
 describe('rechecks', () => {

@@ -1,5 +1,5 @@
 export const exercises = {
-  minutes: '{{minutes}}\u00a0min',
+  minutes: '{{minutes}} min',
   length: 'How long do you have?',
   start: 'Start · {{minutes}} min',
   pause: 'Pause',

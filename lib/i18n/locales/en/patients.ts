@@ -27,6 +27,7 @@ export const patients = {
   },
   emptyTitle: 'No patients yet',
   emptyMessage: 'Ask your patients to invite {{email}} from the Care tab in their app.',
+  addSlots: 'Add your visit slots',
   noMatchTitle: 'No patient by that name',
   noMatchMessage: 'Check the spelling, or try just part of the name.',
   notSharingMessage: "{{name}} isn't sharing their report or logbook with you. Only they can switch it on.",

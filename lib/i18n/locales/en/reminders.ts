@@ -10,7 +10,7 @@ export const reminders = {
   saved: 'Reminder set: {{time}}',
   turnedOff: 'This reminder is off',
   next: 'Next: {{time}}',
-  nextOnHome: 'Next reminder · {{time}}',
+  nextOnHome: 'Reminder · {{time}}',
   nextWithoutPermission: '{{time}} · Notifications are off',
   off: 'Off',
   once: 'Just once · {{time}}',

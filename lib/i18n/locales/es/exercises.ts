@@ -1,5 +1,5 @@
 export const exercises = {
-  minutes: '{{minutes}}\u00a0min',
+  minutes: '{{minutes}} min',
   length: '¿Cuánto tiempo tienes?',
   start: 'Empezar · {{minutes}} min',
   pause: 'Pausar',

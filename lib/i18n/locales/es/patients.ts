@@ -27,6 +27,7 @@ export const patients = {
   },
   emptyTitle: 'Aún no tienes pacientes',
   emptyMessage: 'Pide a tus pacientes que inviten a {{email}} desde la pestaña Equipo de su app.',
+  addSlots: 'Añadir horarios',
   noMatchTitle: 'Nadie con ese nombre',
   noMatchMessage: 'Revisa cómo lo has escrito o prueba con una parte del nombre.',
   notSharingMessage:

@@ -10,7 +10,7 @@ export const reminders = {
   saved: 'Recordatorio activado: {{time}}',
   turnedOff: 'Este recordatorio está desactivado',
   next: 'Próximo: {{time}}',
-  nextOnHome: 'Próximo recordatorio · {{time}}',
+  nextOnHome: 'Recordatorio · {{time}}',
   nextWithoutPermission: '{{time}} · Notificaciones desactivadas',
   off: 'Desactivado',
   once: 'Solo una vez · {{time}}',
