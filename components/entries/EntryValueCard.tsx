@@ -76,7 +76,7 @@ export function EntryValueCard({
         )}
       </View>
       {errors.value !== undefined && <OtherUnitOffer values={values} onChange={onChange} />}
-      {isGlucose && <GlucoseGauge valueMgdl={value} />}
+      {isGlucose && <GlucoseGauge valueMgdl={value} unit={values.glucoseUnit} />}
       {isGlucose && hasGlucoseUnitControl && (
         <GlucoseUnitControl
           value={values.glucoseUnit}

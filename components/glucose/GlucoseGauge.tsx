@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '@/components/ui/ThemedText';
+import type { GlucoseUnit } from '@/domain/glucose';
 import { createLinearScale } from '@/lib/charts/linearScale';
+import { formatGlucoseInUnit } from '@/lib/format/patientFormatter';
 import { usePatientFormatter } from '@/lib/format/usePatientFormatter';
 import { RADIUS } from '@/lib/theme/tokens';
 import { useTheme } from '@/lib/theme/useTheme';
@@ -13,9 +15,16 @@ function getPositionPercent(valueMgdl: number): number {
 }
 
 /** Shows where a reading lies relative to the target range. */
-export function GlucoseGauge({ valueMgdl }: { valueMgdl: number | null }): ReactNode {
+export function GlucoseGauge({
+  valueMgdl,
+  unit,
+}: {
+  valueMgdl: number | null;
+  unit: GlucoseUnit;
+}): ReactNode {
   const { colors } = useTheme();
-  const { targetRange, formatGlucose } = usePatientFormatter();
+  const formatter = usePatientFormatter();
+  const { targetRange } = formatter;
   const lowPercent = getPositionPercent(targetRange.rangeLow);
   const highPercent = getPositionPercent(targetRange.rangeHigh);
   return (
@@ -31,7 +40,7 @@ export function GlucoseGauge({ valueMgdl }: { valueMgdl: number | null }): React
           maxScale={1.2}
           style={[styles.label, { left: `${getPositionPercent(boundMgdl)}%` }]}
         >
-          {formatGlucose(boundMgdl)}
+          {formatGlucoseInUnit(boundMgdl, unit, formatter)}
         </ThemedText>
       ))}
       {valueMgdl !== null && (
