@@ -11,9 +11,9 @@ for (const [role, email] of Object.entries({
   test(`settings and deletion of a ${role}`, async ({ openApp }) => {
     const page = await openApp(await signIn(email), { path: '/settings' });
     await getText(page, 'App lock').waitFor();
-    await captureScreen(page, `account/settings-${role}`, 3200);
+    await captureScreen(page, `account/settings-${role}`, { height: 3200 });
     await pressButton(page, /^Delete account/);
-    await captureScreen(page, `account/delete-${role}`, 1200);
+    await captureScreen(page, `account/delete-${role}`, { height: 1200 });
   });
 }
 
@@ -28,7 +28,7 @@ test('deletion while offline', async ({ openApp }) => {
 test('privacy notice', async ({ openApp }) => {
   const page = await openApp(await createPatient(), { path: '/settings/privacy' });
   await getText(page, 'Your data is yours').waitFor();
-  await captureScreen(page, 'account/privacy', 3200);
+  await captureScreen(page, 'account/privacy', { height: 3200 });
 });
 
 test('app lock', async ({ openApp }) => {
@@ -49,7 +49,7 @@ test('passkeys', async ({ openApp }) => {
   await signInWithCode(page, createEmailAddress());
   await completePatientOnboarding(page);
   await getText(page, 'Sign in faster next time').waitFor();
-  await captureScreen(page, 'account/passkey-offer', 1800);
+  await captureScreen(page, 'account/passkey-offer', { height: 1800 });
   await page.goto('/settings/passkeys');
   await getText(page, 'No passkeys yet').waitFor();
   await captureScreen(page, 'account/passkeys-empty');

@@ -9,10 +9,7 @@ import { captureScreen } from './captureScreen';
 const VISITS_PATH = '/patient/care?section=visits';
 
 test("a patient's visits", async ({ openApp }) => {
-  const page = await openApp(await signIn('sam@evenday.test'));
-  await getText(page, 'Last 24 hours').waitFor();
-  await captureScreen(page, 'appointments/home', 1200);
-  await page.goto(VISITS_PATH);
+  const page = await openApp(await signIn('sam@evenday.test'), { path: VISITS_PATH });
   await getText(page, 'Join visit').waitFor();
   await captureScreen(page, 'appointments/upcoming');
   await pressButton(page, 'Book');

@@ -5,6 +5,14 @@ import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { LARGER_TEXT_SCALE, type Settings } from '@/lib/settings/settingsStore';
 
+interface CaptureOptions {
+  /** A value above the phone's height shows more of a scrolling screen. */
+  height?: number;
+  /** Notifications are hidden by default, because seeded reminders and visits can fire during any capture. */
+  showsNotifications?: boolean;
+}
+
+const HIDE_NOTIFICATIONS_CSS = '.notifications { visibility: hidden; }';
 const PHONE_HEIGHT = 844;
 const SETTLE_DURATION_MS = 550;
 const DEFAULT_VARIANT = {
@@ -43,14 +51,18 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
 
 /**
  * Writes screenshots/<name>.png with the current screen four times: light, dark, Spanish with larger text at
- * 320 points, and 200% text. A `height` above the phone's shows more of a scrolling screen.
+ * 320 points, and 200% text.
  * A serious or critical axe finding in the light variant fails the test without stopping it.
  */
-export async function captureScreen(page: Page, name: string, height = PHONE_HEIGHT): Promise<void> {
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { height = PHONE_HEIGHT, showsNotifications = false }: CaptureOptions = {},
+): Promise<void> {
   const images: Buffer[] = [];
   for (const variant of VARIANTS) {
     await applyVariant(page, variant, height);
-    images.push(await page.screenshot());
+    images.push(await page.screenshot({ style: showsNotifications ? undefined : HIDE_NOTIFICATIONS_CSS }));
   }
   await applyVariant(page, DEFAULT_VARIANT, PHONE_HEIGHT);
 

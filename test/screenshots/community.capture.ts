@@ -100,7 +100,7 @@ test('moderation', async ({ openApp }) => {
   await captureScreen(page, 'community/feed-moderator');
   await pressButton(page, /^Review queue/);
   await getText(page, '3 reports').waitFor();
-  await captureScreen(page, 'community/queue', 1200);
+  await captureScreen(page, 'community/queue', { height: 1200 });
   await pressButton(page, 'Keep hidden');
   await selectOption(page, 'Hidden');
   await getText(page, '3 reports').waitFor();
@@ -117,7 +117,7 @@ test('edge-case text and the notice', async ({ openApp }) => {
   for (const text of Object.values(EDGE_CASE_TEXTS)) await publishPost(author, text);
   const page = await openApp(author, { path: '/community' });
   await getText(page, EDGE_CASE_TEXTS.emoji).waitFor();
-  await captureScreen(page, 'community/feed-edge-case-text', 1300);
+  await captureScreen(page, 'community/feed-edge-case-text', { height: 1300 });
   await pressButton(page, EDGE_CASE_TEXTS['long-word']);
   await captureScreen(page, 'community/post-long-word');
 

@@ -18,7 +18,7 @@ test('import from preview to undo', async ({ openApp }) => {
   const page = await openApp(patient, { path: '/imports' });
   await pickFile(page, file, 'Clarity_Export_Moreno_Alex.csv');
   await getText(page, 'What to import').waitFor();
-  await captureScreen(page, 'imports/preview', 1100);
+  await captureScreen(page, 'imports/preview', { height: 1100 });
 
   await page.route(
     '**/imports',
@@ -34,7 +34,7 @@ test('import from preview to undo', async ({ openApp }) => {
   await pressButton(page, 'Got it');
   await captureScreen(page, 'imports/complete');
   await pressButton(page, 'Done');
-  await captureScreen(page, 'imports/overview', 1400);
+  await captureScreen(page, 'imports/overview', { height: 1400 });
   await pressButton(page, /Undo$/);
   await captureScreen(page, 'imports/undo');
 });

@@ -10,7 +10,7 @@ for (const name of ['sam', 'priya']) {
     await getText(page, 'Last 24 hours').waitFor();
     await captureScreen(page, `logging/home-${name}`);
     await page.getByRole('img', { name: /last 24 hours/ }).click();
-    await captureScreen(page, `logging/home-${name}-touched`, 1400);
+    await captureScreen(page, `logging/home-${name}-touched`, { height: 1400 });
     await openTab(page, 'Logbook');
     await captureScreen(page, `logging/logbook-${name}`);
   });

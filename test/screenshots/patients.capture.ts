@@ -9,7 +9,7 @@ test('patient list', async ({ openApp }) => {
   const page = await openApp(await signIn('rivera@evenday.test'));
   await getText(page, 'Review first').waitFor();
   await captureScreen(page, 'patients/list');
-  await captureScreen(page, 'patients/list-full', 2000);
+  await captureScreen(page, 'patients/list-full', { height: 2000 });
   await page.getByLabel('Search patients').fill('zoe');
   await captureScreen(page, 'patients/list-no-match');
   await page.getByLabel('Search patients').fill('diaz');

@@ -7,9 +7,7 @@ import { captureScreen } from './captureScreen';
 
 test('reminder list and form', async ({ openApp }) => {
   const page = await openApp(await signIn('sam@evenday.test'));
-  await getText(page, /^Next reminder/).waitFor();
-  await captureScreen(page, 'reminders/home');
-  await pressButton(page, /Next reminder/);
+  await pressButton(page, /Reminder ·/);
   await captureScreen(page, 'reminders/list');
   await pressButton(page, /^Edit Run after work/);
   await captureScreen(page, 'reminders/edit');
@@ -51,7 +49,7 @@ test('notification restrictions', async ({ openApp }) => {
   await captureScreen(page, 'reminders/restrictions');
   await page.goto('/settings');
   await getText(page, 'Notifications').waitFor();
-  await captureScreen(page, 'reminders/settings', 1400);
+  await captureScreen(page, 'reminders/settings', { height: 1400 });
 });
 
 test('rechecks', async ({ openApp }) => {
@@ -63,8 +61,8 @@ test('rechecks', async ({ openApp }) => {
   await pressButton(page, 'Remind me in 15 minutes');
   await captureScreen(page, 'reminders/recheck-scheduled');
   await pressButton(page, 'Got it');
-  await pressButton(page, /Next reminder/);
+  await pressButton(page, /Reminder ·/);
   await captureScreen(page, 'reminders/recheck-list');
   await page.clock.fastForward(15 * MINUTE_MS);
-  await captureScreen(page, 'reminders/notification');
+  await captureScreen(page, 'reminders/notification', { showsNotifications: true });
 });

@@ -1,23 +1,26 @@
 import { buildEntry } from '@/test/factories/records';
 import { createPatient, postSync, signIn } from '@/test/e2e/support/accounts';
 import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
+import { createCareTeam } from '@/test/e2e/support/careTeam';
 import { printHtml, readSharedFile } from '@/test/e2e/support/files';
 import { test } from '@/test/e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
 
 const REPORT_OPTIONS = { path: '/patient/report' };
+const REPORT_REQUEST_PATTERN = /\/report\?/;
 const FULL_HEIGHT = 2500;
 
 for (const name of ['sam', 'priya']) {
   test(`report of ${name}`, async ({ openApp }) => {
     const page = await openApp(await signIn(`${name}@evenday.test`), REPORT_OPTIONS);
     await getText(page, 'Daily pattern').waitFor();
-    await captureScreen(page, `report/${name}`, FULL_HEIGHT);
+    await captureScreen(page, `report/${name}`);
+    await captureScreen(page, `report/${name}-full`, { height: FULL_HEIGHT });
     await selectOption(page, '90 days');
     await selectOption(page, 'Insulin');
     await page.getByRole('img', { name: /^Glucose by time of day/ }).click();
     await page.getByRole('img', { name: /^Average by day/ }).click();
-    await captureScreen(page, `report/${name}-90-days-touched`, FULL_HEIGHT);
+    await captureScreen(page, `report/${name}-90-days-touched`, { height: FULL_HEIGHT });
   });
 
   test(`PDF of ${name}`, async ({ openApp }) => {
@@ -58,5 +61,29 @@ test('report without enough data', async ({ openApp }) => {
   const page = await openApp(patient, REPORT_OPTIONS);
   await getText(page, 'Not enough data').waitFor();
   await page.context().setOffline(true);
-  await captureScreen(page, 'report/not-enough-data-offline', 1300);
+  await captureScreen(page, 'report/not-enough-data-offline', { height: 1300 });
+});
+
+test('report before the first sync', async ({ openApp }) => {
+  const page = await openApp(await createPatient(), {
+    ...REPORT_OPTIONS,
+    preparePage: (newPage) => newPage.route('**/sync', (route) => route.abort()),
+  });
+  await getText(page, /^Can't sync/).waitFor();
+  await captureScreen(page, 'report/sync-failed');
+});
+
+// A patient's own report is read from the phone, so only a clinician's request can be delayed or failed.
+test('loading and failed report', async ({ openApp }) => {
+  const { patient, clinician } = await createCareTeam({ reportConsent: true });
+  const page = await openApp(clinician, {
+    path: `/patients/${patient.user.id}`,
+    preparePage: (newPage) => newPage.route(REPORT_REQUEST_PATTERN, () => undefined),
+  });
+  await getText(page, '14 days').waitFor();
+  await captureScreen(page, 'report/loading');
+  await page.route(REPORT_REQUEST_PATTERN, (route) => route.abort());
+  await selectOption(page, '30 days');
+  await getText(page, "This didn't load").waitFor();
+  await captureScreen(page, 'report/error');
 });

@@ -8,9 +8,8 @@ import { captureScreen } from './captureScreen';
 test('overview and crisis help', async ({ openApp }) => {
   const page = await openApp(await signIn('priya@evenday.test'));
   await getText(page, 'Last 24 hours').waitFor();
-  await captureScreen(page, 'wellbeing/home', 1400);
   await pressButton(page, /^Wellbeing/);
-  await captureScreen(page, 'wellbeing/overview', 1000);
+  await captureScreen(page, 'wellbeing/overview', { height: 1000 });
   await pressButton(page, 'Get crisis help now');
   await captureScreen(page, 'wellbeing/crisis-help');
 });
@@ -18,7 +17,7 @@ test('overview and crisis help', async ({ openApp }) => {
 test('mood history', async ({ openApp }) => {
   const page = await openApp(await signIn('priya@evenday.test'), { path: '/moods' });
   await getText(page, 'What came up most').waitFor();
-  await captureScreen(page, 'wellbeing/history-7-days', 1200);
+  await captureScreen(page, 'wellbeing/history-7-days', { height: 1200 });
   await selectOption(page, '30 days');
   await captureScreen(page, 'wellbeing/history-30-days');
 });
