@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
   filter: {
     paddingHorizontal: SPACING.page,
     paddingTop: SPACING.xs,
-    paddingBottom: SPACING.gap,
+    paddingBottom: SPACING.sm,
   },
 });

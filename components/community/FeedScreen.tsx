@@ -54,7 +54,7 @@ export function FeedScreen({ notices }: { notices: ModerationNotice[] }): ReactN
 
   return (
     <Screen layout="fixed" title={t('community.title')} headerAction={composeButton}>
-      <View style={[layoutStyles.pageMargins, styles.section]}>
+      <View style={[layoutStyles.pageMargins, styles.filters]}>
         <ChipGroup
           isScrollable
           label={t('community.filter')}
@@ -99,5 +99,6 @@ export function FeedScreen({ notices }: { notices: ModerationNotice[] }): ReactN
 }
 
 const styles = StyleSheet.create({
+  filters: { gap: SPACING.gap, paddingBottom: SPACING.sm },
   section: { gap: SPACING.gap, paddingBottom: SPACING.gap },
 });

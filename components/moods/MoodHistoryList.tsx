@@ -74,5 +74,5 @@ export function MoodHistoryList({ moodLogs, onEndReached }: MoodHistoryListProps
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.xs, paddingBottom: SPACING.gap },
+  header: { paddingBottom: SPACING.gap },
 });
