@@ -1,6 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { createServer } from 'node:http';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createHttpAiModel } from '../../src/integrations/httpAiModel';
 import { createSmtpMailer } from '../../src/integrations/mailer';
+import { startListening } from '../../src/lifecycle';
 import { createSlot, postBooking } from '../factories/appointments';
 import { buildMessageRequest, createThread } from '../factories/messages';
 import { buildEntry } from '../factories/records';
@@ -11,9 +13,19 @@ import { connectSocket, emitEvent } from '../support/sockets';
 import { context, startTestServer } from '../support/testServer';
 import { createWavFile } from '../voice/audioFactories';
 
+/** Closes the connection after the request, because a process's first `fetch` in Node 20 misses an earlier close. */
+function startFailingModelServer(): Promise<number> {
+  const server = createServer((request) => request.socket.destroy());
+  onTestFinished(() => void server.close());
+  return startListening(server, 0, '127.0.0.1');
+}
+
 async function createOutage() {
-  const host = `127.0.0.1:${await startFailingServer()}`;
-  const config = { ...context.config, SMTP_URL: `smtp://${host}`, AI_BASE_URL: `http://${host}/v1` };
+  const config = {
+    ...context.config,
+    SMTP_URL: `smtp://127.0.0.1:${await startFailingServer()}`,
+    AI_BASE_URL: `http://127.0.0.1:${await startFailingModelServer()}/v1`,
+  };
   const { serverUrl } = await startTestServer({
     mailer: createSmtpMailer(config),
     aiModel: createHttpAiModel(config),
