@@ -6,6 +6,9 @@ import type { ParsedEntry } from './parseFile';
 
 type DuplicateFilter = (batch: ParsedEntry[]) => Promise<ParsedEntry[]>;
 
+// Without a hint, MySQL scans all of the patient's entries for each batch of import keys.
+const INDEX_NAMES = { id: 'PRIMARY', importKey: 'entries_import_key' };
+
 /**
  * Returns a function that takes the batches of one file in order, and returns the new entries of each.
  * An entry is a duplicate when its import key or ID is stored, or when an earlier row has its ID.
@@ -21,7 +24,7 @@ export function createDuplicateFilter(executor: QueryExecutor, patientId: string
     if (values.length === 0) return new Set();
     const rows = await executor
       .select({ value: entries[field] })
-      .from(entries)
+      .from(entries, { forceIndex: INDEX_NAMES[field] })
       .where(and(eq(entries.patientId, patientId), matchAnyValue(entries[field], values)));
     return new Set(rows.map((row) => row.value));
   }
