@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, type Placeholder, type SQL } from 'drizzle-orm';
 import { ENTRY_TYPES } from '@domain/entries';
 import type { CollectionName } from '@domain/sync';
 import { defineBulkUpsert } from '../../database/bulkInsert';
@@ -31,7 +31,7 @@ export interface RevisionRange {
 
 const upsertTombstones = defineBulkUpsert(tombstones);
 
-function createAccountDeletedError(): ApiError {
+export function createAccountDeletedError(): ApiError {
   return new ApiError('account_deleted', 'The account was deleted');
 }
 
@@ -58,21 +58,6 @@ export async function lockSyncRevision(transaction: Transaction, patientId: stri
     .where(eq(patientProfiles.userId, patientId))
     .for('update');
   return requireSyncRevision(rows);
-}
-
-/** Locks and advances the revision by `revisionCount` in one statement. Returns the previous revision. */
-export async function reserveSyncRevisions(
-  transaction: Transaction,
-  patientId: string,
-  revisionCount: number,
-): Promise<number> {
-  // MySQL returns the argument of last_insert_id as the statement's insertId.
-  const [{ affectedRows, insertId }] = await transaction
-    .update(patientProfiles)
-    .set({ syncRevision: sql`last_insert_id(${patientProfiles.syncRevision} + ${revisionCount})` })
-    .where(eq(patientProfiles.userId, patientId));
-  if (affectedRows === 0) throw createAccountDeletedError();
-  return insertId - revisionCount;
 }
 
 export async function saveSyncRevision(
@@ -115,38 +100,20 @@ export function selectRecentEntries(
     );
 }
 
-function matchRecords(
+export function matchRecords(
   table: SyncedTable | typeof tombstones | typeof supersededVersions,
-  patientId: string,
-  ids: string[],
+  patientId: string | Placeholder,
+  ids: string[] | Placeholder,
 ): SQL | undefined {
   return and(eq(table.patientId, patientId), matchAnyValue(table.id, ids));
 }
 
-function matchTombstones(collection: CollectionName, patientId: string, ids: string[]): SQL | undefined {
+export function matchTombstones(
+  collection: CollectionName,
+  patientId: string | Placeholder,
+  ids: string[] | Placeholder,
+): SQL | undefined {
   return and(eq(tombstones.collection, collection), matchRecords(tombstones, patientId, ids));
-}
-
-/** Returns the current version of each of `ids` that exists, as a record or as a tombstone. */
-export function selectStoredVersions(
-  transaction: Transaction,
-  { name, table }: CollectionTable,
-  patientId: string,
-  ids: string[],
-): Promise<StoredVersion[]> {
-  const tombstoneVersions = transaction
-    .select({
-      id: tombstones.id,
-      updatedAt: tombstones.updatedAt,
-      clientUpdatedAt: tombstones.clientUpdatedAt,
-    })
-    .from(tombstones)
-    .where(matchTombstones(name, patientId, ids));
-  return transaction
-    .select({ id: table.id, updatedAt: table.updatedAt, clientUpdatedAt: table.clientUpdatedAt })
-    .from(table)
-    .where(matchRecords(table, patientId, ids))
-    .unionAll(tombstoneVersions);
 }
 
 export async function selectSupersededVersions(

@@ -11,15 +11,14 @@ import {
   deleteTombstones,
   getSyncRevision,
   replaceWithTombstones,
-  reserveSyncRevisions,
   saveSyncRevision,
   selectRecentEntries,
-  selectStoredVersions,
   selectTombstones,
   type RevisionRange,
   type VersionColumns,
 } from './repository';
 import type { SyncRequest, SyncResult } from './schemas';
+import { runUploadTransaction, type UploadStatements } from './uploadTransaction';
 
 /** A response covers this many revisions at most, unless it only returns what the request uploaded. */
 export const SYNC_PAGE_SIZE = 2000;
@@ -31,6 +30,7 @@ type RecordsByCollection = Pick<SyncResult, 'entries' | 'moodLogs' | 'reminders'
 
 interface WriteScope {
   transaction: Transaction;
+  statements: UploadStatements;
   patientId: string;
   allocateRevision: () => number;
 }
@@ -46,14 +46,12 @@ function createTombstone({ id, updatedAt }: VersionColumns): Tombstone {
 }
 
 async function writeChanges<Fields extends object>(
-  { transaction, patientId, allocateRevision }: WriteScope,
+  { transaction, statements, patientId, allocateRevision }: WriteScope,
   collection: Collection<Fields>,
   changes: Change<Fields>[],
 ): Promise<RecordList<Fields>> {
   if (changes.length === 0) return [];
-  const storedVersions = await selectStoredVersions(
-    transaction,
-    collection,
+  const storedVersions = await statements.selectStoredVersions[collection.name](
     patientId,
     changes.map((change) => change.id),
   );
@@ -107,10 +105,15 @@ async function storeUpload(database: Database, patientId: string, upload: Upload
     const writtenRecords = { entries: [], moodLogs: [], reminders: [] };
     return { previousRevision: revision, latestRevision: revision, writtenRecords };
   }
-  return database.transaction(async (transaction) => {
-    const previousRevision = await reserveSyncRevisions(transaction, patientId, changeCount);
+  return runUploadTransaction(database, async (transaction, statements) => {
+    const previousRevision = await statements.reserveRevisions(patientId, changeCount);
     let latestRevision = previousRevision;
-    const scope: WriteScope = { transaction, patientId, allocateRevision: () => (latestRevision += 1) };
+    const scope: WriteScope = {
+      transaction,
+      statements,
+      patientId,
+      allocateRevision: () => (latestRevision += 1),
+    };
     const writtenRecords = {
       entries: await writeChanges(scope, entryCollection, upload.entries.changes),
       moodLogs: await writeChanges(scope, moodLogCollection, upload.moodLogs.changes),
