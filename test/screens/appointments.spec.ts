@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { SECOND_MS } from '@/domain/calendar';
 import type { Appointment } from '@/lib/api/generated';
 import { APPOINTMENT_ID, buildAppointment } from '@/test/factories/appointments';
+import { buildCareTeamMember } from '@/test/factories/careLinks';
 import { buildClinician, buildPatient } from '@/test/factories/users';
 import { fakeApi } from '@/test/fakes/api';
 import { serveAppointments } from '@/test/fakes/appointmentServer';
@@ -56,6 +57,17 @@ describe('the list of visits', () => {
     await pressButton('Book a visit');
 
     expect(screen.getByText('Invite your care team first')).toBeOnTheScreen();
+  });
+
+  it('explains that booking waits for an invited member to join', async () => {
+    serveAppointments();
+    const invitedMember = buildCareTeamMember({ status: 'invited', clinicianId: null, clinician: null });
+    fakeApi.setResponse('GET /care-links', { items: [invitedMember] });
+    await renderApp(VISITS_PATH);
+
+    await pressButton('Book a visit');
+
+    expect(screen.getByText('Your team has not joined yet')).toBeOnTheScreen();
   });
 
   it('enables Join 10 minutes before the start, without a refresh', async () => {

@@ -7,7 +7,8 @@ import { captureScreen } from './captureScreen';
 for (const name of ['sam', 'priya']) {
   test(`home and logbook of ${name}`, async ({ openApp }) => {
     const page = await openApp(await signIn(`${name}@evenday.test`));
-    await getText(page, 'Last 24 hours').waitFor();
+    // Reminders arrive after the entries in the first sync.
+    await getText(page, /^Reminder ·/).waitFor();
     await captureScreen(page, `logging/home-${name}`);
     await page.getByRole('img', { name: /last 24 hours/ }).click();
     await captureScreen(page, `logging/home-${name}-touched`, { height: 1400 });

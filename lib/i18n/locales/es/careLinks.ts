@@ -1,7 +1,7 @@
 export const careLinks = {
   title: 'Equipo',
   sections: {
-    team: 'Miembros',
+    team: 'Equipo',
     messages: 'Mensajes',
     visits: 'Consultas',
   },
