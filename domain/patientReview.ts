@@ -7,7 +7,7 @@ import { calculateDisplayPercentages, getReadingCount, type BandCounts } from '.
 export const REVIEW_DAY_COUNT = 14;
 
 /** In order of priority. A patient gets the first flag that matches. */
-export const REVIEW_FLAGS = [
+const REVIEW_FLAGS = [
   'veryLow',
   'belowRange',
   'veryHigh',
