@@ -8,7 +8,6 @@ import { ReminderSuggestions } from '@/components/reminders/ReminderSuggestions'
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { Screen } from '@/components/ui/Screen';
 import { useIsOnline } from '@/lib/api/useIsOnline';
@@ -39,7 +38,7 @@ export default function RemindersRoute(): ReactNode {
               <RestrictionBanners />
             ) : (
               <EmptyState
-                illustration={<Illustration icon={isComplete ? 'alarm' : 'cloud-download-outline'} />}
+                icon={isComplete ? 'alarm' : 'cloud-download-outline'}
                 title={t(isComplete ? 'reminders.emptyTitle' : 'reminders.firstSyncTitle')}
                 message={t(isComplete ? 'reminders.emptyMessage' : 'reminders.firstSyncMessage')}
               />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Illustration } from '@/components/ui/Illustration';
 import { DAY_MS } from '@/domain/calendar';
 import { REPORT_DAY_COUNTS } from '@/domain/report/period';
 import type { ImportResult } from '@/lib/api/generated';
@@ -35,7 +34,8 @@ export function ImportCompleteState({
   const tabName = isRecent ? 'report' : 'logbook';
   return (
     <EmptyState
-      illustration={<Illustration icon="checkmark-circle" tone="success" />}
+      icon="checkmark-circle"
+      tone="success"
       title={t('imports.complete.title', getCountOptions(sumEntryCounts(result.entryCounts), formatter))}
       message={t(result.id === null ? 'imports.nothingNew' : 'imports.complete.message')}
     >

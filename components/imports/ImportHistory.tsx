@@ -8,7 +8,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { requestConfirmation } from '@/components/ui/sheets';
+import { confirmAction } from '@/components/ui/sheets';
 import { ListSkeleton } from '@/components/ui/Skeleton';
 import { IMPORT_FORMAT_NAMES } from '@/domain/imports';
 import { fetchNextPage } from '@/lib/api/fetchNextPage';
@@ -27,15 +27,15 @@ function PastImportItem({ summary }: { summary: ImportSummary }): ReactNode {
   const entries = t('imports.entryCount', getCountOptions(sumEntryCounts(summary.entryCounts), formatter));
   const date = formatter.formatDate(formatter.getDate(summary.createdAt), 'withYear');
 
-  async function confirmUndo(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmUndo(): void {
+    confirmAction({
       title: t('imports.history.undoTitle'),
       message: t('imports.history.undoMessage', { entries, date, fileName: summary.fileName }),
       confirmLabel: t('imports.history.undo'),
       cancelLabel: t('imports.history.keep'),
       isDestructive: true,
+      onConfirm: () => undoImport(summary.id),
     });
-    if (isConfirmed) undoImport(summary.id);
   }
 
   return (
@@ -45,7 +45,7 @@ function PastImportItem({ summary }: { summary: ImportSummary }): ReactNode {
       badge={!isPending && <Badge label={t('common.undo')} icon="arrow-undo" tone="primary" />}
       trailing={isPending && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />}
       isDisabled={isPending}
-      onPress={() => void confirmUndo()}
+      onPress={confirmUndo}
     />
   );
 }

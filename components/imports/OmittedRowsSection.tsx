@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListCard } from '@/components/ui/ListCard';
 import { ListItem } from '@/components/ui/ListItem';
-import { SectionHeader } from '@/components/ui/SectionHeader';
+import { ListSection } from '@/components/ui/ListSection';
 import { ThemedText } from '@/components/ui/ThemedText';
 import type { ImportResult, SkippedRow } from '@/lib/api/generated';
 import { getCountOptions } from '@/lib/format/countOptions';
@@ -35,8 +34,7 @@ export function OmittedRowsSection({ preview }: { preview: ImportResult }): Reac
   const hasHiddenRows = visibleRowCount < skippedRows.length;
   return (
     <>
-      <SectionHeader title={t('imports.omitted.title')} />
-      <ListCard>
+      <ListSection title={t('imports.omitted.title')}>
         {groups.map(({ name, count, ...iconProps }) => (
           <ListItem
             key={name}
@@ -56,7 +54,7 @@ export function OmittedRowsSection({ preview }: { preview: ImportResult }): Reac
             onPress={() => setVisibleRowCount(visibleRowCount + PAGE_ROW_COUNT)}
           />
         )}
-      </ListCard>
+      </ListSection>
       {!hasHiddenRows && skippedRowCount > skippedRows.length && (
         <ThemedText variant="caption">
           {t('imports.omitted.truncated', { listedCount: skippedRows.length })}

@@ -7,7 +7,7 @@ export const HELP_CARD_MARKERS = { crisis: '[CRISIS]', urgent_medical: '[URGENT_
 
 export const DOSE_REQUEST_REPLIES: Record<Language, string> = {
   en: "I can't help with doses, because the right amount depends on things only you and your care team know. Please follow your care plan, or contact your care team if you're unsure. If you feel very unwell, call your local emergency number. I'm here if you'd like to talk about how this feels.",
-  es: 'No puedo ayudarte con las dosis, porque la cantidad adecuada depende de cosas que solo tú y tu equipo de atención conocen. Sigue tu plan de cuidados o consulta a tu equipo si tienes dudas. Si te sientes muy mal, llama al número de emergencias local. Aquí estoy si quieres hablar de cómo te sientes.',
+  es: 'No puedo ayudarte con las dosis, porque la cantidad adecuada depende de cosas que solo tú y tu equipo de salud conocen. Sigue tu plan de cuidados o consulta a tu equipo si tienes dudas. Si te sientes muy mal, llama al número de emergencias local. Aquí estoy si quieres hablar de cómo te sientes.',
 };
 
 export function buildSystemPrompt(language: Language): string {
