@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 /** Packages that publish ES modules or Flow, which Jest has to transform. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -35,6 +37,8 @@ const SCREEN_TESTS = '<rootDir>/test/screens/**/*.spec.ts?(x)';
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores doubles the duration. Each worker loads the whole app.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     { displayName: 'domain', roots: ['<rootDir>/domain'], testMatch: ['<rootDir>/domain/**/*.spec.ts'] },
     definePlatformProject('ios', [SCREEN_TESTS, '<rootDir>/lib/**/*.spec.ts?(x)']),

@@ -8,6 +8,8 @@ await build({
   entryPoints: ['src/main.ts', 'src/commands/*.ts'],
   outdir: OUTPUT_DIRECTORY,
   bundle: true,
+  // Otherwise esbuild also reads the app's tsconfig.json, which needs the app's packages.
+  tsconfig: 'tsconfig.json',
   // Without splitting, the packages of a dynamically imported module load at start-up.
   splitting: true,
   packages: 'external',
