@@ -85,4 +85,5 @@ module.exports = defineConfig([
   { files: ['**/*.spec.{ts,tsx}'], rules: { 'import/no-restricted-paths': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   prettierConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
 ]);

@@ -35,8 +35,9 @@ export default function VoiceRoute(): ReactNode {
     cancel('idle');
   }
 
-  if (unparsedText !== null)
+  if (unparsedText !== null) {
     return <Redirect href={{ pathname: '/entries/new', params: { note: unparsedText } }} />;
+  }
 
   switch (state.status) {
     case 'starting':

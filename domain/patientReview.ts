@@ -74,10 +74,12 @@ export function calculateInRangeChangePoints({
 
 function matchesFlag(flag: ReviewFlag, summary: GlucoseSummary, now: Date): boolean {
   const { bandCounts, lastReadingAt } = summary;
-  if (flag === 'noRecentReading')
+  if (flag === 'noRecentReading') {
     return lastReadingAt !== null && now.getTime() - lastReadingAt.getTime() >= MAX_READING_AGE_MS;
-  if (flag === 'timeInRangeDrop')
+  }
+  if (flag === 'timeInRangeDrop') {
     return (calculateInRangeChangePoints(summary) ?? 0) <= -MIN_TIME_IN_RANGE_DROP_POINTS;
+  }
 
   // A reading under 54 mg/dL needs review however few readings there are.
   if (flag !== 'veryLow' && !hasEnoughReadings(bandCounts)) return false;

@@ -37,8 +37,10 @@ for (const platform of PLATFORMS) {
   // isForbiddenSource depends on this path format.
   if (!sources.includes('/index.ts')) throw new Error(`${bundlePath}.map does not list /index.ts`);
   const forbiddenSources = sources.filter(isForbiddenSource);
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
-  if (size > MAX_BUNDLE_BYTES)
+  }
+  if (size > MAX_BUNDLE_BYTES) {
     throw new Error(`The ${platform} bundle (${size} bytes) exceeds ${MAX_BUNDLE_BYTES} bytes`);
+  }
 }

@@ -17,10 +17,11 @@ export function AiChatAgreementItem(): ReactNode {
   }
 
   // A switch would have to show a state that is not known yet.
-  if (!chat && isError)
+  if (!chat && isError) {
     return (
       <ListItem {...itemProps} subtitle={t('aiChat.setting.loadFailed')} onPress={() => void refetch()} />
     );
+  }
   if (!chat) return <ListItem {...itemProps} subtitle={t(isPaused ? 'common.offline' : 'common.loading')} />;
   return (
     <ToggleItem

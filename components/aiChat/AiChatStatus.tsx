@@ -20,14 +20,16 @@ export function AiChatStatus({ chat, composer }: { chat?: AiChat; composer: AiCh
   const { draft, sendError, sendMessage } = composer;
 
   // Before the chat has loaded, the list already shows the offline state.
-  if (!isOnline && (chat || sendError))
+  if (!isOnline && (chat || sendError)) {
     return <Banner icon="cloud-offline-outline" message={t('aiChat.offline')} />;
+  }
   // Without messages, the list already shows that the chat is unavailable.
   if (
     hasErrorCode(sendError, 'model_not_configured') ||
     (chat?.isAvailable === false && chat.messages.length > 0)
-  )
+  ) {
     return <Banner tone="warning" icon="moon-outline" message={t('aiChat.unavailable.title')} />;
+  }
   if (!sendError) return null;
 
   const text = draft.trim();

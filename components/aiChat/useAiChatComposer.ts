@@ -45,8 +45,9 @@ export function useAiChatComposer(): AiChatComposer {
 
   async function handleFailure(error: Error, text: string): Promise<void> {
     setDraft((newerText) => (newerText === '' ? text : `${text}\n${newerText}`));
-    if (hasErrorCode(error, 'ai_agreement_required') && (await requestAiChatAgreement()))
+    if (hasErrorCode(error, 'ai_agreement_required') && (await requestAiChatAgreement())) {
       agreementMutation.mutate(true, { onSuccess: () => sendMessage(text) });
+    }
   }
 
   function sendMessage(text: string): void {

@@ -26,12 +26,13 @@ export function ResendCodeButton({ email }: { email: string }): ReactNode {
     });
   }
 
-  if (seconds > 0)
+  if (seconds > 0) {
     return (
       <ThemedText variant="caption" align="center">
         {t('auth.resendCountdown', { seconds })}
       </ThemedText>
     );
+  }
   return (
     <>
       <ErrorBanner error={requestCode.error} onRetry={resendCode} />

@@ -29,8 +29,9 @@ export function MembershipForm({ mode, savedAlias }: MembershipFormProps): React
   useFormExit({ hasChanges: alias !== savedAlias, isFinished: mode === 'edit' && mutation.isSuccess });
 
   function getAliasErrorMessage(): string | undefined {
-    if (alias.length < MIN_ALIAS_LENGTH)
+    if (alias.length < MIN_ALIAS_LENGTH) {
       return t('community.membership.aliasTooShort', { minLength: MIN_ALIAS_LENGTH });
+    }
     if (aliasError) return t(`errors.${aliasError}`);
     return hasAliasConflict && mutation.variables === alias ? t('errors.alias_taken') : undefined;
   }

@@ -26,21 +26,24 @@ export function PostMenuButton({ post }: { post: Post }): ReactNode {
   const { alias } = post.author;
 
   function listOptions(): SheetOption<MenuAction>[] {
-    if (post.isOwn)
+    if (post.isOwn) {
       return [{ value: 'delete', label: t(`community.${kind}.delete`), icon: 'trash', isDestructive: true }];
+    }
 
     const options: SheetOption<MenuAction>[] = [];
-    if (!post.isReportedByViewer && !post.hidden)
+    if (!post.isReportedByViewer && !post.hidden) {
       options.push({ value: 'report', label: t(`community.${kind}.report`), icon: 'flag' });
+    }
     options.push({ value: 'block', label: t('community.blocks.blockMember', { alias }), icon: 'ban' });
     if (isModerator) {
-      for (const value of [post.hidden ? 'restore' : 'hide', 'remove'] as const)
+      for (const value of [post.hidden ? 'restore' : 'hide', 'remove'] as const) {
         options.push({
           value,
           label: getActionLabel(value),
           icon: MODERATION_ICONS[value],
           isDestructive: value === 'remove',
         });
+      }
     }
     return options;
   }

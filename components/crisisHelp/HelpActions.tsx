@@ -20,8 +20,9 @@ export const HELP_STYLES: Record<HelpType, { icon: IconName; tone: Tone }> = {
 export function HelpActions({ type }: { type: HelpType }): ReactNode {
   const { t } = useTranslation();
   const crisisLine = findCrisisLine(useFormatOptions().regionCode);
-  if (!crisisLine)
+  if (!crisisLine) {
     return <Banner tone="warning" icon="call" message={t('crisisHelp.localEmergencyNumber')} />;
+  }
 
   const { name, phoneNumber, textNumber, emergencyNumber } = crisisLine;
   return (

@@ -24,8 +24,9 @@ export function MessageList({ conversation, query }: MessageListProps): ReactNod
 
   function renderMessage({ text, sentAt, readAt, isOwn }: Message & { isOwn: boolean }): ReactNode {
     const time = formatTime(sentAt);
-    if (!isOwn)
+    if (!isOwn) {
       return <MessageBubble text={text} isOwn={false} senderName={participant.displayName} caption={time} />;
+    }
     return (
       <MessageBubble
         text={text}

@@ -62,12 +62,13 @@ export function ListItem({
     </>
   );
 
-  if (!onPress)
+  if (!onPress) {
     return (
       <View accessible {...accessibilityProps} style={[layoutStyles.row, styles.item]}>
         {content}
       </View>
     );
+  }
   return (
     <PressableArea
       {...accessibilityProps}

@@ -10,8 +10,9 @@ import { ErrorBanner } from './ErrorBanner';
 export function NextPageStatus({ query }: { query: UseInfiniteQueryResult }): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (query.isFetchingNextPage)
+  if (query.isFetchingNextPage) {
     return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+  }
   return (
     query.isFetchNextPageError && (
       <ErrorBanner error={query.error} onRetry={() => void fetchNextPage(query)} />

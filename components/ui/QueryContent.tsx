@@ -38,8 +38,9 @@ export function QueryContent<Data>({
   isFullScreen,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined && (!query.error || isConnectionError(query.error)))
+  if (query.data !== undefined && (!query.error || isConnectionError(query.error))) {
     return children(query.data);
+  }
   const placeholder = <QueryPlaceholder query={query} skeleton={skeleton} />;
   if (!isFullScreen) return placeholder;
   return (

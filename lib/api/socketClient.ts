@@ -90,9 +90,9 @@ export function createSocketClient(apiUrl: string, getAccessToken: () => string)
             response: { data: ClientEvents[typeof name]['response'] } | ErrorResponse,
           ) => {
             if (timeoutError) reject(new RequestError(socket.connected ? 'timeout' : 'unreachable'));
-            else if ('error' in response)
+            else if ('error' in response) {
               reject(new RequestError(response.error.code, response.error.details));
-            else resolve(response.data);
+            } else resolve(response.data);
           },
         );
       }),

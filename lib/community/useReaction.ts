@@ -14,8 +14,9 @@ interface ReactionChange {
 /** Idempotent, because a refetch may already include `change`. */
 function applyChange(postId: string, reaction: Reaction, change: ReactionChange): Reaction {
   const { kind, isSelected } = change;
-  if (postId !== change.postId || reaction.kind !== kind || reaction.isSelected === isSelected)
+  if (postId !== change.postId || reaction.kind !== kind || reaction.isSelected === isSelected) {
     return reaction;
+  }
   return { kind, isSelected, count: reaction.count + (isSelected ? 1 : -1) };
 }
 

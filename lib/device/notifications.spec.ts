@@ -51,12 +51,13 @@ it('cancels a trigger without dismissing its displayed notification', async () =
   await notifications.cancelTrigger('trigger-1');
 
   if (Platform.OS === 'ios') expect(nativeModule.cancelTriggerNotification).toHaveBeenCalledWith('trigger-1');
-  else
+  else {
     expect(nativeModule.cancelAllNotificationsWithIds).toHaveBeenCalledWith(
       ['trigger-1'],
       triggerOnlyType,
       null,
     );
+  }
 });
 
 it('lists a trigger as it was created', async () => {

@@ -45,8 +45,9 @@ function formatLimits(
   t: TFunction,
 ): { min: string; max: string } {
   const { min, max } = VALUE_LIMITS_BY_UNIT[unit];
-  if (unit !== 'mgdl')
+  if (unit !== 'mgdl') {
     return { min: formatter.formatNumber(min), max: formatEntryAmount({ value: max, unit }, formatter, t) };
+  }
   return {
     min: formatGlucoseInUnit(min, glucoseUnit, formatter),
     max: `${formatGlucoseInUnit(max, glucoseUnit, formatter)} ${GLUCOSE_UNIT_LABELS[glucoseUnit]}`,
@@ -57,9 +58,11 @@ export function describeInvalidValue(field: ValueField, formatter: PatientFormat
   const { valueText, unit } = field;
   const value = parseDecimal(valueText);
   if (value === null) return t('entries.errors.notANumber');
-  if (hasAmbiguousSeparator(valueText))
+  if (hasAmbiguousSeparator(valueText)) {
     return t('entries.errors.ambiguousSeparator', { text: valueText.trim() });
-  if (hasExcessDecimals(value) && (unit === 'mgdl' || value >= VALUE_LIMITS_BY_UNIT[unit].min))
+  }
+  if (hasExcessDecimals(value) && (unit === 'mgdl' || value >= VALUE_LIMITS_BY_UNIT[unit].min)) {
     return t('entries.errors.tooManyDecimals');
+  }
   return t('entries.errors.outOfRange', formatLimits(field, formatter, t));
 }

@@ -44,13 +44,16 @@ export function getAmbiguousDate(error: unknown): AmbiguousDate | null {
 }
 
 export function getImportErrorMessage(error: unknown, t: TFunction): string {
-  if (hasErrorCode(error, 'unknown_format'))
+  if (hasErrorCode(error, 'unknown_format')) {
     return t('imports.errors.unknownFormat', { formats: Object.values(IMPORT_FORMAT_NAMES).join(', ') });
-  if (hasErrorCode(error, 'malformed_csv'))
+  }
+  if (hasErrorCode(error, 'malformed_csv')) {
     return t('imports.errors.malformed', { line: Number(error.details?.line) });
+  }
   if (hasErrorCode(error, 'invalid_encoding')) return t('imports.errors.encoding');
-  if (hasErrorCode(error, 'payload_too_large'))
+  if (hasErrorCode(error, 'payload_too_large')) {
     return t('imports.errors.tooLarge', { megabytes: MAX_IMPORT_MEGABYTES });
+  }
   return getErrorMessage(error, t);
 }
 

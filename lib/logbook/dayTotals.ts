@@ -21,8 +21,9 @@ export function formatDayTotals(entries: Entry[], formatter: PatientFormatter, t
   for (const type of TOTAL_TYPES) {
     const values = listValues(entries, type);
     const [unit] = UNITS_BY_ENTRY_TYPE[type];
-    if (values.length > 0)
+    if (values.length > 0) {
       totals.push(formatEntryAmount({ value: calculateSum(values), unit }, formatter, t));
+    }
   }
   return totals.slice(0, MAX_TOTAL_COUNT).join(' · ');
 }

@@ -32,7 +32,8 @@ export function useReadReceipts({ thread, messages }: Conversation): void {
   )?.sequenceNumber;
 
   useEffect(() => {
-    if (canMarkAsRead && throughSequenceNumber !== undefined)
+    if (canMarkAsRead && throughSequenceNumber !== undefined) {
       markAsRead({ threadId: thread.id, throughSequenceNumber });
+    }
   }, [canMarkAsRead, thread.id, throughSequenceNumber, markAsRead]);
 }

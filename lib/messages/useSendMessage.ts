@@ -16,8 +16,9 @@ export function useSendMessage({
 
   // Delivery is read from the conversation, which also reveals a message whose acknowledgement was lost.
   useEffect(() => {
-    if (unconfirmedRequest && messages.some(({ id }) => id === unconfirmedRequest.id))
+    if (unconfirmedRequest && messages.some(({ id }) => id === unconfirmedRequest.id)) {
       confirmDelivery(unconfirmedRequest);
+    }
   }, [unconfirmedRequest, messages]);
 
   return useMutation({

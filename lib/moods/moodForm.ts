@@ -26,8 +26,9 @@ export function validateMoodForm(
   const errors: MoodFormErrors = {};
   const timeError = findTimeError(occurredAt, nowMs, t);
   if (score === null) errors.score = t('moods.errors.scoreRequired');
-  if (tags.length > MAX_MOOD_TAG_COUNT)
+  if (tags.length > MAX_MOOD_TAG_COUNT) {
     errors.tags = t('moods.errors.tooManyTags', { max: MAX_MOOD_TAG_COUNT });
+  }
   if (timeError !== null) errors.occurredAt = timeError;
 
   const isValid = score !== null && Object.keys(errors).length === 0;

@@ -16,12 +16,15 @@ export function formatReviewFlag(
 ): string {
   const { bandCounts, inRangeChangePoints } = glucose;
   if (reviewStatus === 'noRecentReading') return t('patients.flags.noRecentReading');
-  if (reviewStatus === 'tooFewReadings')
+  if (reviewStatus === 'tooFewReadings') {
     return t('patients.flags.readingCount', { count: getReadingCount(bandCounts) });
-  if (reviewStatus === 'timeInRangeDrop')
+  }
+  if (reviewStatus === 'timeInRangeDrop') {
     return t('patients.flags.timeInRangeDrop', { points: Math.abs(inRangeChangePoints ?? 0) });
-  if (reviewStatus === 'veryLow' && !hasEnoughReadings(bandCounts))
+  }
+  if (reviewStatus === 'veryLow' && !hasEnoughReadings(bandCounts)) {
     return t('patients.flags.veryLowCount', { count: bandCounts.veryLow });
+  }
   const percent = formatPercent(calculateDisplayPercentages(bandCounts)[reviewStatus]);
   return t(`patients.flags.${reviewStatus}`, { percent });
 }

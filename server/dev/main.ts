@@ -21,8 +21,9 @@ const AUTH_SECRET_PATH = '.env.auth-secret';
 
 /** Random per checkout, because this server listens on the LAN. Persisted so that sessions survive a restart. */
 function loadAuthSecret(): string {
-  if (!existsSync(AUTH_SECRET_PATH))
+  if (!existsSync(AUTH_SECRET_PATH)) {
     writeFileSync(AUTH_SECRET_PATH, randomBytes(32).toString('hex'), { mode: 0o600 });
+  }
   return readFileSync(AUTH_SECRET_PATH, 'utf8');
 }
 
@@ -66,8 +67,9 @@ async function startDevServer(): Promise<void> {
         ? 'Test logins (sign-in codes appear in this log):'
         : 'Seed skipped: the database has other users.',
     );
-    if (isSeeded)
+    if (isSeeded) {
       for (const { email, description } of TEST_LOGINS) console.log(`  ${email.padEnd(28)}${description}`);
+    }
   });
   await serveApp(app);
 }

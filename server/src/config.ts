@@ -71,8 +71,9 @@ function parseEnvironment<Schema extends z.ZodType>(
 
 export function parseConfig(environment: Environment): Config {
   const config = parseEnvironment(configSchema, environment);
-  if (config.TURN_URLS.length > 0 && !config.TURN_SECRET)
+  if (config.TURN_URLS.length > 0 && !config.TURN_SECRET) {
     throw new StartupError('Invalid configuration: TURN_URLS requires TURN_SECRET');
+  }
   return config;
 }
 

@@ -102,8 +102,9 @@ for (const [name, text] of Object.entries(EDGE_CASE_TEXTS)) {
 test('scrolling reaches a post on the second page after a new post arrives', async ({ openApp }) => {
   const [firstAuthor, secondAuthor] = [await createMember(), await createMember()];
   const secondPagePost = await publishPost(firstAuthor, 'First post of the second page');
-  for (let index = 0; index < 30; index++)
+  for (let index = 0; index < 30; index++) {
     await publishPost(index % 2 === 0 ? firstAuthor : secondAuthor, `Post ${index}`);
+  }
   const page = await openApp(await createMember(), { path: '/community' });
   await getText(page, 'Post 29').hover();
   await publishPost(firstAuthor, 'Published between the pages');
@@ -135,8 +136,9 @@ test('a scrolled feed returns to the top for an own new post', async ({ openApp 
 test('a long thread scrolls to an own new reply', async ({ openApp }) => {
   const author = await createMember();
   const { id } = await publishPost(author, 'Share your snacks.');
-  for (let index = 0; index < 12; index++)
+  for (let index = 0; index < 12; index++) {
     await createReply({ client: author.client, path: { id }, body: { text: `Snack ${index}` } });
+  }
   const page = await openApp(author, { path: `/community/posts/${id}` });
 
   await page.getByLabel('Your message').fill('Thank you all.');

@@ -7,6 +7,7 @@ export function serveAppointments(...appointments: Appointment[]): void {
     items: appointments.filter(({ status }) => isClosedStatus(status) === (query.period === 'past')),
     nextCursor: null,
   }));
-  for (const appointment of appointments)
+  for (const appointment of appointments) {
     fakeApi.setResponse(`GET /appointments/${appointment.id}`, appointment);
+  }
 }

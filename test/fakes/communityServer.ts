@@ -18,6 +18,7 @@ export function servePosts(...posts: Post[]): void {
     nextCursor: null,
   });
   fakeApi.setResponse('GET /posts', buildPage(null));
-  for (const post of posts)
+  for (const post of posts) {
     fakeApi.setResponse(`GET /posts/${post.id}`, { ...post, replies: buildPage(post.id) });
+  }
 }

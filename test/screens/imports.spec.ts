@@ -63,8 +63,9 @@ describe('the preview', () => {
   it('describes the file by format, dates, time zone and count', async () => {
     await renderPreview();
 
-    for (const expectedText of ['Dexcom Clarity', 'Jan 1, 2027 – Jan 8, 2027', 'UTC', '2,000 entries'])
+    for (const expectedText of ['Dexcom Clarity', 'Jan 1, 2027 – Jan 8, 2027', 'UTC', '2,000 entries']) {
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    }
   });
 
   it.each<[RegExp, Partial<ImportResult>]>([

@@ -31,8 +31,9 @@ for (const name of ['sam', 'priya']) {
       await page.evaluate((settings) => window.updatePreviewSettings(settings), { language });
       await pressButton(page, /PDF$/);
       const html = await readSharedFile(page, /^(Summary and logbook|Resumen y diario)/);
-      for (const format of ['A4', 'Letter'])
+      for (const format of ['A4', 'Letter']) {
         await printHtml(page, html, { format, path: `screenshots/report/${name}-${language}-${format}.pdf` });
+      }
     }
   });
 }

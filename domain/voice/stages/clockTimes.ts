@@ -30,8 +30,9 @@ function subtractMinutes(clockMinute: number, minuteCount: number): number {
 function readMinutesThenHour(getToken: TokenReader): ParsedNumber | null {
   const minuteCount = getMinuteCount(getToken(0));
   const nextClockMinute = getToken(1)?.time?.clockMinute;
-  if (getToken(0)?.text === 'half' && hasTag(getToken(-1), 'at') && nextClockMinute)
+  if (getToken(0)?.text === 'half' && hasTag(getToken(-1), 'at') && nextClockMinute) {
     return { value: nextClockMinute + HOUR_MINUTES / 2, endOffset: 2 };
+  }
 
   const clockMinute = getToken(2)?.time?.clockMinute;
   if (minuteCount === null || clockMinute === undefined || hasNonGlucoseSuffix(getToken, 3)) return null;
@@ -48,8 +49,9 @@ function readHourThenMinutes(getToken: TokenReader): ParsedNumber | null {
   const minuteCount = getMinuteCount(getToken(2));
   if (minuteCount !== null && !hasNonGlucoseSuffix(getToken, 3) && !hasTag(getToken(3), 'at')) {
     if (getToken(1)?.text === 'y') return { value: clockMinute + minuteCount, endOffset: 3 };
-    if (hasTag(getToken(1), 'minus'))
+    if (hasTag(getToken(1), 'minus')) {
       return { value: subtractMinutes(clockMinute, minuteCount), endOffset: 3 };
+    }
   }
   return { value: clockMinute, endOffset: 1 };
 }
@@ -64,8 +66,9 @@ function isGlucoseValue(getToken: TokenReader, hasColon: boolean): boolean {
     hasTag(getToken(nextOffset), 'number') && !hasNonGlucoseSuffix(getToken, nextOffset + 1);
   if (cue?.entryType !== 'glucose' || hasTag(cue, 'unit') || hasLaterValue) return false;
   // In "180 de glucosa a las 2:30", the cue already has its value.
-  if (hasTag(getToken(cueOffset - 1), 'number', 'of') || (hasColon && hasTag(getToken(-1), 'at')))
+  if (hasTag(getToken(cueOffset - 1), 'number', 'of') || (hasColon && hasTag(getToken(-1), 'at'))) {
     return false;
+  }
   if (hasTag(getToken(-1), 'isAt') && !hasColon) return true;
   return isWithinRange(getToken(0)?.value ?? 0, CLOCK_LIKE_READINGS_MGDL);
 }

@@ -20,14 +20,16 @@ function findTarget(earlierTokens: Token[], replacement: Token): Token | undefin
   if (isClockTime && replacement.tag === 'number' && replacement.time) return candidates[0];
 
   const latest = candidates.find((token) => token.tag !== 'time');
-  if (replacement.tag === 'number' || latest?.tag === 'number' || latest?.value === replacement.value)
+  if (replacement.tag === 'number' || latest?.tag === 'number' || latest?.value === replacement.value) {
     return latest;
+  }
   return candidates.find((token) => token.entryType === replacement.entryType);
 }
 
 function createCorrectedToken(target: Token, restatement: Token[], replacement: Token): Token {
-  if (target.tag === 'time')
+  if (target.tag === 'time') {
     return { ...target, time: { ...target.time, minutesAgo: undefined, ...replacement.time } };
+  }
   const { tag, entryType } = replacement.tag === 'number' ? target : replacement;
   const sources = [target, ...restatement, replacement].filter((token) => token.entryType === entryType);
   return { ...replacement, tag, entryType, attributes: mergeAttributes(sources) };
@@ -47,12 +49,13 @@ function readCorrection(earlierTokens: Token[], laterTokens: Token[]): Correctio
   const replacement = laterTokens[valueIndex];
   if (replacement && hasTag(replacement, 'number', 'quantity', 'time')) {
     const target = findTarget(earlierTokens, replacement);
-    if (target)
+    if (target) {
       return {
         target,
         correctedToken: createCorrectedToken(target, restatement, replacement),
         length: valueIndex + 1,
       };
+    }
   }
 
   // Only a name is corrected: "6 units of Humalog, I mean Lantus".

@@ -53,12 +53,14 @@ function continuesList({ cue, gap, value, next }: CuedNumber, profileUnit: Gluco
     gap.length === 0 ||
     containsTag(gap, 'unknown', 'food', 'pastVerb', 'presentVerb') ||
     hasTag(next, 'unknown')
-  )
+  ) {
     return false;
-  if (cue.entryType === 'glucose')
+  }
+  if (cue.entryType === 'glucose') {
     return (
       isTypicalReading(value, profileUnit) || (containsTag(gap, 'time', 'context') && profileUnit === 'mmoll')
     );
+  }
   if (cue.entryType === 'insulin' && isTypicalReading(value, profileUnit)) return false;
   return hasTag(next, 'time', 'context', 'for', 'at') && gap[0]?.tag === next?.tag;
 }
@@ -104,8 +106,9 @@ function matchCuedNumber(getToken: TokenReader, profileUnit: GlucoseUnit): Match
   // Adjacent numbers ("sugar five six") are one misheard value, and "over 300" is not a value.
   if (hasTag(next, 'number')) return { length: 2, term: { tag: 'otherQuantity' } };
   const found = findCue(getToken);
-  if (token.value === undefined || hasTag(getToken(-1), 'comparator') || found?.cue.tag === 'otherSubject')
+  if (token.value === undefined || hasTag(getToken(-1), 'comparator') || found?.cue.tag === 'otherSubject') {
     return { length: 1, term: { tag: 'otherQuantity' } };
+  }
 
   if (!found) return null;
   // In "took six uh eight units", the second number replaces the first.

@@ -38,8 +38,9 @@ export function readSimpleNumber(getToken: TokenReader, offset: number): ParsedN
 function readRoundHundreds(getToken: TokenReader): ParsedNumber | null {
   const count = readSimpleNumber(getToken, 0) ?? { value: 1, endOffset: 0 };
   const multiplier = getToken(count.endOffset);
-  if (multiplier?.tag === 'multiplier' && multiplier.value)
+  if (multiplier?.tag === 'multiplier' && multiplier.value) {
     return { value: count.value * multiplier.value, endOffset: count.endOffset + 1 };
+  }
   return hasTag(getToken(0), 'numberWord') && count.value >= 100 ? count : null;
 }
 
@@ -57,8 +58,9 @@ function readHundreds(getToken: TokenReader): ParsedNumber | null {
   const remainderOffset = hundreds.endOffset + (hasConjunction ? 1 : 0);
   const remainder = readSimpleNumber(getToken, remainderOffset);
   if (!remainder || remainder.value >= 100) return hundreds;
-  if (!followsGlucoseCue(getToken) || !hasNonGlucoseSuffix(getToken, remainder.endOffset))
+  if (!followsGlucoseCue(getToken) || !hasNonGlucoseSuffix(getToken, remainder.endOffset)) {
     return { value: hundreds.value + remainder.value, endOffset: remainder.endOffset };
+  }
 
   // A second quantity follows the reading: "sugar two hundred and four units", "sugar two hundred twenty four units".
   const isCompound = remainder.endOffset > remainderOffset + 1;
@@ -100,8 +102,9 @@ function readImpliedHundreds(getToken: TokenReader): ParsedNumber | null {
 
   // "sugar one forty four units" is 140 and 4.
   const isCompound = remainder.endOffset > 2;
-  if (followsGlucoseCue(getToken) && isCompound && first.value < MIN_TYPICAL_READING_MMOLL)
+  if (followsGlucoseCue(getToken) && isCompound && first.value < MIN_TYPICAL_READING_MMOLL) {
     return { value: roundDownToTens(number.value), endOffset: 2 };
+  }
 
   // "two 20 minute walks" and "at nine forty carbs" hold two numbers each, but "one twenty carbs" holds one.
   const next = getToken(number.endOffset);

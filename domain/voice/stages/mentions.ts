@@ -39,8 +39,9 @@ function hasActivityCue(clause: Clause, previousClause: Clause): boolean {
 /** Returns the food or meal in "had pizza", "took some juice" and "pizza for lunch". */
 function findConsumedFood(clause: Clause): Token | undefined {
   if (containsTag(clause, 'noun', 'verb')) return undefined;
-  if (containsTag(clause, 'pastVerb', 'presentVerb', 'command'))
+  if (containsTag(clause, 'pastVerb', 'presentVerb', 'command')) {
     return clause.find((token) => hasTag(token, 'food', 'meal'));
+  }
   const isConsumed = clause.some((token) => token.tag === 'meal' || isDoseHint(token));
   return isConsumed ? clause.find((token) => token.tag === 'food') : undefined;
 }

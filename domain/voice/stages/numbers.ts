@@ -24,8 +24,9 @@ const MAX_DIGITS_LENGTH = 9;
 const INSULIN_CONCENTRATIONS = ['100', '200', '300', '500'];
 
 function parseDigits(token: Token): Token {
-  if (token.tag !== 'digits' || token.text.length > MAX_DIGITS_LENGTH || hasAmbiguousSeparator(token.text))
+  if (token.tag !== 'digits' || token.text.length > MAX_DIGITS_LENGTH || hasAmbiguousSeparator(token.text)) {
     return token;
+  }
   // Recognizers write "one twenty" as "1:20", so a colon does not rule out a value.
   return { ...token, value: parseDecimal(token.text.replace(/:(?=\d\d$)/, '')) ?? undefined };
 }
@@ -41,14 +42,16 @@ function appendDecimals(getToken: TokenReader, whole: ParsedNumber): ParsedNumbe
     firstDigit !== null &&
     !hasNonGlucoseSuffix(getToken, offset + 1) &&
     !hasTag(getToken(offset + 1), 'food', 'unknown');
-  if (!Number.isSafeInteger(whole.value) || !(hasTag(getToken(whole.endOffset), 'point') || isSpanishPoint))
+  if (!Number.isSafeInteger(whole.value) || !(hasTag(getToken(whole.endOffset), 'point') || isSpanishPoint)) {
     return null;
+  }
 
   // In "sugar seven point two four units", the second digit starts the next quantity.
   const startsNextQuantity =
     hasNonGlucoseSuffix(getToken, offset + 2) && (secondDigit !== 5 || followsGlucoseCue(getToken));
-  if (firstDigit !== null && secondDigit !== null && !startsNextQuantity)
+  if (firstDigit !== null && secondDigit !== null && !startsNextQuantity) {
     return { value: Number(`${whole.value}.${firstDigit}${secondDigit}`), endOffset: offset + 2 };
+  }
 
   const decimals = readSimpleNumber(getToken, offset);
   if (!decimals || !Number.isSafeInteger(decimals.value)) return null;

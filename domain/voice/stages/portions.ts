@@ -16,8 +16,9 @@ export function clearPortionAmounts(tokens: Token[]): Token[] {
   for (const [index, token] of tokens.entries()) {
     const previous = tokens[index - 1];
     if (token.tag === 'quantity' && token.entryType === 'carbs') latestCarbs = token;
-    if (isPortionMarker(token, previous, tokens[index + 1]))
+    if (isPortionMarker(token, previous, tokens[index + 1])) {
       portionAmounts.add(hasTag(previous, 'quantity') ? previous : latestCarbs);
+    }
   }
   return tokens.map((token) => (portionAmounts.has(token) ? { ...token, value: undefined } : token));
 }

@@ -58,8 +58,9 @@ function matchUnit(getToken: TokenReader): Match {
   const nounOffset = skipTags(getToken, endOffset, 'of');
   const noun = getToken(nounOffset);
   const isOtherMeasurement = hasTag(getToken(-1), 'otherSubject') && entryType === 'glucose';
-  if (isOtherMeasurement || (nounOffset > endOffset && hasTag(noun, 'otherSubject', 'food')))
+  if (isOtherMeasurement || (nounOffset > endOffset && hasTag(noun, 'otherSubject', 'food'))) {
     return createOtherQuantity(endOffset);
+  }
 
   const hasOwnNoun =
     hasTag(noun, 'noun') && noun?.entryType === entryType && !isNextLabel(getToken, nounOffset);
@@ -78,8 +79,9 @@ function matchGrams(getToken: TokenReader): Match {
   if (isNounOf(noun, 'carbs')) return createQuantity(getToken, nounOffset + 1, 'carbs');
   // "15 grams of fast carbs"
   const hasAdjective = hasTag(noun, 'unknown') && isNounOf(getToken(nounOffset + 1), 'carbs');
-  if (hasAdjective && !hasTag(getToken(nounOffset + 2), 'number'))
+  if (hasAdjective && !hasTag(getToken(nounOffset + 2), 'number')) {
     return createQuantity(getToken, nounOffset + 2, 'carbs');
+  }
   if (hasTag(noun, 'otherSubject')) return createOtherQuantity(nounOffset + 1);
   if (hasTag(getToken(-1), 'otherSubject')) return createOtherQuantity(2);
   if (isNounOf(previous, 'carbs')) return createQuantity(getToken, 2, 'carbs');

@@ -5,8 +5,9 @@ const BLOOD_PRESSURE_SEPARATORS = ['over', 'sobre'];
 
 function matchRange(getToken: TokenReader): Match | null {
   if (!hasTag(getToken(0), 'number') || !hasTag(getToken(2), 'number')) return null;
-  if (BLOOD_PRESSURE_SEPARATORS.includes(getToken(1)?.text ?? '') && !hasNonGlucoseSuffix(getToken, 3))
+  if (BLOOD_PRESSURE_SEPARATORS.includes(getToken(1)?.text ?? '') && !hasNonGlucoseSuffix(getToken, 3)) {
     return { length: 3, term: { tag: 'otherQuantity' } };
+  }
 
   const hasComparator = hasTag(getToken(-1), 'comparator');
   // "from 180 to 120" is a change, and "at ten to eight" is a time.

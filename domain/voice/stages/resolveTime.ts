@@ -45,12 +45,13 @@ function resolveCalendarTime(time: SpokenTime, { nowMs, timeZone }: ParseOptions
   const isApproximate = clockMinute === undefined && (dayPart !== undefined || daysAgo > 0);
 
   const hasDayPartStarted = dayPart !== undefined && resolveMinute(dayPart.min) <= nowMs;
-  if (clockMinute === undefined && hasDayPartStarted)
+  if (clockMinute === undefined && hasDayPartStarted) {
     return {
       timeMs: Math.min(resolveMinute(dayPart.defaultMinute), nowMs),
       isApproximate,
       isLaterToday: false,
     };
+  }
 
   const minutes =
     clockMinute === undefined
@@ -74,8 +75,9 @@ export function resolveSpokenTime(
   options: ParseOptions,
 ): ResolvedTime {
   const { nowMs } = options;
-  if (time && time.minutesAgo === undefined && time.minutesAfterPrevious === undefined)
+  if (time && time.minutesAgo === undefined && time.minutesAfterPrevious === undefined) {
     return resolveCalendarTime(time, options);
+  }
   const timeMs =
     time?.minutesAfterPrevious === undefined
       ? Math.max(nowMs - (time?.minutesAgo ?? 0) * MINUTE_MS, 0)

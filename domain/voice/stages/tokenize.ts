@@ -48,8 +48,9 @@ function getPhraseTrie(language: Language): PhraseNode {
   let root = phraseTriesByLanguage.get(language);
   if (!root) {
     root = { children: new Map() };
-    for (const [term, phrases] of VOCABULARY_BY_LANGUAGE[language])
+    for (const [term, phrases] of VOCABULARY_BY_LANGUAGE[language]) {
       for (const phrase of phrases.split('|')) insertPhrase(root, phrase, term);
+    }
     phraseTriesByLanguage.set(language, root);
   }
   return root;

@@ -80,13 +80,14 @@ async function seedCareLink({ database, getNow }: AppContext, seed: SeedCareLink
     // An existing link keeps the state that a tester gave it.
     const [{ affectedRows }] = await transaction.insert(careLinks).ignore().values(careLink);
     if (affectedRows === 0) return;
-    for (const daysAgo of consentChangesDaysAgo)
+    for (const daysAgo of consentChangesDaysAgo) {
       careLink = await writeReportConsent(
         transaction,
         careLink,
         !careLink.reportConsent,
         getPastTime(daysAgo),
       );
+    }
     for (const { resource, daysAgo } of accesses) {
       const id = createSeedId(`${careLink.id}:${daysAgo}`);
       await transaction.insert(accessEvents).values({ ...parties, id, resource, at: getPastTime(daysAgo) });

@@ -20,8 +20,9 @@ const MARKER_USER = { id: createSeedId('marker'), email: 'seed-marker@evenday.in
 /** Idempotent: a later run adds the days since the previous one. Returns false for a database with other users. */
 export async function seedDatabase(context: AppContext): Promise<boolean> {
   const { database } = context;
-  if ((await database.$count(users)) === 0)
+  if ((await database.$count(users)) === 0) {
     await database.insert(users).values({ ...MARKER_USER, createdAt: context.getNow() });
+  }
   if ((await database.$count(users, eq(users.id, MARKER_USER.id))) === 0) return false;
 
   for (const account of TEST_LOGINS) await seedAccount(context, account);

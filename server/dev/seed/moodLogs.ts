@@ -30,6 +30,7 @@ function generateMoodDay(getRandom: RandomSource): DailyRecord[] {
 }
 
 export async function seedMoodLogs(context: AppContext, dayCount: number): Promise<void> {
-  for (const patient of [SENSOR_PATIENT, FINGER_STICK_PATIENT])
+  for (const patient of [SENSOR_PATIENT, FINGER_STICK_PATIENT]) {
     await seedDailyRecords(context, patient, 'moodLogs', dayCount, generateMoodDay);
+  }
 }

@@ -53,8 +53,9 @@ export async function seedDailyRecords(
       reminders: [],
       ...batch,
     });
-    if (result.rejectedRecords.length > 0)
+    if (result.rejectedRecords.length > 0) {
       throw new Error(`Seed records were rejected: ${JSON.stringify(result.rejectedRecords[0])}`);
+    }
     cursor = result.cursor;
   }
 }

@@ -9,8 +9,9 @@ const argumentsSchema = z.tuple([z.enum(['grant', 'revoke']), emailSchema]);
 
 async function runModeratorCommand(): Promise<void> {
   const commandArguments = argumentsSchema.safeParse(process.argv.slice(2)).data;
-  if (!commandArguments)
+  if (!commandArguments) {
     throw new StartupError('Usage: npm run moderator -- <grant|revoke> <e-mail address>');
+  }
   const [action, email] = commandArguments;
   const isModerator = action === 'grant';
 

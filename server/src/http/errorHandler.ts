@@ -11,13 +11,16 @@ const bodyErrorSchema = z.object({ status: z.number(), expose: z.literal(true) }
 export function resolveApiError(error: unknown, logger: Logger): ApiError {
   if (error instanceof ApiError) return error;
   const bodyErrorStatus = bodyErrorSchema.safeParse(error).data?.status;
-  if (bodyErrorStatus === 413)
+  if (bodyErrorStatus === 413) {
     return new ApiError('payload_too_large', 'Request body exceeds the size limit');
-  if (bodyErrorStatus || error instanceof URIError)
+  }
+  if (bodyErrorStatus || error instanceof URIError) {
     return new ApiError('invalid_request', 'Request URL or body is malformed');
+  }
   // An account deletion can remove a row between a request's check and its insert.
-  if (getDatabaseErrorCode(error) === 'ER_NO_REFERENCED_ROW_2')
+  if (getDatabaseErrorCode(error) === 'ER_NO_REFERENCED_ROW_2') {
     return new ApiError('not_found', 'A resource that the request refers to was deleted');
+  }
 
   logger.error({ error }, 'Unhandled error');
   return isConnectionError(error)

@@ -25,8 +25,9 @@ export async function receiveUpload(
 ): Promise<void> {
   const createSizeError = (): ApiError =>
     new ApiError('payload_too_large', `${fieldName} exceeds ${maxBytes} bytes`, { maxBytes });
-  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES)
+  if (Number(request.headers['content-length']) > maxBytes + MULTIPART_OVERHEAD_BYTES) {
     throw createSizeError();
+  }
 
   const parseMultipart = multer({
     limits: { fileSize: maxBytes, files: 1, fields: 20 },
@@ -34,9 +35,10 @@ export async function receiveUpload(
   }).single(fieldName);
   const error = await new Promise<unknown>((resolve) => void parseMultipart(request, response, resolve));
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw createSizeError();
-  if (error)
+  if (error) {
     throw new ApiError(
       'invalid_request',
       `Expected multipart/form-data with one file in the field "${fieldName}"`,
     );
+  }
 }

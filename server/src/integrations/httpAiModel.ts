@@ -52,8 +52,9 @@ export function createHttpAiModel(config: AiConfig, timeoutMs = MODEL_TIMEOUT_MS
         );
         return transcriptionSchema.parse(transcription).text;
       } catch (error) {
-        if (error instanceof APIError && UNDECODABLE_AUDIO_STATUSES.includes(error.status))
+        if (error instanceof APIError && UNDECODABLE_AUDIO_STATUSES.includes(error.status)) {
           throw new AudioDecodingError('The transcription server rejected the file', { cause: error });
+        }
         throw error;
       }
     },

@@ -74,8 +74,9 @@ describe('DELETE /me', () => {
 
     await deleteAccount(patient);
 
-    for (const response of await Promise.all(syncRequests))
+    for (const response of await Promise.all(syncRequests)) {
       expect(getError(response)).toBeOneOf([{ status: 200, code: undefined }, ACCOUNT_DELETED]);
+    }
   });
 });
 

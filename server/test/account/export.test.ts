@@ -49,8 +49,9 @@ describe.each(USER_ROLES)("a %s's export", (role) => {
 
     const { body } = await getExport(accounts[role]);
 
-    for (const name of Object.keys(buildExportSections({ id: accounts[role].id, role })))
+    for (const name of Object.keys(buildExportSections({ id: accounts[role].id, role }))) {
       expect(body).toHaveProperty([name, 0]);
+    }
   });
 
   it('has the profile', async () => {

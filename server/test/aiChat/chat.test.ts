@@ -93,8 +93,9 @@ describe('chat history', () => {
 
   it('drops the first message when the 31st arrives', async () => {
     const { patient } = await createChat();
-    for (let index = 0; index < MAX_AI_CHAT_MESSAGE_COUNT / 2; index++)
+    for (let index = 0; index < MAX_AI_CHAT_MESSAGE_COUNT / 2; index++) {
       await sendMessage(patient, `Day ${index}`);
+    }
     const fullHistory = (await getChat(patient)).messages;
 
     await sendMessage(patient, 'I want to die');

@@ -19,8 +19,9 @@ async function seedCareTeamWithAppointments(): Promise<void> {
   });
   for (const account of accounts) await seedAccount(context, account);
   const patient = await createUserSession(SENSOR_PATIENT);
-  for (const clinician of [PHYSICIAN, DIETITIAN])
+  for (const clinician of [PHYSICIAN, DIETITIAN]) {
     await createCareLink(patient, await createUserSession(clinician));
+  }
   await seedAppointments(context);
 }
 

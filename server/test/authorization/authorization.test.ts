@@ -80,8 +80,9 @@ describe.each(namedCases)('%s', (name, { expected, arrange }) => {
       const scenario = await createScenario(callerKind);
       const input = (await arrange?.(scenario)) ?? {};
       const linkUpdate = LINK_UPDATES[callerKind];
-      if (linkUpdate)
+      if (linkUpdate) {
         await database.update(careLinks).set(linkUpdate).where(eq(careLinks.id, scenario.careLink.id));
+      }
       const caller = callerKind === 'noToken' ? null : scenario.caller;
 
       const outcome = await (route

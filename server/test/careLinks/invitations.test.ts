@@ -115,8 +115,9 @@ describe('POST /care-links', () => {
 
   it("limits a patient's invitations", async () => {
     const patient = await createPatient();
-    for (let index = 0; index < INVITATION_LIMIT.maxCount; index += 1)
+    for (let index = 0; index < INVITATION_LIMIT.maxCount; index += 1) {
       await createInvitation(patient, createEmailAddress());
+    }
 
     const response = await postInvitation(patient, createEmailAddress());
 

@@ -115,8 +115,9 @@ describe('cursor paging', () => {
 
   it('neither repeats nor skips rows with the same time', async () => {
     const { patient, careLink } = await createCareTeam();
-    for (const reportConsent of [true, false, true, false])
+    for (const reportConsent of [true, false, true, false]) {
       await putReportConsent(patient, careLink.id, reportConsent);
+    }
     const allItems = await getItems(patient, '/consent-events');
     const { nextCursor } = pageSchema.parse(
       (await sendRequest(patient, 'get', '/consent-events?limit=2')).body,

@@ -34,8 +34,9 @@ async function postDuringCrash(path: string, clients: Client[]): Promise<TestRes
           () => sendRequest(routeToInstance(patient, secondInstance), 'post', path, body),
         );
         responses.push(response);
-        if (responses.length === (CLIENT_COUNT * REQUEST_COUNT_PER_CLIENT) / 2)
+        if (responses.length === (CLIENT_COUNT * REQUEST_COUNT_PER_CLIENT) / 2) {
           await firstInstance.stopProcess('SIGKILL');
+        }
       }
     }),
   );

@@ -79,8 +79,9 @@ async function createMigratedPatient() {
     role: 'patient',
     createdAt: STORED_AT,
   });
-  for (const entry of ENTRIES)
+  for (const entry of ENTRIES) {
     await insertRecord('entries', { ...entry, occurredAt: STORED_AT, createdAt: STORED_AT });
+  }
   await insertRecord('mood_logs', { ...MOOD_LOG, occurredAt: STORED_AT });
   await insertRecord('reminders', REMINDER);
   await insertRow(database, 'patient_profiles', {

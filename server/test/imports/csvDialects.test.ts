@@ -54,8 +54,9 @@ describe.each(Object.entries(FILES))('a %s file', (format, file) => {
     const edit = fc.tuple(fc.nat(file.length), fc.nat(5), insertion);
     const property = fc.asyncProperty(fc.array(edit, { maxLength: 3 }), (edits) => {
       let text = file;
-      for (const [index, deleteCount, inserted] of edits)
+      for (const [index, deleteCount, inserted] of edits) {
         text = text.slice(0, index) + inserted + text.slice(index + deleteCount);
+      }
       return parseText(text).then(
         ({ entries }) =>
           entries.every(

@@ -64,8 +64,9 @@ function createConformingArbitrary(reference: JsonSchema, existingIds: string[])
   const variants = Array.isArray(schema.type)
     ? schema.type.map((type) => ({ ...schema, type }))
     : (schema.anyOf ?? schema.oneOf);
-  if (variants)
+  if (variants) {
     return fc.oneof(...variants.map((variant) => createConformingArbitrary(variant, existingIds)));
+  }
 
   switch (schema.type) {
     case 'null':

@@ -8,8 +8,9 @@ const databaseUrl = createTemporaryDatabaseUrl('e2e');
 const serverProcess = fork('dev/main.ts', { env: { ...process.env, DATABASE_URL: databaseUrl } });
 
 // The IPC channel closes however the test runner ends.
-for (const eventName of ['disconnect', 'SIGINT', 'SIGTERM'])
+for (const eventName of ['disconnect', 'SIGINT', 'SIGTERM']) {
   process.once(eventName, () => serverProcess.kill());
+}
 await once(serverProcess, 'exit');
 await dropDatabase(databaseUrl).catch(exitOnStartupError);
 process.exit(0);

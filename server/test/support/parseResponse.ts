@@ -8,8 +8,9 @@ export function parseResponse<Schema extends z.ZodType>(
   schema: Schema,
   response: TestResponse,
 ): z.output<Schema> {
-  if (response.status !== 200)
+  if (response.status !== 200) {
     throw new Error(`Expected status 200, got ${response.status}: ${response.text}`);
+  }
   return schema.parse(
     JSON.parse(response.text, (_key, value: unknown) => isoDateSchema.safeParse(value).data ?? value),
   );

@@ -129,8 +129,9 @@ describe.each([
   });
 
   it('sends no value of an OPENAI_* environment variable', async () => {
-    for (const name of ['OPENAI_API_KEY', 'OPENAI_ADMIN_KEY', 'OPENAI_ORG_ID', 'OPENAI_PROJECT_ID'])
+    for (const name of ['OPENAI_API_KEY', 'OPENAI_ADMIN_KEY', 'OPENAI_ORG_ID', 'OPENAI_PROJECT_ID']) {
       vi.stubEnv(name, 'from-environment');
+    }
     vi.stubEnv('OPENAI_CUSTOM_HEADERS', 'X-Custom: from-environment');
     const { aiModel, requests } = await startModelServer(sendSuccess);
 

@@ -47,8 +47,9 @@ async function startApiServer(port: number, previewUrl: string): Promise<() => P
     },
   });
   while (!readFileSync(SERVER_LOG_PATH, 'utf8').includes('Test logins')) {
-    if (serverProcess.exitCode !== null)
+    if (serverProcess.exitCode !== null) {
       throw new Error(`The server exited:\n${readFileSync(SERVER_LOG_PATH, 'utf8')}`);
+    }
     await sleep(POLL_INTERVAL_MS);
   }
   return async () => {

@@ -53,11 +53,12 @@ async function callModel(
   conversation: ChatMessage[],
 ): Promise<string> {
   if (!aiModel?.generateReply) throw new ApiError('model_not_configured', 'AI_BASE_URL is not set');
-  if (!(await hasAgreement(database, patientId)))
+  if (!(await hasAgreement(database, patientId))) {
     throw new ApiError(
       'ai_agreement_required',
       'Call PUT /ai/chat/agreement with { "hasAgreed": true } first',
     );
+  }
   await rateLimiter.consume(
     { name: 'ai_chat', maxCount: config.HOURLY_AI_CHAT_LIMIT_PER_USER, windowMs: HOUR_MS },
     patientId,
@@ -81,8 +82,9 @@ async function resolveOutcome(
   const screeningCategory = screenMessage(text);
   if (getResponseType(screeningCategory) !== 'reply') return { screeningCategory, reply: null };
   const { language } = await getUser(context.database, patientId);
-  if (screeningCategory === 'dose_request')
+  if (screeningCategory === 'dose_request') {
     return { screeningCategory, reply: DOSE_REQUEST_REPLIES[language] };
+  }
 
   const unflaggedHistory = history.filter((row) => row.screeningCategory === 'none');
   const reply = await callModel(context, patientId, [
@@ -91,8 +93,9 @@ async function resolveOutcome(
     { role: 'user', text },
   ]);
   if (reply.includes(HELP_CARD_MARKERS.crisis)) return { screeningCategory: 'crisis', reply: null };
-  if (reply.includes(HELP_CARD_MARKERS.urgent_medical))
+  if (reply.includes(HELP_CARD_MARKERS.urgent_medical)) {
     return { screeningCategory: 'urgent_medical', reply: null };
+  }
   return { screeningCategory, reply: containsDoseAdvice(reply) ? DOSE_REQUEST_REPLIES[language] : reply };
 }
 
@@ -116,8 +119,9 @@ export async function sendAiChatMessage(
   const messageId = storedMessage ? randomUUID() : id;
   const at = getNow();
   const newMessages: NewMessage[] = [{ id: messageId, role: 'user', text, screeningCategory, at }];
-  if (reply !== null)
+  if (reply !== null) {
     newMessages.push({ id: randomUUID(), role: 'assistant', text: reply, screeningCategory, at });
+  }
   await appendMessages(database, patientId, newMessages);
   return buildResult(screeningCategory, await listMessages(database, patientId));
 }

@@ -42,8 +42,9 @@ async function requireNoOverlappingAppointment(
         gt(appointments.end, start),
       ),
     );
-  if (appointment)
+  if (appointment) {
     throw new ApiError('appointment_overlap', `The slot overlaps appointment ${appointment.id}`);
+  }
 }
 
 /** Locks the patient's care links and then the slot. Inserting before locking the slot would deadlock. */
@@ -102,8 +103,9 @@ export async function cancelAppointment(
       const deadline = getCancellationDeadline(appointment.start).toISOString();
       throw new ApiError('cancellation_deadline_passed', `The cancellation deadline was ${deadline}`);
     }
-    if (role === 'clinician' && appointment.slotId)
+    if (role === 'clinician' && appointment.slotId) {
       await transaction.delete(slots).where(eq(slots.id, appointment.slotId));
+    }
     return updateAppointment(transaction, appointment, {
       status: 'cancelled',
       cancelledBy: role,

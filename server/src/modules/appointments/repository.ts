@@ -26,8 +26,9 @@ export function createMissingAppointmentError(id: string): ApiError {
 }
 
 export function requireOpenAppointment({ id, status }: AppointmentRow): void {
-  if (isClosedStatus(status))
+  if (isClosedStatus(status)) {
     throw new ApiError('appointment_closed', `Appointment ${id} is ${status}`, { status });
+  }
 }
 
 export async function findActiveAppointment(
@@ -70,8 +71,9 @@ export async function lockOwnAppointment(
   userId: string,
 ): Promise<AppointmentRow> {
   const appointment = await lockAppointment(transaction, id);
-  if (!appointment || ![appointment.patientId, appointment.clinicianId].includes(userId))
+  if (!appointment || ![appointment.patientId, appointment.clinicianId].includes(userId)) {
     throw createMissingAppointmentError(id);
+  }
   return appointment;
 }
 

@@ -37,11 +37,12 @@ export function requireFutureSlot({ start }: SlotInterval, now: Date): void {
 function requireValidDuration({ start, end }: SlotInterval): void {
   const limits = SLOT_DURATION_LIMITS_MINUTES;
   const durationMinutes = (end.getTime() - start.getTime()) / MINUTE_MS;
-  if (durationMinutes < limits.min || durationMinutes > limits.max)
+  if (durationMinutes < limits.min || durationMinutes > limits.max) {
     throw new ApiError(
       'invalid_request',
       `end must be ${limits.min} to ${limits.max} minutes after start, not ${durationMinutes}`,
     );
+  }
 }
 
 function requireNoOverlap(newSlots: SlotInterval[], existingSlots: SlotInterval[]): void {
@@ -51,10 +52,11 @@ function requireNoOverlap(newSlots: SlotInterval[], existingSlots: SlotInterval[
       allSlots.some((otherSlot) => otherSlot !== slot && areSlotsOverlapping(slot, otherSlot)),
     )
     .map(({ start }) => start);
-  if (overlappingStarts.length > 0)
+  if (overlappingStarts.length > 0) {
     throw new ApiError('slot_overlap', `${overlappingStarts.length} of the slots overlap another slot`, {
       overlappingStarts,
     });
+  }
 }
 
 /** Creates every slot or none. */
@@ -95,11 +97,12 @@ export async function listSlots(
 ): Promise<ScheduleSlot[]> {
   const from = query.from ?? getNow();
   const to = query.to ?? new Date(from.getTime() + MAX_SLOT_QUERY_SPAN_MS);
-  if (to <= from || to.getTime() - from.getTime() > MAX_SLOT_QUERY_SPAN_MS)
+  if (to <= from || to.getTime() - from.getTime() > MAX_SLOT_QUERY_SPAN_MS) {
     throw new ApiError(
       'invalid_request',
       `to must be after from by at most ${MAX_SLOT_QUERY_DAY_COUNT} days`,
     );
+  }
 
   const rows = await database
     .select({ ...getTableColumns(slots), appointmentId: appointments.id, patientName: users.displayName })
@@ -133,8 +136,9 @@ export function deleteSlot({ database }: AppContext, clinicianId: string, id: st
   return database.transaction(async (transaction) => {
     const slot = await lockSlot(transaction, id);
     if (slot.clinicianId !== clinicianId) throw createMissingSlotError(id);
-    if (await findActiveAppointment(transaction, id))
+    if (await findActiveAppointment(transaction, id)) {
       throw new ApiError('slot_taken', `Slot ${id} is booked; cancel its appointment to withdraw it`);
+    }
     await transaction.delete(slots).where(eq(slots.id, id));
   }, READ_COMMITTED);
 }

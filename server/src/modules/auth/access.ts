@@ -57,8 +57,9 @@ export async function authenticateToken(
 ): Promise<SessionUser> {
   if (!accessToken) throw new ApiError('unauthenticated', 'A bearer token is required');
   const claims = await context.tokenSigner.verify('access', accessToken);
-  if (claims.isExpired)
+  if (claims.isExpired) {
     throw new ApiError('token_expired', 'The access token expired; call POST /auth/refresh');
+  }
   return authenticateSession(context, claims);
 }
 

@@ -75,8 +75,9 @@ function rotateRefreshToken(
       .from(sessions)
       .where(eq(sessions.id, claims.sessionId))
       .for('update');
-    if (session?.previousRefreshTokenHash === tokenHash)
+    if (session?.previousRefreshTokenHash === tokenHash) {
       return signTokenPair(context, claims, tokenHash, session.expiresAt);
+    }
     if (session?.refreshTokenHash !== tokenHash) return null;
 
     const refreshedAt = context.getNow();

@@ -39,8 +39,9 @@ export async function createTokenSigner(secret: string, getNow: () => Date): Pro
         return { ...tokenClaimsSchema.parse(payload), isExpired: false };
       } catch (error) {
         // jose checks the signature and the audience before the expiry.
-        if (error instanceof errors.JWTExpired)
+        if (error instanceof errors.JWTExpired) {
           return { ...tokenClaimsSchema.parse(error.payload), isExpired: true };
+        }
         throw new ApiError('unauthenticated', `Invalid ${kind} token`);
       }
     },

@@ -33,7 +33,8 @@ export async function disconnectSocket(context: AppContext, socketId: string): P
 /** An instance that crashes runs no disconnect handlers, so its participants remain `connected` in the database. */
 export async function disconnectOrphanedParticipants(context: AppContext, callId: string): Promise<void> {
   for (const { socketId } of await listConnectedParticipants(context.database, callId)) {
-    if (!(await context.realtime.isConnected(socketId)))
+    if (!(await context.realtime.isConnected(socketId))) {
       await disconnectParticipant(context, callId, socketId);
+    }
   }
 }

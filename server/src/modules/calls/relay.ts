@@ -31,8 +31,9 @@ async function resolveSignalRoute(
   const sender = participants.find((participant) => participant.socketId === socketId);
   if (!sender) throw createNotJoinedError(callId);
   const peer = participants.find((participant) => participant !== sender);
-  if (peer?.negotiationId !== negotiationId)
+  if (peer?.negotiationId !== negotiationId) {
     throw new ApiError('stale_negotiation', `negotiationId ${negotiationId} has no connected peer`);
+  }
   return { senderRole: sender.role, peerSocketId: peer.socketId };
 }
 
@@ -48,8 +49,9 @@ export function defineRelayedEvent(
     response: z.void(),
     async handle({ database, realtime }, signal, user) {
       const { senderRole, peerSocketId } = await resolveSignalRoute(database, signal, user.socketId);
-      if (!senderRoles.includes(senderRole))
+      if (!senderRoles.includes(senderRole)) {
         throw new ApiError('forbidden', `The ${senderRole} cannot emit ${name}`);
+      }
       realtime.emit(peerSocketId, { name, payload }, signal);
     },
   });

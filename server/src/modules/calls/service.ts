@@ -78,8 +78,9 @@ export async function joinCall(
     READ_COMMITTED,
   );
 
-  if (previousSocketId && previousSocketId !== user.socketId)
+  if (previousSocketId && previousSocketId !== user.socketId) {
     context.realtime.emit(previousSocketId, callReplacedEvent, { callId });
+  }
   emitCallState(context, snapshot);
   if (isFirstJoin) await publishAppointmentChange(context, snapshot.appointment);
 }
@@ -92,8 +93,9 @@ export async function updateCallMedia(
   const snapshot = await context.database.transaction(async (transaction) => {
     const appointment = await lockOwnAppointment(transaction, callId, user.id);
     requireOpenAppointment(appointment);
-    if (!(await updateParticipant(transaction, callId, user.socketId, media)))
+    if (!(await updateParticipant(transaction, callId, user.socketId, media))) {
       throw createNotJoinedError(callId);
+    }
     return createCallRevision(transaction, appointment);
   }, READ_COMMITTED);
   emitCallState(context, snapshot);
@@ -109,8 +111,9 @@ export async function endCall(
     const appointment = await lockOwnAppointment(transaction, callId, user.id);
     // Both parties often end the call at the same time, so the second request is not an error.
     if (isClosedStatus(appointment.status)) return { result: appointment, isCompletedNow: false };
-    if (!(await updateParticipant(transaction, callId, user.socketId, { presence: 'left' })))
+    if (!(await updateParticipant(transaction, callId, user.socketId, { presence: 'left' }))) {
       throw createNotJoinedError(callId);
+    }
     if (!haveBothJoined(appointment)) return { result: appointment, isCompletedNow: false };
     const changes = { status: 'completed', closedAt: context.getNow() } as const;
     return { result: await updateAppointment(transaction, appointment, changes), isCompletedNow: true };

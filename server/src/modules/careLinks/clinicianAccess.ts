@@ -32,8 +32,9 @@ export async function getConsentedProfile(
     .select()
     .from(consentedPatientProfiles)
     .where(matchParties(consentedPatientProfiles, parties));
-  if (!profile)
+  if (!profile) {
     throw new ApiError('access_not_granted', 'An active care link with reportConsent is required');
+  }
   return profile;
 }
 

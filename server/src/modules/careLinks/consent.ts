@@ -33,8 +33,9 @@ export async function setReportConsent(
 ): Promise<CareLinkRow> {
   const updatedLink = await context.database.transaction(async (transaction) => {
     const careLink = await lockOwnCareLink(transaction, patientId, careLinkId);
-    if (reportConsent && careLink.status !== 'active')
+    if (reportConsent && careLink.status !== 'active') {
       throw new ApiError('care_link_required', `The care link's status is ${careLink.status}, not active`);
+    }
     return writeReportConsent(transaction, careLink, reportConsent, context.getNow());
   });
   await publishCareLinkChange(context, updatedLink);

@@ -50,8 +50,9 @@ export async function inviteClinician(
 ): Promise<CareLinkRow> {
   const { database, rateLimiter } = context;
   const patient = await getUser(database, patientId);
-  if (inviteEmail === patient.email)
+  if (inviteEmail === patient.email) {
     throw new ApiError('self_invitation', "inviteEmail must differ from the caller's address");
+  }
   await rateLimiter.consume(INVITATION_LIMIT, patientId);
   await rateLimiter.consume(REPEATED_INVITATION_LIMIT, `${patientId}:${inviteEmail}`);
 
@@ -83,11 +84,13 @@ export async function respondToInvitation(
   const { email } = await getUser(context.database, clinicianId);
   const updatedLink = await context.database.transaction(async (transaction) => {
     const careLink = await lockCareLink(transaction, careLinkId);
-    if (careLink?.inviteEmail !== email)
+    if (careLink?.inviteEmail !== email) {
       throw new ApiError('not_found', `Invitation ${careLinkId} does not exist`);
+    }
     if (careLink.status === status) return careLink;
-    if (careLink.status !== 'invited')
+    if (careLink.status !== 'invited') {
       throw new ApiError('invitation_closed', `The care link's status is ${careLink.status}, not invited`);
+    }
     return updateCareLink(transaction, careLink, { status, clinicianId });
   });
   await publishCareLinkChange(context, updatedLink);

@@ -92,10 +92,11 @@ export async function updateMembership(
 ): Promise<Membership> {
   await ensureMember(database, userId);
   if (alias !== undefined) await setAlias(database, userId, alias);
-  if (hasAcceptedGuidelines)
+  if (hasAcceptedGuidelines) {
     await database
       .update(communityMembers)
       .set({ guidelinesAcceptedAt: getNow() })
       .where(and(eq(communityMembers.userId, userId), isNull(communityMembers.guidelinesAcceptedAt)));
+  }
   return getMembership(database, userId);
 }

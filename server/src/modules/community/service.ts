@@ -36,8 +36,9 @@ async function insertPost(
       await transaction.insert(posts).values(values);
       return lockedParent;
     });
-    if (parent && parent.authorId !== author.id)
+    if (parent && parent.authorId !== author.id) {
       await sendPush(context, parent.authorId, { type: 'community_reply', resourceId: parent.id });
+    }
   } catch (error) {
     // A duplicate key means that a concurrent retry inserted the post and sent the push.
     if (!isDuplicateKeyError(error)) throw error;
@@ -53,7 +54,7 @@ export async function createPost(
 ): Promise<CreatedPost> {
   const { database, getNow } = context;
   const author = await loadViewer(database, user);
-  if (!(await findPost(database, id)))
+  if (!(await findPost(database, id))) {
     await insertPost(context, author, {
       id,
       authorId: author.id,
@@ -62,10 +63,12 @@ export async function createPost(
       text,
       createdAt: getNow(),
     });
+  }
 
   const row = requirePost(await findPost(database, id), id);
-  if (row.authorId !== author.id || row.parentId !== parentId || row.text !== text)
+  if (row.authorId !== author.id || row.parentId !== parentId || row.text !== text) {
     throw new ApiError('post_id_conflict', `id ${id} belongs to a post with another author, parent or text`);
+  }
   const [post] = await buildPostViews(database, author, [row]);
   return { ...requirePost(post, id), responseType: getResponseType(screenMessage(text)) };
 }

@@ -43,8 +43,9 @@ export function* readRowChunks(bytes: Buffer, dialect: CsvDialect): Generator<Cs
   let offset = 0;
   let line = 1;
   while (offset < bytes.length) {
-    if (line > MAX_LINE_COUNT)
+    if (line > MAX_LINE_COUNT) {
       throw new ApiError('payload_too_large', `file exceeds ${MAX_LINE_COUNT} lines`);
+    }
     // Papa would drop the mark from its cursor, which would shift the next offset.
     if (BYTE_ORDER_MARK.equals(bytes.subarray(offset, offset + BYTE_ORDER_MARK.length))) {
       offset += BYTE_ORDER_MARK.length;

@@ -54,10 +54,11 @@ export function recognizeFile(bytes: Buffer): RecognizedFile {
 
 function parseDataRow({ header, parseRow }: RecognizedFile, { line, cells, isMalformed }: CsvRow): FileRow {
   // An unbalanced quote absorbs the rows after it, so skipping this row would drop them unreported.
-  if (isMalformed)
+  if (isMalformed) {
     throw new ApiError('malformed_csv', `Row on line ${line} has an unbalanced quote or is too long`, {
       line,
     });
+  }
   const hasExtraCells = cells.slice(header.cells.length).some(Boolean);
   return { line, content: hasExtraCells ? 'invalid_row' : parseRow(cells) };
 }

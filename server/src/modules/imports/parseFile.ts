@@ -48,8 +48,9 @@ function validateDraft(draft: EntryDraft, unit: EntryUnit): number | SkipReason 
   if (typeof draft.value === 'string') return draft.value;
   const { note = '', insulinName, activityKind, medicationName } = draft;
   const names = [insulinName, activityKind, medicationName];
-  if (note.length > MAX_NOTE_LENGTH || names.some((name = '') => name.length > MAX_ENTRY_NAME_LENGTH))
+  if (note.length > MAX_NOTE_LENGTH || names.some((name = '') => name.length > MAX_ENTRY_NAME_LENGTH)) {
     return 'text_too_long';
+  }
   return normalizeEntryValue(draft.value, unit) ?? 'value_out_of_range';
 }
 
@@ -76,8 +77,9 @@ export async function parseFile(
 
   function skipRow(line: number, reason: SkipReason, entryType: EntryType | null = null): void {
     result.skippedRowCount += 1;
-    if (result.skippedRowCount <= MAX_LISTED_SKIPPED_ROW_COUNT)
+    if (result.skippedRowCount <= MAX_LISTED_SKIPPED_ROW_COUNT) {
       result.skippedRows.push({ line, reason, entryType });
+    }
   }
 
   function addEntries(line: number, content: RowContent): void {
@@ -113,8 +115,9 @@ export async function parseFile(
       else if (content === 'invalid_row') skipRow(line, content);
       else if (content !== 'metadata') addEntries(line, content);
     }
-    if (entryCount > MAX_ENTRY_COUNT)
+    if (entryCount > MAX_ENTRY_COUNT) {
       throw new ApiError('payload_too_large', `file exceeds ${MAX_ENTRY_COUNT} entries`);
+    }
     while (pendingEntries.length >= BATCH_SIZE) await handleBatch(pendingEntries.splice(0, BATCH_SIZE));
   }
   await handleBatch(pendingEntries);

@@ -57,8 +57,9 @@ function storeMessage(
       .from(messages)
       .where(and(eq(messages.threadId, thread.id), eq(messages.id, request.id)));
     if (storedMessage?.senderId === senderId) return { message: storedMessage, isRetry: true };
-    if (storedMessage)
+    if (storedMessage) {
       throw new ApiError('invalid_request', `id ${request.id} belongs to another sender's message`);
+    }
 
     const sentAt = getNow();
     const sequenceNumber = thread.lastSequenceNumber + 1;

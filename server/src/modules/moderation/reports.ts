@@ -28,8 +28,9 @@ export async function reportPost(
 
   const hiddenPost = await database.transaction(async (transaction) => {
     const post = await lockPost(transaction, postId);
-    if (post.authorId === reporterId)
+    if (post.authorId === reporterId) {
       throw new ApiError('own_post', `The author cannot report post ${postId}`);
+    }
     if (post.status !== 'visible') return null;
 
     const [result] = await transaction
@@ -52,6 +53,7 @@ export async function reportPost(
       .where(eq(posts.id, postId));
     return status === 'hidden' ? post : null;
   });
-  if (hiddenPost)
+  if (hiddenPost) {
     await sendPush(context, hiddenPost.authorId, { type: 'community_hidden', resourceId: hiddenPost.id });
+  }
 }

@@ -31,24 +31,28 @@ export async function moderatePost(
 
   const previousPost = await database.transaction(async (transaction) => {
     const post = await lockPost(transaction, postId);
-    if (post.authorId === moderatorId)
+    if (post.authorId === moderatorId) {
       throw new ApiError('own_post', `The author cannot moderate post ${postId}`);
+    }
     if (post.status === status && post.queuedAt === null) return post;
-    if (post.status === 'removed')
+    if (post.status === 'removed') {
       throw new ApiError('post_removed', `Post ${postId} was permanently removed`);
+    }
 
     const activeReportCondition = matchActiveReports([postId]);
     const reportCount = await transaction.$count(postReports, activeReportCondition);
-    if (action === 'restore')
+    if (action === 'restore') {
       await transaction.update(postReports).set({ dismissedAt: getNow() }).where(activeReportCondition);
+    }
     await transaction.update(posts).set({ status, queuedAt: null }).where(eq(posts.id, postId));
     await transaction
       .insert(moderationActions)
       .values({ id: randomUUID(), postId, moderatorId, action, reportCount, createdAt: getNow() });
     return post;
   });
-  if (status !== 'visible' && status !== previousPost.status)
+  if (status !== 'visible' && status !== previousPost.status) {
     await sendPush(context, previousPost.authorId, { type: 'community_hidden', resourceId: previousPost.id });
+  }
 }
 
 export async function listActions(database: Database, query: PageQuery): Promise<Page<ActionRecord>> {

@@ -83,11 +83,12 @@ export async function registerPasskey(
 ): Promise<Passkey> {
   await enforceRegistrationLimits(context, userId);
   const verification = await verifyAttestation(context, credential);
-  if (!verification || !(await consumeChallenge(context, verification.challenge, userId)))
+  if (!verification || !(await consumeChallenge(context, verification.challenge, userId))) {
     throw new ApiError(
       'invalid_attestation',
       'credential is invalid, or its challenge is expired or already used',
     );
+  }
 
   const passkey = { id: randomUUID(), deviceName, createdAt: context.getNow(), lastUsedAt: null };
   try {

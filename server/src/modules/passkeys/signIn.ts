@@ -45,11 +45,12 @@ export async function signInWithPasskey(
     .from(passkeys)
     .where(eq(passkeys.credentialId, credential.id));
   const verification = passkey && (await verifyAssertion(context, credential, passkey));
-  if (!verification || !(await consumeChallenge(context, verification.challenge, null)))
+  if (!verification || !(await consumeChallenge(context, verification.challenge, null))) {
     throw new ApiError(
       'invalid_passkey',
       'credential is unknown or invalid, or its challenge is expired or already used',
     );
+  }
 
   await context.database
     .update(passkeys)

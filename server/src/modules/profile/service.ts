@@ -33,8 +33,9 @@ export async function completeOnboarding(
       .update(users)
       .set({ role, displayName, timezone, language })
       .where(and(eq(users.id, userId), isNull(users.role)));
-    if (result.affectedRows === 0)
+    if (result.affectedRows === 0) {
       throw new ApiError('already_onboarded', 'role is already set and cannot change');
+    }
 
     if (request.role === 'patient') {
       const { diabetesType, unit, rangeLow, rangeHigh } = request;
@@ -76,8 +77,9 @@ export function updateProfile(
         .set(clinicianProfile)
         .where(eq(clinicianProfiles.userId, user.id));
     }
-    if (hasFields(accountFields))
+    if (hasFields(accountFields)) {
       await transaction.update(users).set(accountFields).where(eq(users.id, user.id));
+    }
 
     const updatedUser = await getUser(transaction, user.id);
     // Checked on the merged row, because the update can contain a single bound.

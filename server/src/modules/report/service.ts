@@ -26,8 +26,9 @@ async function authorizeReport(
     return { profile, sources: getConsentedSources(parties) };
   }
   const { displayName, timezone, patientProfile } = await getUser(context.database, user.id);
-  if (patientId !== user.id || !patientProfile)
+  if (patientId !== user.id || !patientProfile) {
     throw new ApiError('forbidden', `patientId (${patientId}) must be the signed-in patient's ID`);
+  }
   return { profile: { ...patientProfile, displayName, timezone }, sources: getOwnSources(user.id) };
 }
 

@@ -67,13 +67,14 @@ async function writeChanges<Fields extends object>(
   }
 
   await collection.upsertRows(transaction, rows);
-  if (storedVersions.length > 0)
+  if (storedVersions.length > 0) {
     await deleteTombstones(
       transaction,
       collection.name,
       patientId,
       rows.map((row) => row.id),
     );
+  }
   await replaceWithTombstones(transaction, collection, patientId, deletions);
   return [...rows, ...deletions.map(createTombstone)];
 }
@@ -120,8 +121,9 @@ async function storeUpload(database: Database, patientId: string, upload: Upload
       reminders: await writeChanges(scope, reminderCollection, upload.reminders.changes),
     };
     // A change that lost a conflict did not use its reserved revision.
-    if (latestRevision < previousRevision + changeCount)
+    if (latestRevision < previousRevision + changeCount) {
       await saveSyncRevision(transaction, patientId, latestRevision);
+    }
     return { previousRevision, latestRevision, writtenRecords };
   });
 }

@@ -18,12 +18,14 @@ const TEXT_RATE_LIMIT: RateLimit = { name: 'voice_text', maxCount: 3600, windowM
 function createRecording(data: Buffer, language: Language): AudioRecording {
   if (data.length === 0) throw new ApiError('invalid_audio', 'audio is empty');
   const fileInfo = inspectAudioFile(data);
-  if (!fileInfo)
+  if (!fileInfo) {
     throw new ApiError('invalid_audio', 'audio must be an m4a, wav, webm, ogg, flac or mp3 file');
-  if ((fileInfo.durationMs ?? 0) > MAX_RECORDING_DURATION_MS + DURATION_TOLERANCE_MS)
+  }
+  if ((fileInfo.durationMs ?? 0) > MAX_RECORDING_DURATION_MS + DURATION_TOLERANCE_MS) {
     throw new ApiError('audio_too_long', `audio exceeds ${MAX_RECORDING_DURATION_MS} ms`, {
       maxDurationMs: MAX_RECORDING_DURATION_MS,
     });
+  }
   return { data, fileExtension: fileInfo.fileExtension, language };
 }
 
@@ -53,10 +55,12 @@ async function getTranscript(
   { file, body }: VoiceParseRequest,
   language: Language,
 ): Promise<string> {
-  if (file && body.text === undefined)
+  if (file && body.text === undefined) {
     return transcribeRecording(context, patientId, createRecording(file.buffer, language));
-  if (file || body.text === undefined)
+  }
+  if (file || body.text === undefined) {
     throw new ApiError('invalid_request', 'Exactly one of audio and text is required');
+  }
   await context.rateLimiter.consume(TEXT_RATE_LIMIT, patientId);
   return body.text;
 }
