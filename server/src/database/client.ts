@@ -15,8 +15,13 @@ export const READ_COMMITTED: MySqlTransactionConfig = { isolationLevel: 'read co
 export const COLUMN_CASING = 'snake_case';
 
 const POOL_SIZE = 20;
-/** MySQL's default is 1 KB, and the report selects its readings with group_concat. */
-const MAX_GROUP_CONCAT_BYTES = 64 * 1024 * 1024;
+const SESSION_VARIABLES = [
+  // The default is 1 KB, and the report selects its readings with group_concat.
+  'group_concat_max_len = 64 * 1024 * 1024',
+  // Otherwise a long IN list is estimated from index statistics, which the many NULL import keys distort.
+  // MySQL would then scan all of the patient's entries for each batch of an import.
+  'eq_range_index_dive_limit = 0',
+];
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
 
 export function getDatabaseName(databaseUrl: string): string {
@@ -36,7 +41,7 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
   });
   pool.pool.on('connection', (connection) => {
     // This fails only when the connection is lost, which the query queued behind it reports.
-    connection.query('set group_concat_max_len = ?', [MAX_GROUP_CONCAT_BYTES], () => undefined);
+    connection.query(`set ${SESSION_VARIABLES.join(', ')}`, () => undefined);
   });
   try {
     await pool.query('select 1');
