@@ -1,7 +1,8 @@
-import { createServer, type Server as HttpServer } from 'node:http';
+import type { Server as HttpServer } from 'node:http';
 import { Server as SocketServer } from 'socket.io';
 import type { AppContext, AppDependencies } from './context';
 import { createExpressApp } from './http/expressApp';
+import { createHttpServer } from './http/httpServer';
 import { createRateLimiter } from './http/rateLimiter';
 import { serverModules } from './modules';
 import { createTokenSigner } from './modules/auth/tokenSigner';
@@ -36,11 +37,11 @@ export async function createApp({ createPushSender, ...dependencies }: AppDepend
     realtime,
     pushSender: createPushSender(realtime),
     rateLimiter: createRateLimiter(database, config),
-    tokenSigner: await createTokenSigner(config.AUTH_SECRET, getNow),
+    tokenSigner: createTokenSigner(config.AUTH_SECRET, getNow),
   };
 
   const routes = serverModules.flatMap((module) => module.routes);
-  const httpServer = createServer(createExpressApp(context, routes));
+  const httpServer = createHttpServer(createExpressApp(context, routes));
   registerSocketHandlers(context, socketServer, serverModules);
   socketServer.attach(httpServer);
 

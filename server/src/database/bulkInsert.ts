@@ -2,7 +2,7 @@ import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { MySqlDialect, type MySqlColumn, type MySqlTable } from 'drizzle-orm/mysql-core';
 import { COLUMN_CASING, type QueryExecutor } from './client';
 
-/** Writes `rows` with one statement. An omitted column is NULL, because column defaults do not apply. */
+/** Writes `rows` with one statement. An omitted value is NULL, so the table must have no column defaults. */
 export type BulkWrite<Row> = (executor: QueryExecutor, rows: Row[]) => Promise<void>;
 
 const dialect = new MySqlDialect({ casing: COLUMN_CASING });
@@ -10,6 +10,12 @@ const dialect = new MySqlDialect({ casing: COLUMN_CASING });
 /** Converts a fragment without parameters to text, so that Drizzle does not render it for every statement. */
 function renderFragment(fragment: SQL): SQL {
   return sql.raw(dialect.sqlToQuery(fragment).sql);
+}
+
+function convertToDriverValue(column: MySqlColumn, value: unknown): unknown {
+  if (value === undefined || value === null) return null;
+  // mysql2 formats a date in UTC too, and faster than Drizzle.
+  return value instanceof Date ? value : column.mapToDriverValue(value);
 }
 
 /**
@@ -21,20 +27,19 @@ export function defineBulkInsert<Table extends MySqlTable>(
   conflictClause = sql.empty(),
 ): BulkWrite<Table['$inferInsert']> {
   const columnsByKey: Record<string, MySqlColumn> = getTableColumns(table);
-  const columnEntries = Object.entries(columnsByKey);
-  const prefix = renderFragment(sql`insert into ${table} ${Object.values(columnsByKey)} values`);
   const suffix = renderFragment(conflictClause);
 
-  function convertToDriverRow(row: Record<string, unknown>): unknown[] {
-    return columnEntries.map(([key, column]) => {
-      const value = row[key] ?? null;
-      return value === null ? null : column.mapToDriverValue(value);
-    });
-  }
-
-  return async (executor, rows) => {
+  return async (executor, rows: Record<string, unknown>[]) => {
     if (rows.length === 0) return;
-    await executor.execute(sql`${prefix} ${sql.param(rows.map(convertToDriverRow))} ${suffix}`);
+    // Parsing the NULLs of the columns that no row uses would take a seventh of MySQL's time.
+    const usedColumns = Object.entries(columnsByKey).filter(([key]) =>
+      rows.some((row) => (row[key] ?? null) !== null),
+    );
+    const columns = usedColumns.map(([, column]) => column);
+    const values = rows.map((row) =>
+      usedColumns.map(([key, column]) => convertToDriverValue(column, row[key])),
+    );
+    await executor.execute(sql`insert into ${table} ${columns} values ${sql.param(values)} ${suffix}`);
   };
 }
 

@@ -25,8 +25,8 @@ export function createEmailAddress(): string {
 /** The access token lasts as long as the session, so that a test can advance the clock without refreshing. */
 export async function createUserSession({ id, email }: { id: string; email: string }): Promise<TestUser> {
   const { refreshToken } = await createSession(context, id, 'Test phone');
-  const { sessionId } = await context.tokenSigner.verify('refresh', refreshToken);
-  const accessToken = await context.tokenSigner.sign(
+  const { sessionId } = context.tokenSigner.verify('refresh', refreshToken);
+  const accessToken = context.tokenSigner.sign(
     'access',
     { userId: id, sessionId },
     new Date(clock.nowMs + SESSION_IDLE_TIMEOUT_MS),

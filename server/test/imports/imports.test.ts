@@ -1,7 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '@domain/calendar';
 import { MAX_IMPORT_BYTES } from '@domain/imports';
-import * as syncRepository from '../../src/modules/sync/repository';
+import * as syncRevisions from '../../src/modules/sync/revisions';
 import {
   buildClarityFile,
   buildClarityReading,
@@ -58,7 +58,7 @@ describe('POST /imports', () => {
 
   it('stores nothing when the last write fails', async () => {
     const patient = await createPatient();
-    vi.spyOn(syncRepository, 'saveSyncRevision').mockRejectedValueOnce(new Error('Connection lost'));
+    vi.spyOn(syncRevisions, 'saveSyncRevisions').mockRejectedValueOnce(new Error('Connection lost'));
     await postImport(patient, MEAL_FILE);
 
     expect((await postImport(patient, MEAL_FILE)).body).toMatchObject({ duplicateCount: 0 });

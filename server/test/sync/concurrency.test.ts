@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { SECOND_MS } from '@domain/calendar';
-import { lockSyncRevision } from '../../src/modules/sync/repository';
+import { lockSyncRevision } from '../../src/modules/sync/revisions';
 import { buildDeletion, buildEntry, buildMoodLog, buildReminder, postSync } from '../factories/records';
 import { createPatient } from '../factories/users';
 import { sendRequest } from '../support/requests';

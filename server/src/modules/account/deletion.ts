@@ -12,7 +12,7 @@ import { publishCareLinkChange } from '../careLinks/notifications';
 import { lockCareLink, type CareLinkRow } from '../careLinks/repository';
 import { getUser } from '../profile/repository';
 import type { User } from '../profile/schemas';
-import { lockSyncRevision } from '../sync/repository';
+import { lockSyncRevision } from '../sync/revisions';
 
 /** Includes invitations to the user's address, which have no foreign key. Returns the open links in their final state. */
 async function deleteCareLinks(transaction: Transaction, user: User, now: Date): Promise<CareLinkRow[]> {

@@ -1,7 +1,8 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { UserRole } from '@domain/profile';
 import type { AppContext } from '../../context';
-import type { Database } from '../../database/client';
+import { defineBatchedOperation } from '../../database/batchedOperation';
+import { matchAnyValue } from '../../database/expressions';
 import { sessions } from '../../database/schema/auth';
 import { users } from '../../database/schema/users';
 import { ApiError } from '../../http/errors';
@@ -17,34 +18,43 @@ export interface SessionUser {
   isModerator: boolean;
 }
 
-interface SessionQuery {
-  execute: (
-    claims: TokenClaims,
-  ) => Promise<{ role: UserRole | null; isModerator: boolean; expiresAt: Date | null }[]>;
+interface SessionRow {
+  role: UserRole | null;
+  isModerator: boolean;
+  /** Null when the user has no such session. */
+  expiresAt: Date | null;
 }
 
-const sessionQueriesByDatabase = new WeakMap<Database, SessionQuery>();
-
-/** Built once per database, because it runs for every request and socket event. */
-function getSessionQuery(database: Database): SessionQuery {
-  const cachedQuery = sessionQueriesByDatabase.get(database);
-  if (cachedQuery) return cachedQuery;
-  const query = database
-    .select({ role: users.role, isModerator: users.isModerator, expiresAt: sessions.expiresAt })
-    .from(users)
-    .leftJoin(sessions, and(eq(sessions.id, sql.placeholder('sessionId')), eq(sessions.userId, users.id)))
-    .where(eq(users.id, sql.placeholder('userId')))
-    .prepare();
-  sessionQueriesByDatabase.set(database, query);
-  return query;
-}
+/** Resolves to undefined when the user does not exist. */
+const selectSession = defineBatchedOperation<TokenClaims, SessionRow | undefined>(
+  async (database, claims) => {
+    const userIds = claims.map(({ userId }) => userId);
+    const sessionIds = claims.map(({ sessionId }) => sessionId);
+    const rows = await database
+      .select({
+        userId: users.id,
+        role: users.role,
+        isModerator: users.isModerator,
+        sessionId: sessions.id,
+        expiresAt: sessions.expiresAt,
+      })
+      .from(users)
+      .leftJoin(sessions, and(eq(sessions.userId, users.id), matchAnyValue(sessions.id, sessionIds)))
+      .where(matchAnyValue(users.id, userIds));
+    return claims.map(({ userId, sessionId }) => {
+      const userRows = rows.filter((row) => row.userId === userId);
+      const expiresAt = userRows.find((row) => row.sessionId === sessionId)?.expiresAt ?? null;
+      return userRows[0] && { ...userRows[0], expiresAt };
+    });
+  },
+);
 
 /** Reads the session on every request, so that sign-out and account deletion take effect immediately. */
 export async function authenticateSession(
   { database, getNow }: AppContext,
   { userId, sessionId }: TokenClaims,
 ): Promise<SessionUser> {
-  const [row] = await getSessionQuery(database).execute({ userId, sessionId });
+  const row = await selectSession(database, { userId, sessionId });
   if (!row) throw new ApiError('account_deleted', 'The account was deleted');
   if (!row.expiresAt) throw new ApiError('session_revoked', 'The session was revoked');
   if (row.expiresAt <= getNow()) throw new ApiError('session_expired', 'The session expired');
@@ -56,7 +66,7 @@ export async function authenticateToken(
   accessToken: string | undefined,
 ): Promise<SessionUser> {
   if (!accessToken) throw new ApiError('unauthenticated', 'A bearer token is required');
-  const claims = await context.tokenSigner.verify('access', accessToken);
+  const claims = context.tokenSigner.verify('access', accessToken);
   if (claims.isExpired) {
     throw new ApiError('token_expired', 'The access token expired; call POST /auth/refresh');
   }

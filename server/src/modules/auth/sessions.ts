@@ -13,19 +13,15 @@ import type { TokenClaims } from './tokenSigner';
 export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
 export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
 
-async function signTokenPair(
+function signTokenPair(
   { tokenSigner, getNow }: AppContext,
   claims: TokenClaims,
   nonce: string,
   sessionExpiresAt: Date,
-): Promise<TokenPair> {
+): TokenPair {
   return {
-    accessToken: await tokenSigner.sign(
-      'access',
-      claims,
-      new Date(getNow().getTime() + ACCESS_TOKEN_LIFETIME_MS),
-    ),
-    refreshToken: await tokenSigner.sign('refresh', { ...claims, nonce }, sessionExpiresAt),
+    accessToken: tokenSigner.sign('access', claims, new Date(getNow().getTime() + ACCESS_TOKEN_LIFETIME_MS)),
+    refreshToken: tokenSigner.sign('refresh', { ...claims, nonce }, sessionExpiresAt),
   };
 }
 
@@ -37,7 +33,7 @@ export async function createSession(
   const now = context.getNow();
   const sessionId = randomUUID();
   const expiresAt = new Date(now.getTime() + SESSION_IDLE_TIMEOUT_MS);
-  const tokens = await signTokenPair(context, { userId, sessionId }, randomUUID(), expiresAt);
+  const tokens = signTokenPair(context, { userId, sessionId }, randomUUID(), expiresAt);
   await context.database.insert(sessions).values({
     id: sessionId,
     userId,
@@ -82,7 +78,7 @@ function rotateRefreshToken(
 
     const refreshedAt = context.getNow();
     const expiresAt = new Date(refreshedAt.getTime() + SESSION_IDLE_TIMEOUT_MS);
-    const tokens = await signTokenPair(context, claims, tokenHash, expiresAt);
+    const tokens = signTokenPair(context, claims, tokenHash, expiresAt);
     const refreshTokenHash = createKeyedHash(context.config, tokens.refreshToken);
     await transaction
       .update(sessions)
@@ -93,7 +89,7 @@ function rotateRefreshToken(
 }
 
 export async function refreshSession(context: AppContext, refreshToken: string): Promise<TokenPair> {
-  const { isExpired, ...claims } = await context.tokenSigner.verify('refresh', refreshToken);
+  const { isExpired, ...claims } = context.tokenSigner.verify('refresh', refreshToken);
   const userCount = await context.database.$count(users, eq(users.id, claims.userId));
   if (userCount === 0) throw new ApiError('account_deleted', 'The account was deleted');
   if (isExpired) throw new ApiError('session_expired', 'The refresh token expired');

@@ -1,47 +1,44 @@
-import { subtle } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
 import { z } from 'zod';
+import { SECOND_MS } from '@domain/calendar';
 import { ApiError } from '../../http/errors';
 
 type TokenKind = 'access' | 'refresh';
 
-const tokenClaimsSchema = z.object({ userId: z.string(), sessionId: z.string() });
+const ALGORITHM = 'HS256';
 
-export type TokenClaims = z.output<typeof tokenClaimsSchema>;
+const tokenPayloadSchema = z.object({ userId: z.string(), sessionId: z.string(), exp: z.number() });
+
+export interface TokenClaims {
+  userId: string;
+  sessionId: string;
+}
 
 export interface TokenSigner {
   /** Deterministic: equal arguments give an equal token. */
-  sign: (kind: TokenKind, claims: TokenClaims & { nonce?: string }, expiresAt: Date) => Promise<string>;
+  sign: (kind: TokenKind, claims: TokenClaims & { nonce?: string }, expiresAt: Date) => string;
   /** Returns the claims of an expired token too, so that the 401 can name its cause. */
-  verify: (kind: TokenKind, token: string) => Promise<TokenClaims & { isExpired: boolean }>;
+  verify: (kind: TokenKind, token: string) => TokenClaims & { isExpired: boolean };
 }
 
-export async function createTokenSigner(secret: string, getNow: () => Date): Promise<TokenSigner> {
-  const key = await subtle.importKey('raw', Buffer.from(secret), { name: 'HMAC', hash: 'SHA-256' }, false, [
-    'sign',
-    'verify',
-  ]);
+export function createTokenSigner(secret: string, getNow: () => Date): TokenSigner {
+  const key = createSecretKey(secret, 'utf8');
   return {
+    // Sessions store the hash of a refresh token that a retry signs again, so its bytes must never change.
     sign: (kind, claims, expiresAt) =>
-      new SignJWT(claims)
-        .setProtectedHeader({ alg: 'HS256' })
-        .setAudience(kind)
-        .setExpirationTime(expiresAt)
-        .sign(key),
+      jwt.sign({ ...claims, aud: kind, exp: Math.floor(expiresAt.getTime() / SECOND_MS) }, key, {
+        header: { alg: ALGORITHM, typ: undefined },
+        noTimestamp: true,
+      }),
 
-    async verify(kind, token) {
+    verify(kind, token) {
       try {
-        const { payload } = await jwtVerify(token, key, {
-          audience: kind,
-          algorithms: ['HS256'],
-          currentDate: getNow(),
-        });
-        return { ...tokenClaimsSchema.parse(payload), isExpired: false };
-      } catch (error) {
-        // jose checks the signature and the audience before the expiry.
-        if (error instanceof errors.JWTExpired) {
-          return { ...tokenClaimsSchema.parse(error.payload), isExpired: true };
-        }
+        const { userId, sessionId, exp } = tokenPayloadSchema.parse(
+          jwt.verify(token, key, { audience: kind, algorithms: [ALGORITHM], ignoreExpiration: true }),
+        );
+        return { userId, sessionId, isExpired: exp * SECOND_MS <= getNow().getTime() };
+      } catch {
         throw new ApiError('unauthenticated', `Invalid ${kind} token`);
       }
     },

@@ -8,7 +8,7 @@ import { imports } from '../../database/schema/imports';
 import { ApiError } from '../../http/errors';
 import { buildKeyset, createPage, type Page, type PageQuery } from '../../http/pagination';
 import { getUser } from '../profile/repository';
-import { lockSyncRevision, saveSyncRevision } from '../sync/repository';
+import { lockSyncRevision, saveSyncRevisions } from '../sync/revisions';
 import { getTimeSpan } from './entryStatistics';
 import { processFile, type ImportRequest, type ProcessedFile } from './processFile';
 import { createBatchWriter, deleteImportedEntries } from './repository';
@@ -34,7 +34,7 @@ function storeImport(
     await transaction
       .insert(imports)
       .values({ id, patientId, fileName, format, timezone, ...timeSpan, entryCounts, createdAt: now });
-    await saveSyncRevision(transaction, patientId, lockedRevision + totalCount);
+    await saveSyncRevisions(transaction, [{ patientId, latestRevision: lockedRevision + totalCount }]);
     return { id, ...processedFile };
   }, READ_COMMITTED);
 }
@@ -90,6 +90,6 @@ export function undoImport(
 
     const write = { patientId, importId, lockedRevision, now: getNow() };
     const deletedCount = await deleteImportedEntries(transaction, write);
-    await saveSyncRevision(transaction, patientId, lockedRevision + deletedCount);
+    await saveSyncRevisions(transaction, [{ patientId, latestRevision: lockedRevision + deletedCount }]);
   }, READ_COMMITTED);
 }

@@ -1,11 +1,7 @@
-import {
-  entryCollection,
-  moodLogCollection,
-  reminderCollection,
-  type Collection,
-  type FieldsOf,
-} from './collections';
-import { changeHeaderSchema, type Entry, type MoodLog, type Reminder } from './recordSchemas';
+import { calculateSum } from '@domain/numbers';
+import { COLLECTION_NAMES, type CollectionName } from '@domain/sync';
+import { COLLECTIONS, type Collection, type FieldsByCollection } from './collections';
+import { changeHeaderSchema } from './recordSchemas';
 import type { StoredVersion } from './repository';
 import type { SyncRequest, SyncResult } from './schemas';
 
@@ -15,16 +11,12 @@ export interface Change<Fields> extends StoredVersion {
   fields: Fields | null;
 }
 
-interface ParsedChanges<Fields> {
-  changes: Change<Fields>[];
-  rejectedRecords: SyncResult['rejectedRecords'];
+export interface Upload {
+  patientId: string;
+  changes: { [Name in CollectionName]: Change<FieldsByCollection[Name]>[] };
 }
 
-export interface Upload {
-  entries: ParsedChanges<FieldsOf<Entry>>;
-  moodLogs: ParsedChanges<FieldsOf<MoodLog>>;
-  reminders: ParsedChanges<FieldsOf<Reminder>>;
-}
+type RejectedRecords = SyncResult['rejectedRecords'];
 
 interface RequestClock {
   now: Date;
@@ -38,13 +30,13 @@ function convertToServerTime(clientTime: Date, { now, offsetMs }: RequestClock):
 }
 
 /** Validates each record on its own. Of several valid records with one ID, the latest is kept. */
-function parseChanges<Fields extends object>(
-  collection: Collection<Fields>,
+function parseChanges<Name extends CollectionName>(
+  collection: Collection<Name>,
   records: { id: string }[],
   clock: RequestClock,
-): ParsedChanges<Fields> {
-  const changesById = new Map<string, Change<Fields>>();
-  const rejectedRecords: SyncResult['rejectedRecords'] = [];
+): { changes: Change<FieldsByCollection[Name]>[]; rejectedRecords: RejectedRecords } {
+  const changesById = new Map<string, Change<FieldsByCollection[Name]>>();
+  const rejectedRecords: RejectedRecords = [];
   for (const record of records) {
     const header = changeHeaderSchema.safeParse(record).data;
     if (!header) {
@@ -69,11 +61,39 @@ function parseChanges<Fields extends object>(
   return { changes: [...changesById.values()], rejectedRecords };
 }
 
-export function parseUpload(request: SyncRequest, now: Date): Upload {
+export function parseUpload(
+  patientId: string,
+  request: SyncRequest,
+  now: Date,
+): { upload: Upload; rejectedRecords: RejectedRecords } {
   const clock = { now, offsetMs: now.getTime() - (request.clientTime ?? now).getTime() };
+  const entries = parseChanges(COLLECTIONS.entries, request.entries, clock);
+  const moodLogs = parseChanges(COLLECTIONS.moodLogs, request.moodLogs, clock);
+  const reminders = parseChanges(COLLECTIONS.reminders, request.reminders, clock);
+  const changes = { entries: entries.changes, moodLogs: moodLogs.changes, reminders: reminders.changes };
   return {
-    entries: parseChanges(entryCollection, request.entries, clock),
-    moodLogs: parseChanges(moodLogCollection, request.moodLogs, clock),
-    reminders: parseChanges(reminderCollection, request.reminders, clock),
+    upload: { patientId, changes },
+    rejectedRecords: [...entries.rejectedRecords, ...moodLogs.rejectedRecords, ...reminders.rejectedRecords],
   };
+}
+
+export function countChanges({ changes }: Upload): number {
+  return calculateSum(COLLECTION_NAMES.map((name) => changes[name].length));
+}
+
+/** Returns one upload for each patient, with the changes in their order of arrival. */
+export function mergeUploads(uploads: readonly Upload[]): Upload[] {
+  const uploadsByPatientId = new Map<string, Upload>();
+  for (const { patientId, changes } of uploads) {
+    const { entries = [], moodLogs = [], reminders = [] } = uploadsByPatientId.get(patientId)?.changes ?? {};
+    uploadsByPatientId.set(patientId, {
+      patientId,
+      changes: {
+        entries: [...entries, ...changes.entries],
+        moodLogs: [...moodLogs, ...changes.moodLogs],
+        reminders: [...reminders, ...changes.reminders],
+      },
+    });
+  }
+  return [...uploadsByPatientId.values()];
 }

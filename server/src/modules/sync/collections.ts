@@ -16,27 +16,42 @@ import {
   type Entry,
   type MoodLog,
   type Reminder,
+  type Tombstone,
 } from './recordSchemas';
 import { matchRevisionRange, type RevisionRange, type SyncedTable, type VersionColumns } from './repository';
 import type { RejectionCode } from './schemas';
 
-/** What differs between the record kinds that `POST /sync` carries. */
-export interface Collection<Fields extends object> {
-  name: CollectionName;
-  table: SyncedTable;
-  parseFields: (record: unknown, now: Date) => Fields | RejectionCode;
-  upsertRows: BulkWrite<Fields & VersionColumns>;
-  selectRows: (executor: QueryExecutor, range: RevisionRange) => Promise<(Fields & VersionColumns)[]>;
+type FieldsOf<SyncedRecord> = Omit<SyncedRecord, 'id' | 'updatedAt'>;
+
+export interface FieldsByCollection {
+  entries: FieldsOf<Entry>;
+  moodLogs: FieldsOf<MoodLog>;
+  reminders: FieldsOf<Reminder>;
 }
 
-export type FieldsOf<SyncedRecord> = Omit<SyncedRecord, 'id' | 'updatedAt'>;
+type Row<Name extends CollectionName> = FieldsByCollection[Name] & VersionColumns;
+export type RecordList<Name extends CollectionName> = (Row<Name> | Tombstone)[];
+export type RecordsByCollection = { [Name in CollectionName]: RecordList<Name> };
+
+/** What differs between the record kinds that `POST /sync` carries. */
+export interface Collection<Name extends CollectionName> {
+  name: Name;
+  table: SyncedTable;
+  parseFields: (record: unknown, now: Date) => FieldsByCollection[Name] | RejectionCode;
+  upsertRows: BulkWrite<Row<Name>>;
+  selectRows: (executor: QueryExecutor, range: RevisionRange) => Promise<Row<Name>[]>;
+}
+
+export function createTombstone({ id, updatedAt }: VersionColumns): Tombstone {
+  return { id, updatedAt, deletedAt: updatedAt };
+}
 
 export function isPlausibleTime(occurredAt: Date, now: Date): boolean {
   const timeMs = occurredAt.getTime();
   return timeMs >= EARLIEST_RECORD_TIME_MS && timeMs <= now.getTime() + SERVER_FUTURE_TOLERANCE_MS;
 }
 
-export const entryCollection: Collection<FieldsOf<Entry>> = {
+const entryCollection: Collection<'entries'> = {
   name: 'entries',
   table: entries,
   parseFields(record, now) {
@@ -61,7 +76,7 @@ export const entryCollection: Collection<FieldsOf<Entry>> = {
       .where(matchRevisionRange(entries, range)),
 };
 
-export const moodLogCollection: Collection<FieldsOf<MoodLog>> = {
+const moodLogCollection: Collection<'moodLogs'> = {
   name: 'moodLogs',
   table: moodLogs,
   parseFields(record, now) {
@@ -74,11 +89,17 @@ export const moodLogCollection: Collection<FieldsOf<MoodLog>> = {
     executor.select().from(moodLogs).where(matchRevisionRange(moodLogs, range)),
 };
 
-export const reminderCollection: Collection<FieldsOf<Reminder>> = {
+const reminderCollection: Collection<'reminders'> = {
   name: 'reminders',
   table: reminders,
   parseFields: (record) => reminderFieldsSchema.safeParse(record).data ?? 'invalid_record',
   upsertRows: defineBulkUpsert(reminders),
   selectRows: (executor, range) =>
     executor.select().from(reminders).where(matchRevisionRange(reminders, range)),
+};
+
+export const COLLECTIONS: { [Name in CollectionName]: Collection<Name> } = {
+  entries: entryCollection,
+  moodLogs: moodLogCollection,
+  reminders: reminderCollection,
 };

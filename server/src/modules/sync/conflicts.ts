@@ -17,7 +17,7 @@ function shouldReplace(change: Change<unknown>, stored: StoredVersion): boolean 
 }
 
 /**
- * Returns the changes that win against `storedVersions`, and records each losing version as superseded.
+ * Returns the changes that win against `storedVersions` and each other, and records each loser as superseded.
  * Clock correction includes network latency, so timestamps alone cannot tell a slow retry from a new edit.
  */
 export async function resolveConflicts<Fields>(
@@ -31,22 +31,27 @@ export async function resolveConflicts<Fields>(
     (await selectSupersededVersions(transaction, patientId, [...storedById.keys()])).map(getVersionKey),
   );
 
-  const acceptedChanges: Change<Fields>[] = [];
+  const acceptedById = new Map<string, Change<Fields>>();
   const losingVersions: StoredVersion[] = [];
+  function markSuperseded(version: StoredVersion): void {
+    losingVersions.push(version);
+    supersededKeys.add(getVersionKey(version));
+  }
+
   for (const change of changes) {
-    const stored = storedById.get(change.id);
+    const stored = acceptedById.get(change.id) ?? storedById.get(change.id);
     if (!stored) {
-      acceptedChanges.push(change);
+      acceptedById.set(change.id, change);
     } else if (!supersededKeys.has(getVersionKey(change)) && shouldReplace(change, stored)) {
       const isNewVersion = getVersionKey(change) !== getVersionKey(stored);
       const updatedAt =
         isNewVersion && change.updatedAt > stored.updatedAt ? change.updatedAt : stored.updatedAt;
-      acceptedChanges.push({ ...change, updatedAt });
-      if (isNewVersion) losingVersions.push(stored);
+      acceptedById.set(change.id, { ...change, updatedAt });
+      if (isNewVersion) markSuperseded(stored);
     } else {
-      losingVersions.push(change);
+      markSuperseded(change);
     }
   }
   await insertSupersededVersions(transaction, patientId, losingVersions);
-  return acceptedChanges;
+  return [...acceptedById.values()];
 }

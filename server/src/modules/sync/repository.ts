@@ -1,9 +1,8 @@
-import { and, eq, gt, inArray, lte, type Placeholder, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { ENTRY_TYPES } from '@domain/entries';
 import type { CollectionName } from '@domain/sync';
 import { defineBulkUpsert } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
-import { matchAnyValue } from '../../database/expressions';
 import {
   entries,
   supersededVersions,
@@ -11,10 +10,9 @@ import {
   type moodLogs,
   type reminders,
 } from '../../database/schema/records';
-import { patientProfiles } from '../../database/schema/users';
-import { ApiError } from '../../http/errors';
 
 export type SyncedTable = typeof entries | typeof moodLogs | typeof reminders;
+type VersionedTable = SyncedTable | typeof tombstones;
 export type VersionColumns = Omit<typeof tombstones.$inferSelect, 'collection'>;
 export type StoredVersion = Pick<VersionColumns, 'id' | 'updatedAt' | 'clientUpdatedAt'>;
 
@@ -31,50 +29,7 @@ export interface RevisionRange {
 
 const upsertTombstones = defineBulkUpsert(tombstones);
 
-export function createAccountDeletedError(): ApiError {
-  return new ApiError('account_deleted', 'The account was deleted');
-}
-
-function requireSyncRevision([profile]: { syncRevision: number }[]): number {
-  if (!profile) throw createAccountDeletedError();
-  return profile.syncRevision;
-}
-
-/** Returns the latest committed revision, without waiting for a write in progress. */
-export async function getSyncRevision(executor: QueryExecutor, patientId: string): Promise<number> {
-  return requireSyncRevision(
-    await executor
-      .select({ syncRevision: patientProfiles.syncRevision })
-      .from(patientProfiles)
-      .where(eq(patientProfiles.userId, patientId)),
-  );
-}
-
-/** Serializes the patient's writes until the transaction ends, so that revisions commit in ascending order. */
-export async function lockSyncRevision(transaction: Transaction, patientId: string): Promise<number> {
-  const rows = await transaction
-    .select({ syncRevision: patientProfiles.syncRevision })
-    .from(patientProfiles)
-    .where(eq(patientProfiles.userId, patientId))
-    .for('update');
-  return requireSyncRevision(rows);
-}
-
-export async function saveSyncRevision(
-  transaction: Transaction,
-  patientId: string,
-  syncRevision: number,
-): Promise<void> {
-  await transaction
-    .update(patientProfiles)
-    .set({ syncRevision })
-    .where(eq(patientProfiles.userId, patientId));
-}
-
-export function matchRevisionRange(
-  table: SyncedTable | typeof tombstones,
-  range: RevisionRange,
-): SQL | undefined {
+export function matchRevisionRange(table: VersionedTable, range: RevisionRange): SQL | undefined {
   return and(
     eq(table.patientId, range.patientId),
     gt(table.revision, range.afterRevision),
@@ -100,20 +55,41 @@ export function selectRecentEntries(
     );
 }
 
-export function matchRecords(
-  table: SyncedTable | typeof tombstones | typeof supersededVersions,
-  patientId: string | Placeholder,
-  ids: string[] | Placeholder,
-): SQL | undefined {
-  return and(eq(table.patientId, patientId), matchAnyValue(table.id, ids));
+function matchRecords(
+  table: VersionedTable | typeof supersededVersions,
+  patientId: string,
+  ids: string[],
+): SQL {
+  // One template, because a group of uploads repeats this condition and Drizzle renders nested helpers slowly.
+  return sql`(${table.patientId} = ${sql.param(patientId)} and ${table.id} in (${sql.param(ids)}))`;
 }
 
-export function matchTombstones(
-  collection: CollectionName,
-  patientId: string | Placeholder,
-  ids: string[] | Placeholder,
-): SQL | undefined {
-  return and(eq(tombstones.collection, collection), matchRecords(tombstones, patientId, ids));
+function getVersionColumns({
+  patientId,
+  id,
+  updatedAt,
+  clientUpdatedAt,
+}: VersionedTable): Pick<VersionedTable, 'patientId' | keyof StoredVersion> {
+  return { patientId, id, updatedAt, clientUpdatedAt };
+}
+
+/** Returns the current version of each record that exists, as a row or as a tombstone. `patients` must not be empty. */
+export function selectStoredVersions(
+  transaction: Transaction,
+  { name, table }: CollectionTable,
+  patients: { patientId: string; ids: string[] }[],
+): Promise<(StoredVersion & { patientId: string })[]> {
+  const matchPatients = (source: VersionedTable): SQL | undefined =>
+    or(...patients.map(({ patientId, ids }) => matchRecords(source, patientId, ids)));
+  const tombstoneVersions = transaction
+    .select(getVersionColumns(tombstones))
+    .from(tombstones, { forceIndex: 'PRIMARY' })
+    .where(and(eq(tombstones.collection, name), matchPatients(tombstones)));
+  return transaction
+    .select(getVersionColumns(table))
+    .from(table, { forceIndex: 'PRIMARY' })
+    .where(matchPatients(table))
+    .unionAll(tombstoneVersions);
 }
 
 export async function selectSupersededVersions(
@@ -138,43 +114,38 @@ export async function insertSupersededVersions(
   await transaction.insert(supersededVersions).ignore().values(rows);
 }
 
+/** Selects first, because deleting an absent key takes a gap lock that can deadlock with other patients' inserts. */
+async function deleteExistingRows(
+  transaction: Transaction,
+  table: VersionedTable,
+  ids: string[],
+  matchIds: (ids: string[]) => SQL | undefined,
+): Promise<void> {
+  if (ids.length === 0) return;
+  const rows = await transaction.select({ id: table.id }).from(table).where(matchIds(ids));
+  if (rows.length > 0) await transaction.delete(table).where(matchIds(rows.map((row) => row.id)));
+}
+
 export async function replaceWithTombstones(
   transaction: Transaction,
   { name, table }: CollectionTable,
   patientId: string,
   versions: VersionColumns[],
 ): Promise<void> {
-  if (versions.length === 0) return;
+  const deletedIds = versions.map((version) => version.id);
   const rows = versions.map((version) => ({ ...version, collection: name }));
-  await transaction.delete(table).where(
-    matchRecords(
-      table,
-      patientId,
-      rows.map((row) => row.id),
-    ),
-  );
+  await deleteExistingRows(transaction, table, deletedIds, (ids) => matchRecords(table, patientId, ids));
   await upsertTombstones(transaction, rows);
 }
 
-/** Selects first, because deleting an absent key takes a gap lock that can deadlock with other patients' inserts. */
-export async function deleteTombstones(
+export function deleteTombstones(
   transaction: Transaction,
   collection: CollectionName,
   patientId: string,
-  ids: string[],
+  restoredIds: string[],
 ): Promise<void> {
-  if (ids.length === 0) return;
-  const rows = await transaction
-    .select({ id: tombstones.id })
-    .from(tombstones)
-    .where(matchTombstones(collection, patientId, ids));
-  if (rows.length === 0) return;
-  await transaction.delete(tombstones).where(
-    matchTombstones(
-      collection,
-      patientId,
-      rows.map((row) => row.id),
-    ),
+  return deleteExistingRows(transaction, tombstones, restoredIds, (ids) =>
+    and(eq(tombstones.collection, collection), matchRecords(tombstones, patientId, ids)),
   );
 }
 
