@@ -16,32 +16,42 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one request by `key`, and throws `rate_limited` when that exceeds the limit. */
   consume: (rateLimit: RateLimit, key: string) => Promise<void>;
+  /** Reverts one `consume`. */
+  refund: (rateLimit: RateLimit, key: string) => Promise<void>;
 }
 
 /** Counters are in MySQL, so the limits hold across instances and restarts. */
 export function createRateLimiter(database: Database, config: Config): RateLimiter {
+  function createCounter({ name, maxCount, windowMs }: RateLimit): RateLimiterMySQL {
+    return new RateLimiterMySQL({
+      storeClient: database.$client.pool,
+      storeType: 'pool',
+      dbName: getDatabaseName(config.DATABASE_URL),
+      tableName: getTableName(rateLimits),
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: name,
+      points: maxCount,
+      duration: windowMs / SECOND_MS,
+    });
+  }
+
+  // Keys are e-mail addresses, IP addresses and user IDs, so only their hashes are stored.
   return {
-    async consume({ name, maxCount, windowMs }, key) {
-      const limiter = new RateLimiterMySQL({
-        storeClient: database.$client.pool,
-        storeType: 'pool',
-        dbName: getDatabaseName(config.DATABASE_URL),
-        tableName: getTableName(rateLimits),
-        tableCreated: true,
-        clearExpiredByTimeout: false,
-        keyPrefix: name,
-        points: maxCount,
-        duration: windowMs / SECOND_MS,
-      });
+    async consume(rateLimit, key) {
       try {
-        // Keys are e-mail addresses, IP addresses and user IDs, so only their hashes are stored.
-        await limiter.consume(createKeyedHash(config, key));
+        await createCounter(rateLimit).consume(createKeyedHash(config, key));
       } catch (error) {
         if (!(error instanceof RateLimiterRes)) throw error;
+        const { name, maxCount } = rateLimit;
         throw new ApiError('rate_limited', `Rate limit ${name} of ${maxCount} requests exceeded`, {
           retryAfterSeconds: Math.ceil(error.msBeforeNext / SECOND_MS),
         });
       }
+    },
+
+    async refund(rateLimit, key) {
+      await createCounter(rateLimit).reward(createKeyedHash(config, key));
     },
   };
 }

@@ -3,7 +3,7 @@ import { startSmtpServer } from '../../dev/smtpServer';
 import { createSmtpMailer, isRetryableEmailError, type Email } from '../../src/integrations/mailer';
 import { createEmailAddress } from '../factories/users';
 import { getError } from '../support/requests';
-import { context, startTestServer } from '../support/testServer';
+import { context, sentEmails, startTestServer } from '../support/testServer';
 import { extractCode, requestCode, verifyCode } from './requests';
 
 it('signs in with a code that was delivered over SMTP', async () => {
@@ -33,6 +33,25 @@ describe('with the SMTP server stopped', () => {
     const response = await requestCode(createEmailAddress(), serverUrl);
 
     expect(getError(response)).toEqual({ status: 503, code: 'email_unavailable' });
+  });
+
+  it('does not count failed requests towards the limit of the address', async () => {
+    const { serverUrl } = await startTestServer({ mailer: await createDisconnectedMailer() });
+    const email = createEmailAddress();
+    const length = context.config.HOURLY_SIGN_IN_LIMIT_PER_EMAIL;
+    await Promise.all(Array.from({ length }, () => requestCode(email, serverUrl)));
+
+    expect((await requestCode(email)).status).toBe(204);
+  });
+
+  it('keeps the last delivered code valid', async () => {
+    const { serverUrl } = await startTestServer({ mailer: await createDisconnectedMailer() });
+    const email = createEmailAddress();
+    await requestCode(email);
+
+    await requestCode(email, serverUrl);
+
+    expect((await verifyCode(email, extractCode(sentEmails))).status).toBe(200);
   });
 
   it('rejects sendEmail with a retryable error', async () => {

@@ -31,12 +31,25 @@ export async function sendSignInCode(
     { name: 'sign_in_ip', maxCount: config.HOURLY_SIGN_IN_LIMIT_PER_IP, windowMs: HOUR_MS },
     ipAddress,
   );
-  await rateLimiter.consume(
-    { name: 'sign_in_email', maxCount: config.HOURLY_SIGN_IN_LIMIT_PER_EMAIL, windowMs: HOUR_MS },
-    email,
-  );
+  const emailLimit = {
+    name: 'sign_in_email',
+    maxCount: config.HOURLY_SIGN_IN_LIMIT_PER_EMAIL,
+    windowMs: HOUR_MS,
+  };
+  await rateLimiter.consume(emailLimit, email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  try {
+    await sendRequiredEmail(context, {
+      to: email,
+      ...composeSignInEmail(language, code, CODE_LIFETIME_MINUTES),
+    });
+  } catch (error) {
+    // An SMTP outage must not lock the address out. The code is not stored, so the refund allows no extra guesses.
+    await rateLimiter.refund(emailLimit, email);
+    throw error;
+  }
+
   const codeColumns = {
     codeHash: hashCode(context, email, code),
     attemptCount: 0,
@@ -46,11 +59,6 @@ export async function sendSignInCode(
     .insert(signInCodes)
     .values({ email, ...codeColumns })
     .onDuplicateKeyUpdate({ set: codeColumns });
-
-  await sendRequiredEmail(context, {
-    to: email,
-    ...composeSignInEmail(language, code, CODE_LIFETIME_MINUTES),
-  });
 }
 
 /** Each statement is atomic, so concurrent requests can neither exceed the attempt limit nor share a code. */
