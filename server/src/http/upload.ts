@@ -1,6 +1,7 @@
 import type { Request, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { z } from 'zod';
+import { SECOND_MS } from '@domain/calendar';
 import { ApiError } from './errors';
 
 export interface UploadOptions {
@@ -11,6 +12,8 @@ export interface UploadOptions {
 }
 
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+/** A phone that loses its network does not close the connection, which would keep the upload in memory. */
+const UPLOAD_IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 
 export const uploadedFileSchema = z.object({
   buffer: z.instanceof(Buffer),
@@ -33,7 +36,9 @@ export async function receiveUpload(
     limits: { fileSize: maxBytes, files: 1, fields: 20 },
     defParamCharset: 'utf8',
   }).single(fieldName);
+  request.setTimeout(UPLOAD_IDLE_TIMEOUT_MS);
   const error = await new Promise<unknown>((resolve) => void parseMultipart(request, response, resolve));
+  request.setTimeout(0);
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') throw createSizeError();
   if (error) {
     throw new ApiError(

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { request as createHttpRequest, type ClientRequest } from 'node:http';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { IncomingMessage, request as createHttpRequest, type ClientRequest } from 'node:http';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { MAX_CONCURRENT_IMPORT_COUNT } from '../../src/modules/imports/routes';
 import { buildClarityFile, buildClarityReading, listSyncedEntries, postImport } from '../factories/imports';
 import { createPatient } from '../factories/users';
@@ -46,10 +46,8 @@ describe('a file of several batches', () => {
 
   it('stores nothing when a row after the first batch is malformed', async () => {
     const patient = await createPatient();
-    // This date reveals the date order, so that the scan for it ends before the malformed row.
-    const file = LARGE_FILE.replace('2026-12-20T08:00:00', '20/12/2026 08:00');
 
-    const response = await postImport(patient, `${file}\n"unbalanced`);
+    const response = await postImport(patient, `${LARGE_FILE}\n"unbalanced`);
 
     expect(getError(response).code).toBe('malformed_csv');
     expect(await listSyncedEntries(patient)).toEqual([]);
@@ -61,6 +59,22 @@ describe('concurrent uploads', () => {
     const { patient } = await startSaturatedServer();
 
     expect(getError(await postImport(patient, SMALL_FILE))).toEqual({ status: 429, code: 'rate_limited' });
+  });
+
+  it('are accepted again after the stalled ones time out', async () => {
+    // Fake timers do not affect sockets, so the timeout is shortened instead.
+    vi.spyOn(IncomingMessage.prototype, 'setTimeout').mockImplementation(function (
+      this: IncomingMessage,
+      timeoutMs,
+    ) {
+      this.socket.setTimeout(timeoutMs / 100);
+      return this;
+    });
+    const { patient } = await startSaturatedServer();
+
+    await expect
+      .poll(async () => (await postImport(patient, SMALL_FILE)).status, { timeout: 10_000 })
+      .toBe(200);
   });
 
   it('are accepted again after a client disconnects', async () => {

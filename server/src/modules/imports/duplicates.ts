@@ -6,7 +6,7 @@ import type { ParsedEntry } from './parseFile';
 
 type DuplicateFilter = (batch: ParsedEntry[]) => Promise<ParsedEntry[]>;
 
-// Without a hint, MySQL scans all of the patient's entries for each batch of import keys.
+// For useIndex. With forceIndex, MySQL would ignore eq_range_index_dive_limit and scan the whole index.
 const INDEX_NAMES = { id: 'PRIMARY', importKey: 'entries_import_key' };
 
 /**
@@ -24,7 +24,7 @@ export function createDuplicateFilter(executor: QueryExecutor, patientId: string
     if (values.length === 0) return new Set();
     const rows = await executor
       .select({ value: entries[field] })
-      .from(entries, { forceIndex: INDEX_NAMES[field] })
+      .from(entries, { useIndex: INDEX_NAMES[field] })
       .where(and(eq(entries.patientId, patientId), matchAnyValue(entries[field], values)));
     return new Set(rows.map((row) => row.value));
   }

@@ -7,7 +7,7 @@ import { createClarityParser } from './formats/clarity';
 import { createEvendayParser } from './formats/evenday';
 import { createLibreViewParser } from './formats/libreView';
 import { createMySugrParser } from './formats/mySugr';
-import type { RowParser, RowParserFactory } from './formats/types';
+import type { RowContent, RowParser, RowParserFactory } from './formats/types';
 import { parseTimestamp } from './timestamps';
 
 const PARSER_FACTORIES: Record<ImportFormat, RowParserFactory> = {
@@ -71,6 +71,11 @@ export async function* readFileRows(file: RecognizedFile): AsyncGenerator<FileRo
   }
 }
 
+/** A date that starts with the year is the same in both orders. */
+export function dependsOnDateOrder(content: FileRow['content']): content is RowContent {
+  return typeof content !== 'string' && !/^\d{4}/.test(content.timestamp);
+}
+
 /**
  * Returns the order that the file's first unambiguous date reveals, else `requestedOrder`.
  * Returns null when no date depends on the order.
@@ -82,7 +87,7 @@ export async function resolveDateOrder(
   let example: { line: number; timestamp: string; dayFirstMs: number; monthFirstMs: number } | undefined;
   for await (const rows of readFileRows(file)) {
     for (const { line, content } of rows) {
-      if (typeof content === 'string' || /^\d{4}/.test(content.timestamp)) continue;
+      if (!dependsOnDateOrder(content)) continue;
       const dayFirstMs = parseTimestamp(content.timestamp, 'day_first')?.wallClockMs;
       const monthFirstMs = parseTimestamp(content.timestamp, 'month_first')?.wallClockMs;
       if (dayFirstMs === monthFirstMs) continue;

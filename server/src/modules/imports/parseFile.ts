@@ -11,7 +11,7 @@ import {
 import type { DateOrder, ImportFormat } from '@domain/imports';
 import { ApiError } from '../../http/errors';
 import { isPlausibleTime } from '../sync/collections';
-import { readFileRows, recognizeFile, resolveDateOrder } from './fileRows';
+import { dependsOnDateOrder, readFileRows, recognizeFile, resolveDateOrder } from './fileRows';
 import type { EntryDraft, RowContent } from './formats/types';
 import { createImportKeyGenerator } from './identifiers';
 import { MAX_LISTED_SKIPPED_ROW_COUNT, type SkippedRow, type SkipReason } from './schemas';
@@ -61,7 +61,6 @@ export async function parseFile(
   handleBatch: (batch: ParsedEntry[]) => Promise<void> | void,
 ): Promise<ParsedFile> {
   const file = recognizeFile(bytes);
-  const dateOrder = await resolveDateOrder(file, options.dateOrder);
   const resolveTime = createTimeResolver(options.timezone);
   const generateImportKey = createImportKeyGenerator();
   const pendingEntries: ParsedEntry[] = [];
@@ -69,7 +68,7 @@ export async function parseFile(
   const latestWallClockMs = options.now.getTime() + SERVER_FUTURE_TOLERANCE_MS + DAY_MS;
   const result: ParsedFile = {
     format: file.format,
-    dateOrder,
+    dateOrder: null,
     scanCount: 0,
     skippedRowCount: 0,
     skippedRows: [],
@@ -83,7 +82,7 @@ export async function parseFile(
   }
 
   function addEntries(line: number, content: RowContent): void {
-    const timestamp = parseTimestamp(content.timestamp, dateOrder ?? 'day_first');
+    const timestamp = parseTimestamp(content.timestamp, result.dateOrder ?? 'day_first');
     if (!timestamp) {
       skipRow(line, 'invalid_date');
       return;
@@ -109,7 +108,12 @@ export async function parseFile(
     }
   }
 
+  let isDateOrderResolved = false;
   for await (const rows of readFileRows(file)) {
+    if (!isDateOrderResolved && rows.some(({ content }) => dependsOnDateOrder(content))) {
+      result.dateOrder = await resolveDateOrder(file, options.dateOrder);
+      isDateOrderResolved = true;
+    }
     for (const { line, content } of rows) {
       if (content === 'scan') result.scanCount += 1;
       else if (content === 'invalid_row') skipRow(line, content);
