@@ -1,6 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@domain/calendar';
 import { appointmentExpiryJob } from '../../src/modules/appointments/expiryJob';
+import { REJOIN_TIMEOUT_MS } from '../../src/modules/calls/presence';
 import { createBookedCareTeam, getAppointment, SLOT_DURATION_MS } from '../factories/appointments';
 import { createActiveCall, joinCall } from '../factories/calls';
 import { emitEvent } from '../support/sockets';
@@ -61,14 +62,21 @@ describe('appointment expiry job', () => {
     expect(await getAppointment(patient, appointment.id)).toMatchObject({ status: 'in_progress' });
   });
 
-  it('completes a call whose sockets were lost without a disconnect event', async () => {
-    const { patient, appointment } = await createActiveCall();
-    vi.spyOn(context.realtime, 'isConnected').mockResolvedValue(false);
+  it.each([
+    { title: 'within the rejoin timeout', elapsedMs: REJOIN_TIMEOUT_MS - 1, status: 'in_progress' },
+    { title: 'after the rejoin timeout', elapsedMs: REJOIN_TIMEOUT_MS, status: 'completed' },
+  ])(
+    'gives an overrunning call whose sockets were lost status $status $title',
+    async ({ elapsedMs, status }) => {
+      const { patient, appointment } = await createActiveCall();
+      vi.spyOn(context.realtime, 'isConnected').mockResolvedValue(false);
+      await runJobAfter(HOUR_MS);
 
-    await runJobAfter(HOUR_MS);
+      await runJobAfter(elapsedMs);
 
-    expect(await getAppointment(patient, appointment.id)).toMatchObject({ status: 'completed' });
-  });
+      expect(await getAppointment(patient, appointment.id)).toMatchObject({ status });
+    },
+  );
 
   it('changes nothing on a second run', async () => {
     const { patient, appointment } = await createBookedCareTeam(0);

@@ -2,10 +2,12 @@ import { describe, expect, it, vi } from 'vitest';
 import { MINUTE_MS } from '@domain/calendar';
 import { callStateEvent } from '../../src/modules/calls/schemas';
 import {
+  createAppointment,
   createBookedCareTeam,
   createLinkedPatient,
   getAppointment,
   postCancellation,
+  SLOT_DURATION_MS,
 } from '../factories/appointments';
 import { createActiveCall, joinCall, waitForCallState } from '../factories/calls';
 import { connectSocket, emitEvent, waitForEvent } from '../support/sockets';
@@ -106,6 +108,18 @@ describe('call:join', () => {
 
     await vi.waitUntil(() => negotiationIds.length === 2, { timeout: 10_000 });
     expect(negotiationIds[0]).toBe(negotiationIds[1]);
+  });
+
+  it("tells the peer of the socket's previous call", async () => {
+    const { clinician, sockets } = await createActiveCall();
+    const patient = await createLinkedPatient(clinician);
+    const { appointment } = await createAppointment({ patient, clinician }, SLOT_DURATION_MS);
+    clock.advance(SLOT_DURATION_MS);
+    const previousCallState = waitForCallState(sockets.patient);
+
+    await emitEvent(sockets.clinician, 'call:join', { callId: appointment.callId });
+
+    expect(await previousCallState).toMatchObject({ peer: { presence: 'disconnected' } });
   });
 });
 

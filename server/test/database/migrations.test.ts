@@ -7,6 +7,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { MINUTE_MS } from '@domain/calendar';
 import journal from '../../migrations/meta/_journal.json';
 import { migrateDatabase, type Database } from '../../src/database/client';
+import { callParticipants } from '../../src/database/schema/appointments';
 import { createSession } from '../../src/modules/auth/sessions';
 import { buildEntry, postSync } from '../factories/records';
 import { createTemporaryDatabase } from '../support/temporaryDatabase';
@@ -38,13 +39,13 @@ const ENTRIES = [
   { type: 'activity', unit: 'min', value: 30, source: 'manual', activityKind: 'walk' },
 ];
 
-async function createFirstVersionDatabase() {
+async function createOutdatedDatabase(lastMigrationIndex: number) {
   const directory = await mkdtemp(join(tmpdir(), 'evenday-migrations-'));
   onTestFinished(() => rm(directory, { recursive: true }));
   await cp('migrations', directory, { recursive: true });
   await writeFile(
     join(directory, 'meta/_journal.json'),
-    JSON.stringify({ ...journal, entries: journal.entries.slice(0, 1) }),
+    JSON.stringify({ ...journal, entries: journal.entries.slice(0, lastMigrationIndex + 1) }),
   );
   return createTemporaryDatabase(directory);
 }
@@ -59,7 +60,7 @@ async function insertRow(database: Database, tableName: string, row: Record<stri
 }
 
 async function createMigratedPatient() {
-  const database = await createFirstVersionDatabase();
+  const database = await createOutdatedDatabase(0);
   const patientId = randomUUID();
   let revision = 0;
   const insertRecord = (tableName: string, fields: object) => {
@@ -119,4 +120,30 @@ describe('a database of migration 0000, after all migrations', { timeout: 2 * MI
 
     expect((await postSync(patient, { cursor })).entries).toMatchObject(entries);
   });
+});
+
+it('keeps the call participants of a database of migration 0009', { timeout: 2 * MINUTE_MS }, async () => {
+  const database = await createOutdatedDatabase(9);
+  const [patientId, appointmentId] = [randomUUID(), randomUUID()];
+  const times = { start: STORED_AT, end: STORED_AT, createdAt: STORED_AT };
+  const participant = {
+    appointmentId,
+    role: 'patient',
+    socketId: 'socket-1',
+    presence: 'connected',
+    isMuted: true,
+    isCameraOff: false,
+  };
+  await insertRow(database, 'users', { id: patientId, email: 'priya@example.test', createdAt: STORED_AT });
+  await insertRow(database, 'appointments', {
+    id: appointmentId,
+    patientId,
+    status: 'in_progress',
+    ...times,
+  });
+  await insertRow(database, 'call_participants', participant);
+
+  await migrateDatabase(database);
+
+  expect(await database.select().from(callParticipants)).toEqual([{ ...participant, disconnectedAt: null }]);
 });

@@ -74,6 +74,8 @@ export const callParticipants = mysqlTable(
     role: mysqlEnum(USER_ROLES).notNull(),
     socketId: varchar({ length: 64 }).notNull(),
     presence: mysqlEnum(CALL_PRESENCES).notNull(),
+    /** The last time that the socket was lost. */
+    disconnectedAt: utcDateTime(),
     isMuted: boolean().notNull(),
     isCameraOff: boolean().notNull(),
   },

@@ -5,8 +5,7 @@ import type { AppContext } from '../../context';
 import { READ_COMMITTED } from '../../database/client';
 import { appointments } from '../../database/schema/appointments';
 import type { Job } from '../../jobs';
-import { disconnectOrphanedParticipants } from '../calls/presence';
-import { listConnectedParticipants } from '../calls/state';
+import { disconnectOrphanedParticipants, isCallOccupied } from '../calls/presence';
 import { publishAppointmentChange } from './notifications';
 import { haveBothJoined, lockAppointment, openAppointmentCondition, updateAppointment } from './repository';
 
@@ -16,7 +15,7 @@ async function closeExpiredAppointment(context: AppContext, id: string): Promise
   const closedAppointment = await context.database.transaction(async (transaction) => {
     const appointment = await lockAppointment(transaction, id);
     if (!appointment || !isAppointmentExpired(appointment, now)) return null;
-    if ((await listConnectedParticipants(transaction, id)).length > 0) return null;
+    if (await isCallOccupied(transaction, id, now)) return null;
     const status = haveBothJoined(appointment) ? 'completed' : 'missed';
     return updateAppointment(transaction, appointment, { status, closedAt: now });
   }, READ_COMMITTED);

@@ -19,6 +19,7 @@ import {
   updateAppointment,
 } from '../appointments/repository';
 import { requireActiveCareLink } from '../careLinks/repository';
+import { disconnectSocket } from './presence';
 import { callReplacedEvent, type CallMedia } from './schemas';
 import {
   createCallRevision,
@@ -44,7 +45,10 @@ async function requireJoinableAppointment(
   );
 }
 
-/** Every join with a connected peer starts a new negotiation. A user's latest socket replaces the previous one. */
+/**
+ * Every join with a connected peer starts a new negotiation. A user's latest socket replaces the previous one,
+ * and a socket is in one call at a time.
+ */
 export async function joinCall(
   context: AppContext,
   { callId, ...media }: CallMedia,
@@ -82,6 +86,7 @@ export async function joinCall(
     context.realtime.emit(previousSocketId, callReplacedEvent, { callId });
   }
   emitCallState(context, snapshot);
+  await disconnectSocket(context, user.socketId, callId);
   if (isFirstJoin) await publishAppointmentChange(context, snapshot.appointment);
 }
 

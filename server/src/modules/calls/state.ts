@@ -30,7 +30,7 @@ export function matchConnectedSocket(socketId: string): SQL | undefined {
   return and(eq(callParticipants.socketId, socketId), eq(callParticipants.presence, 'connected'));
 }
 
-function listParticipants(executor: QueryExecutor, callId: string): Promise<CallParticipantRow[]> {
+export function listParticipants(executor: QueryExecutor, callId: string): Promise<CallParticipantRow[]> {
   return executor.select().from(callParticipants).where(eq(callParticipants.appointmentId, callId));
 }
 

@@ -1,0 +1,1 @@
+ALTER TABLE `call_participants` ADD `disconnected_at` datetime(3);
