@@ -24,3 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+// React captures a stack for every element that it creates, and Jest raises the depth of a stack from 10 to 100.
+Error.stackTraceLimit = 10;
+
+// The preset makes this a jest.fn, which would record each of the React profiler's many calls.
+performance.now = Date.now;
