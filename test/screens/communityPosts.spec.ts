@@ -170,6 +170,18 @@ describe('post screen', () => {
     expect(screen.getByText("This post isn't available")).toBeOnTheScreen();
   });
 
+  it('does not show a deleted post again after a connection failure', async () => {
+    await renderApp(POST_PATH);
+    fakeApi.setError(`GET /posts/${post.id}`, 'not_found');
+    await pullToRefresh();
+    await setOnline(false);
+    fakeApi.setError(`GET /posts/${post.id}`, 'timeout');
+
+    await setOnline(true);
+
+    expect(screen.queryByText(post.text)).not.toBeOnTheScreen();
+  });
+
   it('keeps a draft whose post is hidden or deleted meanwhile', async () => {
     await renderApp(POST_PATH);
     await enterText('Your message', 'Rest well.');
