@@ -5,6 +5,7 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/lib/api/errors';
 import { listImports, undoImport, type ImportResult, type ImportSummary } from '@/lib/api/generated';
@@ -30,15 +31,29 @@ export function useImportList(): UseInfiniteQueryResult<ImportSummary[]> {
   );
 }
 
-/** A mutation, because a query would upload the file again on every reconnect and foreground. */
+/**
+ * A mutation, because a query would upload the file again on every reconnect and foreground.
+ * `reset` and unmounting abort the upload.
+ */
 export function usePreviewImport(
   onProgress: (fraction: number) => void,
 ): UseMutationResult<ImportResult, Error, ImportRequest> {
-  const { signal } = useSession();
-  return useMutation({
-    mutationFn: (request) => uploadImport(request, { isDryRun: true, signal, onProgress }),
+  const controllerRef = useRef<AbortController>(null);
+  const mutation = useMutation({
+    mutationFn(request: ImportRequest) {
+      controllerRef.current = new AbortController();
+      return uploadImport(request, { isDryRun: true, signal: controllerRef.current.signal, onProgress });
+    },
     meta: { showsErrorInline: true },
   });
+  useEffect(() => () => controllerRef.current?.abort(), []);
+  return {
+    ...mutation,
+    reset() {
+      controllerRef.current?.abort();
+      mutation.reset();
+    },
+  };
 }
 
 /** Imports a file, then syncs its entries to this phone. `onStored` runs between the two. */

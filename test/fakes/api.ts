@@ -7,6 +7,7 @@ interface FakeRequest {
   body: unknown;
   query: Record<string, string>;
   authorization: unknown;
+  signal: InternalAxiosRequestConfig['signal'];
 }
 
 /** Returns the response body, or throws a FakeApiError. */
@@ -50,6 +51,7 @@ async function serveRequest(config: InternalAxiosRequestConfig<unknown>): Promis
     body,
     query: Object.fromEntries(url.searchParams),
     authorization: config.headers.Authorization,
+    signal: config.signal,
   };
   const response = { status: 200, statusText: '', headers: {}, config };
   try {

@@ -60,6 +60,15 @@ describe('the preview', () => {
     expect(listUploadedValues('dryRun')).toEqual(['true']);
   });
 
+  it('aborts its upload on Cancel', async () => {
+    fakeApi.setPending('POST /imports');
+    await renderPreview();
+
+    await pressButton('Cancel');
+
+    expect(fakeApi.listRequests('POST /imports').map(({ signal }) => signal?.aborted)).toEqual([true]);
+  });
+
   it('describes the file by format, dates, time zone and count', async () => {
     await renderPreview();
 
