@@ -7,10 +7,7 @@ import { listValues, TOTAL_TYPES } from '@/lib/entries/entryGroups';
 import { formatEntryAmount } from '@/lib/entries/entryText';
 import type { PatientFormatter } from '@/lib/format/patientFormatter';
 
-/** More totals than this do not fit beside the date. */
-const MAX_TOTAL_COUNT = 3;
-
-/** "83% in range · 112 g · 11 units". A type without entries is left out. */
+/** "83% in range · 112 g · 11 units · 30 min". A type without entries is left out. */
 export function formatDayTotals(entries: Entry[], formatter: PatientFormatter, t: TFunction): string {
   const totals: string[] = [];
   const valuesMgdl = listValues(entries, 'glucose');
@@ -25,5 +22,5 @@ export function formatDayTotals(entries: Entry[], formatter: PatientFormatter, t
       totals.push(formatEntryAmount({ value: calculateSum(values), unit }, formatter, t));
     }
   }
-  return totals.slice(0, MAX_TOTAL_COUNT).join(' · ');
+  return totals.join(' · ');
 }
