@@ -2,15 +2,27 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { SECOND_MS } from '@/domain/calendar';
 
-/** The current time in epoch milliseconds, updated every `intervalMs` and when the app returns to the foreground. */
-export function useNow(intervalMs = 30 * SECOND_MS): number {
+const CLOCK_INTERVAL_MS = 30 * SECOND_MS;
+
+/**
+ * The current time in epoch milliseconds, updated every `intervalMs` and when the app returns to the foreground.
+ * Without `intervalMs` it updates at each half minute of the clock, so a new day starts without delay.
+ */
+export function useNow(intervalMs?: number): number {
   const [nowMs, setNowMs] = useState(() => Date.now());
   useEffect(() => {
-    const updateNow = (): void => setNowMs(Date.now());
-    const timer = setInterval(updateNow, intervalMs);
+    const periodMs = intervalMs ?? CLOCK_INTERVAL_MS;
+    const originMs = intervalMs ? Date.now() : 0;
+    const getDelayMs = (): number => periodMs - ((Date.now() - originMs) % periodMs);
+    let timer = setTimeout(updateNow, getDelayMs());
+    function updateNow(): void {
+      setNowMs(Date.now());
+      clearTimeout(timer);
+      timer = setTimeout(updateNow, getDelayMs());
+    }
     const subscription = AppState.addEventListener('change', updateNow);
     return () => {
-      clearInterval(timer);
+      clearTimeout(timer);
       subscription.remove();
     };
   }, [intervalMs]);

@@ -40,6 +40,16 @@ describe('Home', () => {
     },
   );
 
+  it('shows a reading that is saved just after midnight', async () => {
+    jest.setSystemTime(new Date('2027-01-08T23:59:59Z'));
+    await renderApp();
+    await advanceTime(2 * SECOND_MS);
+
+    await addReading('123');
+
+    expect(screen.getByText('1 of 1 today')).toBeOnTheScreen();
+  });
+
   it("shows today's share of readings in range", async () => {
     serveSync({ entries: [70, 180, 181, 100].map((value) => buildEntry({ value })) });
 
