@@ -1,10 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-// The headless shell opens a page faster, because it has no browser interface to load.
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
+  ['chromium', 'chromium-browser', 'google-chrome']
     .map((name) => which.sync(name, { nothrow: true }))
     .find((path) => path !== null);
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
