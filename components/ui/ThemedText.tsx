@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { insertNoBreakSpaces } from '@/lib/format/noBreakSpaces';
+import { insertBreakOpportunities, insertNoBreakSpaces } from '@/lib/format/lineBreaks';
 import type { ColorName, FontWeight, TextVariant } from '@/lib/theme/tokens';
 import { useTextStyle, useTheme } from '@/lib/theme/useTheme';
 
@@ -14,6 +14,10 @@ interface ThemedTextProps extends TextProps {
   maxScale?: number;
 }
 
+function adjustLineBreaks(text: string, isCompact: boolean): string {
+  return insertNoBreakSpaces(isCompact ? insertBreakOpportunities(text) : text);
+}
+
 export function ThemedText({
   variant = 'body',
   weight,
@@ -24,7 +28,7 @@ export function ThemedText({
   children,
   ...textProps
 }: ThemedTextProps): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const textStyle = useTextStyle(variant, weight, maxScale);
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
   // Selectable text is the user's own, and must be copied as it was typed.
@@ -35,7 +39,7 @@ export function ThemedText({
       allowFontScaling={false}
       style={[textStyle, { color: colors[colorName], textAlign: align }, style]}
     >
-      {isAppText ? insertNoBreakSpaces(children) : children}
+      {isAppText ? adjustLineBreaks(children, isCompact) : children}
     </Text>
   );
 }

@@ -31,6 +31,8 @@ it.each([
   [-MINUTE_MS, 'just now'],
   [12 * MINUTE_MS, '12 min ago'],
   [2 * HOUR_MS, '2 h ago'],
+  [6 * HOUR_MS - MINUTE_MS, '5 h 59 min ago'],
+  [6 * HOUR_MS + MINUTE_MS, '6 h ago'],
   [DAY_MS, '1 day ago'],
 ])('formats an age of %i ms as %s', (ageMs, expectedText) => {
   expect(buildFormatter().formatAge(NOW_MS - ageMs, NOW_MS)).toBe(expectedText);

@@ -38,6 +38,9 @@ const DATE_PATTERNS = {
 
 const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
 
+/** An age has minutes only below this, which covers the action time of mealtime insulin. */
+const WHOLE_HOUR_THRESHOLD_HOURS = 6;
+
 type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Epoch milliseconds or an ISO 8601 timestamp. */
@@ -75,7 +78,9 @@ function formatElapsedTime(elapsedMs: number, t: TFunction): string {
   if (totalMinutes < 1) return t('common.justNow');
   if (hours === 0) return t('common.minutesAgo', { minutes });
   if (elapsedMs >= DAY_MS) return t('common.daysAgo', { count: Math.floor(elapsedMs / DAY_MS) });
-  return minutes === 0 ? t('common.hoursAgo', { hours }) : t('common.hoursMinutesAgo', { hours, minutes });
+  return minutes === 0 || hours >= WHOLE_HOUR_THRESHOLD_HOURS
+    ? t('common.hoursAgo', { hours })
+    : t('common.hoursMinutesAgo', { hours, minutes });
 }
 
 export function createFormatter({

@@ -1,4 +1,4 @@
-import { insertNoBreakSpaces } from './noBreakSpaces';
+import { insertBreakOpportunities, insertNoBreakSpaces } from './lineBreaks';
 
 it.each([
   ['Average 124 mg/dL', 'Average 124\u00a0mg/dL'],
@@ -14,3 +14,10 @@ it.each(['3 horarios', '2 hábitos', '5 glucose tablets'])(
     expect(insertNoBreakSpaces(text)).toBe(text);
   },
 );
+
+it.each([
+  ['sam@example.test', 'sam@\u200bexample.test'],
+  ['maple_runner', 'maple_\u200brunner'],
+])('lets "%s" break after its separator', (text, expectedText) => {
+  expect(insertBreakOpportunities(text)).toBe(expectedText);
+});
