@@ -5,6 +5,7 @@ import { ListItem } from '@/components/ui/ListItem';
 import { confirmAction } from '@/components/ui/sheets';
 import type { CareLink } from '@/lib/api/generated';
 import { useRemoveMember } from '@/lib/careLinks/useCareTeam';
+import { insertBreakOpportunities } from '@/lib/format/lineBreaks';
 import { formatPastDate } from '@/lib/format/pastDate';
 import { useFormatter } from '@/lib/format/useFormatter';
 import { useNow } from '@/lib/format/useNow';
@@ -30,7 +31,7 @@ export function SentInvitationItem({ careLink }: { careLink: CareLink }): ReactN
     <ListItem
       icon="mail-outline"
       color="textSecondary"
-      title={careLink.inviteEmail}
+      title={insertBreakOpportunities(careLink.inviteEmail)}
       subtitle={t('careLinks.invitation.sentOn', {
         date: formatPastDate(careLink.createdAt, nowMs, formatter, t),
       })}

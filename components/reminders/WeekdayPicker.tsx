@@ -18,7 +18,7 @@ interface WeekdayPickerProps {
 }
 
 export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps): ReactNode {
-  const { colors, isCompact } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const formatter = useFormatter();
 
   function toggleWeekday(weekday: number): void {
@@ -37,7 +37,7 @@ export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps)
             aria-checked={isSelected}
             aria-label={formatWeekday(weekday, 'weekdayLong', formatter)}
             onPress={() => toggleWeekday(weekday)}
-            style={[styles.cell, isCompact && styles.compactCell]}
+            style={[styles.cell, isNarrow && styles.narrowCell]}
           >
             <View
               style={[
@@ -62,6 +62,6 @@ export function WeekdayPicker({ label, weekdays, onChange }: WeekdayPickerProps)
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -2 },
   cell: { width: '14.28%', minWidth: 44, padding: 2 },
-  compactCell: { width: '25%' },
+  narrowCell: { width: '25%' },
   disc: { minHeight: 46, borderRadius: RADIUS.pill, borderWidth: 1 },
 });

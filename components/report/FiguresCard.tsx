@@ -13,7 +13,7 @@ import { ExplainedFigure } from './ExplainedFigure';
 
 export function FiguresCard({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useTheme();
+  const { isNarrow } = useTheme();
   const figures = listFigures(report, usePatientFormatter(), t);
   if (figures.length === 0) return null;
   return (
@@ -24,7 +24,7 @@ export function FiguresCard({ report }: { report: Report }): ReactNode {
             key={name}
             title={t(`report.figures.${name}.title`)}
             explanation={t(`report.figures.${name}.explanation`)}
-            style={isCompact ? styles.halfWidth : styles.thirdWidth}
+            style={isNarrow ? styles.halfWidth : styles.thirdWidth}
           >
             <View style={layoutStyles.baselineRow}>
               <ThemedText variant="title">{value}</ThemedText>

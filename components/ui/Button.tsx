@@ -20,7 +20,7 @@ export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
-  /** In a compact layout, a `header` button shows only its icon, and the others only their label. */
+  /** Where space is short, a `header` button shows only its icon, and the others only their label. */
   size?: 'large' | 'small' | 'header';
   icon?: IconName;
   /** Shows a spinner at the same width and ignores presses. */
@@ -46,10 +46,10 @@ export function Button({
   isInRow,
   accessibilityLabel = label,
 }: ButtonProps): ReactNode {
-  const { colors, textScale, isCompact } = useTheme();
+  const { colors, textScale, isNarrow, isCompact } = useTheme();
   const { foreground, background } = BUTTON_COLORS[variant];
-  const isIconOnly = isCompact && size === 'header';
-  const showsIcon = !isCompact || isIconOnly;
+  const isIconOnly = isNarrow && size === 'header';
+  const showsIcon = isIconOnly || !(isInRow ? isNarrow : isCompact);
   return (
     <PressableArea
       aria-label={accessibilityLabel}
@@ -64,7 +64,7 @@ export function Button({
         size === 'large' ? styles.large : styles.small,
         isIconOnly && styles.iconOnly,
         background && { backgroundColor: colors[background] },
-        isInRow && { flexGrow: 1, flexShrink: 1, flexBasis: MIN_ROW_WIDTH * textScale },
+        isInRow && [styles.inRow, { flexBasis: MIN_ROW_WIDTH * textScale }],
       ]}
     >
       <View style={[styles.content, isLoading && styles.hidden]}>
@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
   },
   large: { minHeight: CONTROL_HEIGHT.primary },
   small: { minHeight: CONTROL_HEIGHT.minimum },
+  inRow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.gap },
   iconOnly: { width: CONTROL_HEIGHT.minimum, paddingHorizontal: 0 },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
   hidden: { opacity: 0 },

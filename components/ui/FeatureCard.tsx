@@ -23,7 +23,7 @@ export function FeatureCard({
   description,
   onPress,
 }: FeatureCardProps): ReactNode {
-  const { colors, isCompact } = useTheme();
+  const { colors, isNarrow, isCompact } = useTheme();
   return (
     <PressableArea onPress={() => onPress()}>
       <Card style={[!isCompact && layoutStyles.row, styles.card]}>
@@ -35,7 +35,7 @@ export function FeatureCard({
           <ThemedText variant="subtitle">{title}</ThemedText>
           <ThemedText variant="caption">{description}</ThemedText>
         </View>
-        {!isCompact && <Icon name="chevron-forward" color="textSecondary" size={20} />}
+        {!isNarrow && <Icon name="chevron-forward" color="textSecondary" size={20} />}
       </Card>
     </PressableArea>
   );

@@ -18,13 +18,16 @@ export interface ListItemProps
   subtitleLineCount?: number;
   /** Replaces the icon tile, for example with an avatar. */
   leading?: ReactNode;
-  /** Shown at the end of the row, or under the text in a compact layout. */
+  /** Shown at the end of the row, or under the text where that would be too narrow. */
   badge?: ReactNode;
   /** Defaults to a chevron when the row is pressable; pass null for none. */
   trailing?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
 }
+
+/** Fits the longest word of a title. */
+const MIN_TEXT_WIDTH = 124;
 
 export function ListItem({
   title,
@@ -40,22 +43,23 @@ export function ListItem({
   isDisabled,
   ...accessibilityProps
 }: ListItemProps): ReactNode {
-  const { isCompact } = useTheme();
+  const { isCompact, textScale } = useTheme();
   const content = (
     <>
       {!isCompact && (leading ?? (icon && <IconTile icon={icon} color={color} />))}
-      <View style={layoutStyles.fill}>
-        <ThemedText weight="semibold" color={titleColor}>
-          {title}
-        </ThemedText>
-        {subtitle !== undefined && (
-          <ThemedText variant="caption" numberOfLines={subtitleLineCount}>
-            {subtitle}
+      <View style={[layoutStyles.fill, layoutStyles.spacedRow]}>
+        <View style={[styles.text, { flexBasis: isCompact ? '100%' : MIN_TEXT_WIDTH * textScale }]}>
+          <ThemedText weight="semibold" color={titleColor}>
+            {title}
           </ThemedText>
-        )}
-        {isCompact && badge ? <View style={styles.stackedBadge}>{badge}</View> : null}
+          {subtitle !== undefined && (
+            <ThemedText variant="caption" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </ThemedText>
+          )}
+        </View>
+        {badge}
       </View>
-      {!isCompact && badge}
       {trailing === undefined
         ? onPress && <Icon name="chevron-forward" color="textSecondary" size={20} />
         : trailing}
@@ -83,5 +87,5 @@ export function ListItem({
 
 const styles = StyleSheet.create({
   item: { minHeight: CONTROL_HEIGHT.primary, paddingVertical: SPACING.gap },
-  stackedBadge: { alignItems: 'flex-start', marginTop: SPACING.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

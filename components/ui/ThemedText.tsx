@@ -14,8 +14,8 @@ interface ThemedTextProps extends TextProps {
   maxScale?: number;
 }
 
-function adjustLineBreaks(text: string, isCompact: boolean): string {
-  return insertNoBreakSpaces(isCompact ? insertBreakOpportunities(text) : text);
+function adjustLineBreaks(text: string, isNarrow: boolean): string {
+  return insertNoBreakSpaces(isNarrow ? insertBreakOpportunities(text) : text);
 }
 
 export function ThemedText({
@@ -28,7 +28,7 @@ export function ThemedText({
   children,
   ...textProps
 }: ThemedTextProps): ReactNode {
-  const { colors, isCompact } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const textStyle = useTextStyle(variant, weight, maxScale);
   const colorName = color ?? (variant === 'caption' ? 'textSecondary' : 'text');
   // Selectable text is the user's own, and must be copied as it was typed.
@@ -39,7 +39,7 @@ export function ThemedText({
       allowFontScaling={false}
       style={[textStyle, { color: colors[colorName], textAlign: align }, style]}
     >
-      {isAppText ? adjustLineBreaks(children, isCompact) : children}
+      {isAppText ? adjustLineBreaks(children, isNarrow) : children}
     </Text>
   );
 }

@@ -15,16 +15,20 @@ export interface Theme {
   isDark: boolean;
   /** The system font scale multiplied by the in-app one. */
   textScale: number;
+  /** True on the smallest phones and with larger text, where grids have fewer columns. Includes `isCompact`. */
+  isNarrow: boolean;
   /** True when the text is large for the window, so that rows should stack or drop decoration. */
   isCompact: boolean;
 }
 
+const NARROW_WIDTH = 360;
 const COMPACT_WIDTH = 300;
 
 export const ThemeContext = createContext<Theme>({
   colors: COLOR_SCHEMES.light,
   isDark: false,
   textScale: 1,
+  isNarrow: false,
   isCompact: false,
 });
 
@@ -35,10 +39,11 @@ export function useResolvedTheme(): Theme {
   const { width, fontScale } = useWindowDimensions();
   const isDark = (settings.appearance === 'system' ? systemScheme : settings.appearance) === 'dark';
   const textScale = fontScale * settings.textScale;
+  const isNarrow = width / textScale < NARROW_WIDTH;
   const isCompact = width / textScale < COMPACT_WIDTH;
   return useMemo(
-    () => ({ colors: COLOR_SCHEMES[isDark ? 'dark' : 'light'], isDark, textScale, isCompact }),
-    [isDark, textScale, isCompact],
+    () => ({ colors: COLOR_SCHEMES[isDark ? 'dark' : 'light'], isDark, textScale, isNarrow, isCompact }),
+    [isDark, textScale, isNarrow, isCompact],
   );
 }
 

@@ -114,7 +114,7 @@ describe('report consent', () => {
 describe('the team list', () => {
   it('drops a withdrawn invitation', async () => {
     await renderTeam({ status: 'invited', clinicianId: null, clinician: null });
-    await pressButton(/rivera@example.test/);
+    await pressButton(/rivera@/);
 
     await pressButton('Withdraw invitation');
 

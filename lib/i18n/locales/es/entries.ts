@@ -103,7 +103,7 @@ export const entries = {
     highMessage:
       'Sigue tu plan de cuidados para una subida. Si tienes vómitos, somnolencia o te falta el aire, busca ayuda médica ya.',
     carePlan: 'Tu plan de cuidados',
-    addCarePlan: 'Añadir tu plan de cuidados',
+    addCarePlan: 'Añadir tu plan',
     call: 'Llamar a {{name}}',
   },
 };
