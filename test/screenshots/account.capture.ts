@@ -1,8 +1,14 @@
 import { createClinician, createEmailAddress, createPatient, signIn } from '@/test/e2e/support/accounts';
-import { completePatientOnboarding, getText, pressButton, signInWithCode } from '@/test/e2e/support/actions';
+import {
+  completePatientOnboarding,
+  getButton,
+  getText,
+  pressButton,
+  signInWithCode,
+} from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
 import { addVirtualAuthenticator } from '@/test/e2e/support/virtualAuthenticator';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 for (const [role, email] of Object.entries({
   patient: 'sam@evenday.test',
@@ -56,8 +62,7 @@ test('passkeys', async ({ openApp }) => {
   await pressButton(page, 'Add a passkey');
   await getText(page, 'Browser preview').waitFor();
   await captureScreen(page, 'account/passkeys');
-  await pressButton(page, /^Remove Browser preview/);
-  await captureScreen(page, 'account/passkey-removal');
+  await captureSheet(page, 'account/passkey-removal', getButton(page, /^Remove Browser preview/));
 });
 
 test('passkey offer to a clinician', async ({ openApp }) => {
@@ -76,8 +81,7 @@ test('devices', async ({ openApp }) => {
   await page.reload();
   await getText(page, 'Sign out all other devices').waitFor();
   await captureScreen(page, 'account/devices');
-  await pressButton(page, /^Sign out Test phone/);
-  await captureScreen(page, 'account/device-sign-out');
+  await captureSheet(page, 'account/device-sign-out', getButton(page, /^Sign out Test phone/));
 });
 
 for (const { name, label, url } of [

@@ -11,9 +11,10 @@ test('conversation', async ({ openApp }) => {
   const page = await openApp(await createPatient(), { path: CHAT_PATH });
   await getText(page, "What's on your mind?").waitFor();
   await captureScreen(page, 'ai-chat/empty');
-  await sendMessage(page, 'Carb counting is killing me this week.');
-  await getText(page, 'Before the AI replies').waitFor();
-  await captureScreen(page, 'ai-chat/agreement');
+  await page.getByLabel('Your message').fill('Carb counting is killing me this week.');
+  const openSheet = () => pressButton(page, /^(Send|Enviar)$/);
+  await captureScreen(page, 'ai-chat/agreement', { openSheet });
+  await openSheet();
   await pressButton(page, 'I agree');
   await page.getByLabel(/^AI assistant/).waitFor();
   await captureScreen(page, 'ai-chat/reply');

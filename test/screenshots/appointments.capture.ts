@@ -1,10 +1,10 @@
 import { DAY_MS } from '@/domain/calendar';
 import { bookAppointment } from '@/lib/api/generated';
 import { createClinician, signIn } from '@/test/e2e/support/accounts';
-import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton, selectOption } from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
 import { createLinkedPatient, publishSlot } from '@/test/e2e/support/visits';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 const VISITS_PATH = '/patient/care?section=visits';
 
@@ -12,8 +12,7 @@ test("a patient's visits", async ({ openApp }) => {
   const page = await openApp(await signIn('sam@evenday.test'), { path: VISITS_PATH });
   await getText(page, 'Join visit').waitFor();
   await captureScreen(page, 'appointments/upcoming');
-  await pressButton(page, 'Book');
-  await captureScreen(page, 'appointments/member-sheet');
+  await captureSheet(page, 'appointments/member-sheet', getButton(page, 'Book'));
   await page.reload();
   await selectOption(page, 'Past');
   await captureScreen(page, 'appointments/past');
@@ -61,8 +60,7 @@ test('booking and cancelling', async ({ openApp }) => {
   await captureScreen(page, 'appointments/booked');
   await pressButton(page, 'View visit');
   await captureScreen(page, 'appointments/details');
-  await pressButton(page, /^Cancel visit/);
-  await captureScreen(page, 'appointments/cancel-sheet');
+  await captureSheet(page, 'appointments/cancel-sheet', getButton(page, /^Cancel visit/));
 });
 
 test('a schedule without content', async ({ openApp }) => {

@@ -1,8 +1,8 @@
 import { DAY_MS } from '@/domain/calendar';
-import { getText, pressButton } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton } from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
 import { CAPTURE_PERMISSIONS, createVisit } from '@/test/e2e/support/visits';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 test('video visit', async ({ openApp }) => {
   const { patient, clinician, callPath } = await createVisit();
@@ -26,8 +26,7 @@ test('video visit', async ({ openApp }) => {
   await page.context().setOffline(true);
   await captureScreen(page, 'calls/offline');
   await page.context().setOffline(false);
-  await pressButton(page, 'End');
-  await captureScreen(page, 'calls/end-sheet');
+  await captureSheet(page, 'calls/end-sheet', getButton(page, 'End'));
   await pressButton(page, 'End visit');
   await captureScreen(page, 'calls/ended');
 });

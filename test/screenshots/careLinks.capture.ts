@@ -1,22 +1,19 @@
 import { createPatient, signIn } from '@/test/e2e/support/accounts';
-import { getText, pressButton } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton } from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 test('team, consent and member details', async ({ openApp }) => {
   const page = await openApp(await signIn('sam@evenday.test'), { path: '/patient/care' });
   await getText(page, 'Tom Okafor').waitFor();
   await captureScreen(page, 'careLinks/team');
-  await page.getByRole('switch', { name: /^Tom Okafor/ }).click();
-  await captureScreen(page, 'careLinks/consent-sheet');
+  await captureSheet(page, 'careLinks/consent-sheet', page.getByRole('switch', { name: /^Tom Okafor/ }));
   await pressButton(page, 'Not now');
-  await pressButton(page, /^nurse@/);
-  await captureScreen(page, 'careLinks/withdraw-sheet');
+  await captureSheet(page, 'careLinks/withdraw-sheet', getButton(page, /^nurse@/));
   await pressButton(page, 'Keep waiting');
   await pressButton(page, /^Dr. Ana Rivera/);
   await captureScreen(page, 'careLinks/member');
-  await pressButton(page, 'Remove from my team');
-  await captureScreen(page, 'careLinks/remove-sheet');
+  await captureSheet(page, 'careLinks/remove-sheet', getButton(page, 'Remove from my team'));
   await pressButton(page, 'Cancel');
   await page.context().setOffline(true);
   await page.getByRole('switch').click();

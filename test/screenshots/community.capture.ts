@@ -1,6 +1,6 @@
 import { MAX_POST_LENGTH } from '@/domain/community';
 import { createPatient, signIn } from '@/test/e2e/support/accounts';
-import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton, selectOption } from '@/test/e2e/support/actions';
 import {
   addReports,
   createMember,
@@ -9,7 +9,7 @@ import {
   publishPost,
 } from '@/test/e2e/support/community';
 import { test } from '@/test/e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
@@ -81,14 +81,21 @@ test('reporting and blocking', async ({ openApp }) => {
   await getText(page, "You haven't blocked anyone").waitFor();
   await captureScreen(page, 'community/blocked-users-empty');
   await page.goto('/community');
-  await pressButton(page, 'Options for the post by maple_runner');
-  await captureScreen(page, 'community/post-menu');
-  await pressButton(page, 'Block maple_runner');
-  await captureScreen(page, 'community/block-confirmation');
+  await captureSheet(page, 'community/post-menu', getButton(page, 'Options for the post by maple_runner'));
+  await page.reload();
+  await captureSheet(
+    page,
+    'community/block-confirmation',
+    getButton(page, 'Options for the post by maple_runner'),
+    1,
+  );
   await pressButton(page, 'Block');
-  await page.getByRole('button', { name: 'Options for the post by nightowl' }).first().click();
-  await pressButton(page, 'Report post');
-  await captureScreen(page, 'community/report-reasons');
+  await captureSheet(
+    page,
+    'community/report-reasons',
+    getButton(page, 'Options for the post by nightowl').first(),
+    0,
+  );
   await page.goto('/settings/blocked-users');
   await getText(page, 'maple_runner').waitFor();
   await captureScreen(page, 'community/blocked-users');

@@ -1,11 +1,11 @@
 import { HOUR_MS } from '@/domain/calendar';
 import { createPatient, postSync } from '@/test/e2e/support/accounts';
-import { getText, pressButton } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton } from '@/test/e2e/support/actions';
 import { pickFile } from '@/test/e2e/support/files';
 import { test } from '@/test/e2e/support/fixtures';
 import { AMBIGUOUS_LIBREVIEW_FILE, buildClarityFile, buildSensorEvents } from '@/test/factories/importFiles';
 import { buildEntry } from '@/test/factories/records';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 test('import from preview to undo', async ({ openApp }) => {
   const patient = await createPatient({ timezone: 'UTC' });
@@ -35,8 +35,7 @@ test('import from preview to undo', async ({ openApp }) => {
   await captureScreen(page, 'imports/complete');
   await pressButton(page, 'Done');
   await captureScreen(page, 'imports/overview', { height: 1400 });
-  await pressButton(page, /Undo$/);
-  await captureScreen(page, 'imports/undo');
+  await captureSheet(page, 'imports/undo', getButton(page, /Undo$/));
 });
 
 test('import questions and errors', async ({ openApp }) => {

@@ -1,8 +1,15 @@
 import { updateProfile } from '@/lib/api/generated';
 import { createPatient, signIn } from '@/test/e2e/support/accounts';
-import { addReading, getText, openTab, pressButton, selectOption } from '@/test/e2e/support/actions';
+import {
+  addReading,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 for (const name of ['sam', 'priya']) {
   test(`home and logbook of ${name}`, async ({ openApp }) => {
@@ -34,8 +41,7 @@ test('entry forms', async ({ openApp }) => {
     await selectOption(page, type);
     await captureScreen(page, `logging/add-${type.toLowerCase().replace(' ', '-')}`);
   }
-  await pressButton(page, 'Close');
-  await captureScreen(page, 'logging/discard');
+  await captureSheet(page, 'logging/discard', getButton(page, 'Close'));
 });
 
 test('empty, offline and alert states', async ({ openApp }) => {

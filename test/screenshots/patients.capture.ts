@@ -1,9 +1,9 @@
 import { updateProfile } from '@/lib/api/generated';
 import { createClinician, signIn } from '@/test/e2e/support/accounts';
-import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton, selectOption } from '@/test/e2e/support/actions';
 import { createCareTeam } from '@/test/e2e/support/careTeam';
 import { test } from '@/test/e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 test('patient list', async ({ openApp }) => {
   const page = await openApp(await signIn('rivera@evenday.test'));
@@ -15,8 +15,7 @@ test('patient list', async ({ openApp }) => {
   await page.getByLabel('Search patients').fill('diaz');
   await pressButton(page, /^Pat Diaz/);
   await captureScreen(page, 'patients/access-not-granted');
-  await pressButton(page, 'Leave care team');
-  await captureScreen(page, 'patients/leave-sheet');
+  await captureSheet(page, 'patients/leave-sheet', getButton(page, 'Leave care team'));
 });
 
 test('one patient', async ({ openApp }) => {

@@ -1,10 +1,10 @@
 import { buildEntry } from '@/test/factories/records';
 import { createPatient, postSync, signIn } from '@/test/e2e/support/accounts';
-import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton, selectOption } from '@/test/e2e/support/actions';
 import { createCareTeam } from '@/test/e2e/support/careTeam';
 import { printHtml, readSharedFile } from '@/test/e2e/support/files';
 import { test } from '@/test/e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 const REPORT_OPTIONS = { path: '/patient/report' };
 const REPORT_REQUEST_PATTERN = /\/report\?/;
@@ -40,11 +40,9 @@ for (const name of ['sam', 'priya']) {
 
 test('report sheets and the days of a finding', async ({ openApp }) => {
   const page = await openApp(await signIn('sam@evenday.test'), REPORT_OPTIONS);
-  await pressButton(page, /Est\. A1c/);
-  await captureScreen(page, 'report/explanation');
+  await captureSheet(page, 'report/explanation', getButton(page, /Est\. A1c/));
   await pressButton(page, 'Got it');
-  await pressButton(page, 'Share as PDF');
-  await captureScreen(page, 'report/pdf-options');
+  await captureSheet(page, 'report/pdf-options', getButton(page, 'Share as PDF'));
   await pressButton(page, /One page/);
   await pressButton(page, /^Highs after dinner/);
   await captureScreen(page, 'report/finding-days');

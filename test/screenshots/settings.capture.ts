@@ -1,7 +1,7 @@
 import { signIn } from '@/test/e2e/support/accounts';
-import { openTab, pressButton } from '@/test/e2e/support/actions';
+import { getButton, openTab, pressButton } from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 test('settings', async ({ openApp }) => {
   const page = await openApp(await signIn('priya@evenday.test'));
@@ -18,6 +18,5 @@ test('settings', async ({ openApp }) => {
     await captureScreen(page, `settings/${name}`);
     await pressButton(page, 'Close');
   }
-  await pressButton(page, /^Appearance/);
-  await captureScreen(page, 'settings/appearance');
+  await captureSheet(page, 'settings/appearance', getButton(page, /^Appearance/));
 });

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { createPatient, signIn } from '@/test/e2e/support/accounts';
-import { getText, pressButton, selectOption } from '@/test/e2e/support/actions';
+import { getButton, getText, pressButton, selectOption } from '@/test/e2e/support/actions';
 import { test } from '@/test/e2e/support/fixtures';
 import { stubTranscription } from '@/test/e2e/support/voice';
-import { captureScreen } from './captureScreen';
+import { captureScreen, captureSheet } from './captureScreen';
 
 async function typeSentence(page: Page, sentence: string): Promise<void> {
   await page.getByRole('textbox').fill(sentence);
@@ -67,9 +67,7 @@ test('typing and checking values', async ({ openApp }) => {
   await pressButton(page, 'Edit Glucose 5.5');
   await selectOption(page, 'mmol/L');
   await captureScreen(page, 'voice/edit-unit');
-  await pressButton(page, 'Confirm 2 entries');
-  await getText(page, 'Did you take 60 units?').waitFor();
-  await captureScreen(page, 'voice/high-dose');
+  await captureSheet(page, 'voice/high-dose', getButton(page, 'Confirm 2 entries'));
 });
 
 test('nothing recognized', async ({ openApp }) => {

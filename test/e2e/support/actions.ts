@@ -10,8 +10,12 @@ export function getText(page: Page, text: string | RegExp): Locator {
 }
 
 /** A string must equal the whole label, which for a list item includes its subtitle. */
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 export async function selectOption(page: Page, name: string): Promise<void> {
