@@ -1,8 +1,8 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 
 /** Like `inArray` for a non-empty list. mysql2 expands the array, which is faster than an SQL node per value. */
-export function matchAnyValue(column: MySqlColumn, values: string[]): SQL {
+export function matchAnyValue(column: MySqlColumn, values: string[] | Placeholder): SQL {
   return sql`${column} in (${sql.param(values)})`;
 }
 

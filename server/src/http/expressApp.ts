@@ -27,11 +27,12 @@ function createRouteHandler(context: AppContext, route: Route): RequestHandler {
 }
 
 export function createExpressApp(context: AppContext, routes: Route[]): Express {
+  const { CORS_ORIGINS, TRUSTED_PROXY_COUNT } = context.config;
   const app = express();
-  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  app.set('trust proxy', TRUSTED_PROXY_COUNT);
   app.set('etag', false);
   app.use(helmet());
-  app.use(cors({ origin: context.config.CORS_ORIGINS, maxAge: 3600 }));
+  if (CORS_ORIGINS.length > 0) app.use(cors({ origin: CORS_ORIGINS, maxAge: 3600 }));
   app.use(
     compression({
       level: zlibConstants.Z_BEST_SPEED,

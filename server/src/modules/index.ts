@@ -20,6 +20,8 @@ import { syncModule } from './sync/routes';
 import { voiceModule } from './voice/routes';
 
 export const serverModules: ServerModule[] = [
+  // Express tries the routes in order, and sync is the most frequent request.
+  syncModule,
   accountModule,
   aiChatModule,
   appointmentsModule,
@@ -37,6 +39,5 @@ export const serverModules: ServerModule[] = [
   patientsModule,
   profileModule,
   reportModule,
-  syncModule,
   voiceModule,
 ];

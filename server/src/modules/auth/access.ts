@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { UserRole } from '@domain/profile';
 import type { AppContext } from '../../context';
 import { defineBatchedOperation } from '../../database/batchedOperation';
@@ -26,28 +26,37 @@ interface SessionRow {
 }
 
 /** Resolves to undefined when the user does not exist. */
-const selectSession = defineBatchedOperation<TokenClaims, SessionRow | undefined>(
-  async (database, claims) => {
-    const userIds = claims.map(({ userId }) => userId);
-    const sessionIds = claims.map(({ sessionId }) => sessionId);
-    const rows = await database
-      .select({
-        userId: users.id,
-        role: users.role,
-        isModerator: users.isModerator,
-        sessionId: sessions.id,
-        expiresAt: sessions.expiresAt,
-      })
-      .from(users)
-      .leftJoin(sessions, and(eq(sessions.userId, users.id), matchAnyValue(sessions.id, sessionIds)))
-      .where(matchAnyValue(users.id, userIds));
-    return claims.map(({ userId, sessionId }) => {
-      const userRows = rows.filter((row) => row.userId === userId);
-      const expiresAt = userRows.find((row) => row.sessionId === sessionId)?.expiresAt ?? null;
-      return userRows[0] && { ...userRows[0], expiresAt };
+const selectSession = defineBatchedOperation<TokenClaims, SessionRow | undefined>((database) => {
+  const query = database
+    .select({
+      userId: users.id,
+      role: users.role,
+      isModerator: users.isModerator,
+      sessionId: sessions.id,
+      expiresAt: sessions.expiresAt,
+    })
+    .from(users)
+    .leftJoin(
+      sessions,
+      and(eq(sessions.userId, users.id), matchAnyValue(sessions.id, sql.placeholder('sessionIds'))),
+    )
+    .where(matchAnyValue(users.id, sql.placeholder('userIds')))
+    .prepare();
+
+  return async (claims) => {
+    const rows = await query.execute({
+      userIds: claims.map(({ userId }) => userId),
+      sessionIds: claims.map(({ sessionId }) => sessionId),
     });
-  },
-);
+    return claims.map(({ userId, sessionId }) => {
+      const user = rows.find((row) => row.userId === userId);
+      const session = rows.find((row) => row.userId === userId && row.sessionId === sessionId);
+      return (
+        user && { role: user.role, isModerator: user.isModerator, expiresAt: session?.expiresAt ?? null }
+      );
+    });
+  };
+});
 
 /** Reads the session on every request, so that sign-out and account deletion take effect immediately. */
 export async function authenticateSession(

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { calculateSum } from '@domain/numbers';
 import { COLLECTION_NAMES, type CollectionName } from '@domain/sync';
 import { COLLECTIONS, type Collection, type FieldsByCollection } from './collections';
@@ -24,6 +25,8 @@ interface RequestClock {
   offsetMs: number;
 }
 
+const compiledHeaderSchema = z.compile(changeHeaderSchema);
+
 /** Clamps the result to server time, so that client clock skew cannot block later edits. */
 function convertToServerTime(clientTime: Date, { now, offsetMs }: RequestClock): Date {
   return new Date(Math.max(0, Math.min(clientTime.getTime() + offsetMs, now.getTime())));
@@ -38,7 +41,7 @@ function parseChanges<Name extends CollectionName>(
   const changesById = new Map<string, Change<FieldsByCollection[Name]>>();
   const rejectedRecords: RejectedRecords = [];
   for (const record of records) {
-    const header = changeHeaderSchema.safeParse(record).data;
+    const header = compiledHeaderSchema.safeParse(record).data;
     if (!header) {
       rejectedRecords.push({ id: record.id, code: 'invalid_record' });
       continue;

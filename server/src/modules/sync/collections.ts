@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   EARLIEST_RECORD_TIME_MS,
   normalizeEntryValue,
@@ -51,11 +52,13 @@ export function isPlausibleTime(occurredAt: Date, now: Date): boolean {
   return timeMs >= EARLIEST_RECORD_TIME_MS && timeMs <= now.getTime() + SERVER_FUTURE_TOLERANCE_MS;
 }
 
+const compiledEntryFieldsSchema = z.compile(entryFieldsSchema);
+
 const entryCollection: Collection<'entries'> = {
   name: 'entries',
   table: entries,
   parseFields(record, now) {
-    const fields = entryFieldsSchema.safeParse(record).data;
+    const fields = compiledEntryFieldsSchema.safeParse(record).data;
     if (!fields || !UNITS_BY_ENTRY_TYPE[fields.type].includes(fields.unit)) return 'invalid_record';
     if (fields.type === 'medication' && !fields.medicationName) return 'invalid_record';
     const value = normalizeEntryValue(fields.value, fields.unit);

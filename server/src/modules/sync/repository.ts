@@ -3,6 +3,7 @@ import { ENTRY_TYPES } from '@domain/entries';
 import type { CollectionName } from '@domain/sync';
 import { defineBulkUpsert } from '../../database/bulkInsert';
 import type { QueryExecutor, Transaction } from '../../database/client';
+import { matchAnyValue } from '../../database/expressions';
 import {
   entries,
   supersededVersions,
@@ -19,6 +20,11 @@ export type StoredVersion = Pick<VersionColumns, 'id' | 'updatedAt' | 'clientUpd
 interface CollectionTable {
   name: CollectionName;
   table: SyncedTable;
+}
+
+interface PatientRecordIds {
+  patientId: string;
+  ids: string[];
 }
 
 export interface RevisionRange {
@@ -59,9 +65,18 @@ function matchRecords(
   table: VersionedTable | typeof supersededVersions,
   patientId: string,
   ids: string[],
-): SQL {
-  // One template, because a group of uploads repeats this condition and Drizzle renders nested helpers slowly.
-  return sql`(${table.patientId} = ${sql.param(patientId)} and ${table.id} in (${sql.param(ids)}))`;
+): SQL | undefined {
+  return and(eq(table.patientId, patientId), matchAnyValue(table.id, ids));
+}
+
+function matchPatientRecords(table: VersionedTable, patients: PatientRecordIds[]): SQL | undefined {
+  const [firstPatient, ...otherPatients] = patients;
+  // MySQL plans a list of IDs faster than a list of pairs, which matters for one patient's large upload.
+  if (firstPatient && otherPatients.length === 0) {
+    return matchRecords(table, firstPatient.patientId, firstPatient.ids);
+  }
+  const keys = patients.flatMap(({ patientId, ids }) => ids.map((id) => [patientId, id]));
+  return sql`(${table.patientId}, ${table.id}) in (${sql.param(keys)})`;
 }
 
 function getVersionColumns({
@@ -77,18 +92,16 @@ function getVersionColumns({
 export function selectStoredVersions(
   transaction: Transaction,
   { name, table }: CollectionTable,
-  patients: { patientId: string; ids: string[] }[],
+  patients: PatientRecordIds[],
 ): Promise<(StoredVersion & { patientId: string })[]> {
-  const matchPatients = (source: VersionedTable): SQL | undefined =>
-    or(...patients.map(({ patientId, ids }) => matchRecords(source, patientId, ids)));
   const tombstoneVersions = transaction
     .select(getVersionColumns(tombstones))
     .from(tombstones, { forceIndex: 'PRIMARY' })
-    .where(and(eq(tombstones.collection, name), matchPatients(tombstones)));
+    .where(and(eq(tombstones.collection, name), matchPatientRecords(tombstones, patients)));
   return transaction
     .select(getVersionColumns(table))
     .from(table, { forceIndex: 'PRIMARY' })
-    .where(matchPatients(table))
+    .where(matchPatientRecords(table, patients))
     .unionAll(tombstoneVersions);
 }
 

@@ -31,7 +31,7 @@ function storeTogether(database: Database, uploads: Upload[]): Promise<PatientWr
 }
 
 /** Group commit: the small uploads that arrive together share one transaction. */
-const storeInGroup = defineBatchedOperation<Upload, PatientWrite>(async (database, uploads) => {
+const storeInGroup = defineBatchedOperation<Upload, PatientWrite>((database) => async (uploads) => {
   const writes = await storeTogether(database, mergeUploads(uploads)).catch((error: unknown) => {
     if (isConnectionError(error)) throw error;
     // Each upload is then stored separately, and only the one that caused the error fails.
