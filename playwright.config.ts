@@ -8,6 +8,19 @@ const executablePath =
     .find((path) => path !== null);
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
 
+/** Replaces Playwright's own list. */
+const DISABLED_FEATURES = [
+  // Each of these starts a further renderer for every window, which costs a quarter of a test's time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These make background network requests.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   globalSetup: './test/e2e/support/globalSetup.ts',
   outputDir: 'test-results/playwright',
@@ -23,7 +36,14 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath, args: ['--disable-quic', '--use-fake-device-for-media-stream'] },
+    launchOptions: {
+      executablePath,
+      args: [
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
+        '--disable-quic',
+        '--use-fake-device-for-media-stream',
+      ],
+    },
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e', testMatch: '*.test.ts' },

@@ -92,8 +92,9 @@ export async function captureSheet(
   await control.evaluate((element, testId) => element.setAttribute('data-testid', testId), name);
   async function openSheet(): Promise<void> {
     await page.getByTestId(name).click();
-    if (optionIndex !== undefined)
+    if (optionIndex !== undefined) {
       await page.getByTestId('sheet').getByRole('button').nth(optionIndex).click();
+    }
   }
   await captureScreen(page, name, { openSheet });
   await openSheet();
