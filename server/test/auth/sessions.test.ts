@@ -111,7 +111,7 @@ describe('the cause of a 401', () => {
   it('is unauthenticated for a token signed with another secret', async () => {
     const { id: userId, sessionId } = await createUser();
     const signer = createTokenSigner('another-secret-with-at-least-32-characters', context.getNow);
-    const accessToken = await signer.sign('access', { userId, sessionId }, new Date(clock.nowMs + MINUTE_MS));
+    const accessToken = signer.sign('access', { userId, sessionId }, new Date(clock.nowMs + MINUTE_MS));
 
     expect(getError(await getCurrentUser({ accessToken })).code).toBe('unauthenticated');
   });

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql, type SQL } from 'drizzle-orm';
 import { ENTRY_TYPES } from '@domain/entries';
 import type { CollectionName } from '@domain/sync';
 import { defineBulkUpsert } from '../../database/bulkInsert';

@@ -13,7 +13,7 @@ export const syncModule: ServerModule = {
       summary: 'Upload changed records and download the changes after a cursor',
       access: 'patient',
       request: z.compile(z.object({ body: syncRequestSchema })),
-      response: z.compile(syncResultSchema),
+      response: syncResultSchema,
       handle: (context, { body }, user) => syncRecords(context, user.id, body),
     }),
   ],

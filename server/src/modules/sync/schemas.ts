@@ -52,14 +52,17 @@ const rejectionCodeSchema = z
   .meta({ id: 'RejectionCode' });
 export type RejectionCode = z.output<typeof rejectionCodeSchema>;
 
+// `register` replaces `meta` here, which would return an uncompiled copy.
 export const syncResultSchema = z
-  .object({
-    cursor: z.int(),
-    hasMore: z.boolean(),
-    entries: z.array(z.union([entrySchema, tombstoneSchema])),
-    moodLogs: z.array(z.union([moodLogSchema, tombstoneSchema])),
-    reminders: z.array(z.union([reminderSchema, tombstoneSchema])),
-    rejectedRecords: z.array(z.object({ id: z.string(), code: rejectionCodeSchema })),
-  })
-  .meta({ id: 'SyncResult' });
+  .compile(
+    z.object({
+      cursor: z.int(),
+      hasMore: z.boolean(),
+      entries: z.array(z.union([entrySchema, tombstoneSchema])),
+      moodLogs: z.array(z.union([moodLogSchema, tombstoneSchema])),
+      reminders: z.array(z.union([reminderSchema, tombstoneSchema])),
+      rejectedRecords: z.array(z.object({ id: z.string(), code: rejectionCodeSchema })),
+    }),
+  )
+  .register(z.globalRegistry, { id: 'SyncResult' });
 export type SyncResult = z.output<typeof syncResultSchema>;

@@ -23,6 +23,7 @@ export function createWrite({ patientId, changes }: Upload, revision: number): P
   };
 }
 
+// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- Name correlates changes and rows.
 async function writeCollection<Name extends CollectionName>(
   transaction: Transaction,
   name: Name,
