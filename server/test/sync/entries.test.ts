@@ -128,3 +128,13 @@ describe('the request', () => {
     expect(getError(response)).toEqual({ status: 400, code: 'invalid_request' });
   });
 });
+
+it('clears a field that every edit in an upload omits', async () => {
+  const patient = await createPatient();
+  const entries = [buildEntry(), buildEntry()];
+  await postSync(patient, { entries: entries.map((entry) => ({ ...entry, note: 'Before lunch' })) });
+
+  await postSync(patient, { entries });
+
+  expect((await postSync(patient)).entries).toMatchObject([{ note: null }, { note: null }]);
+});
