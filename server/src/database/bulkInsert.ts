@@ -13,9 +13,7 @@ function renderFragment(fragment: SQL): SQL {
 }
 
 function convertToDriverValue(column: MySqlColumn, value: unknown): unknown {
-  if (value === undefined || value === null) return null;
-  // mysql2 formats a date in UTC too, and faster than Drizzle.
-  return value instanceof Date ? value : column.mapToDriverValue(value);
+  return value === undefined || value === null ? null : column.mapToDriverValue(value);
 }
 
 /**

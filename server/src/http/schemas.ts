@@ -5,14 +5,17 @@ export const idSchema = z.guid();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
-/** An instant in a request. Responses use `z.date()`, which is documented and serialized in the same format. */
-export const timestampSchema = z.iso
+/** The ending of a `toISOString` result. The app sends only those, and they need no conversion. */
+const UTC_MILLISECONDS_PATTERN = /\.\d{3}Z$/;
+
+/** An instant in a request, normalized to the format of `toISOString`. */
+export const isoTimestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((text) => new Date(text))
-  .refine(
-    (date) => date.getUTCFullYear() >= 1970 && date.getUTCFullYear() < 3000,
-    'Year must be from 1970 to 2999',
-  );
+  .transform((text) => (UTC_MILLISECONDS_PATTERN.test(text) ? text : new Date(text).toISOString()))
+  .refine((timestamp) => timestamp >= '1970' && timestamp < '3000', 'Year must be from 1970 to 2999');
+
+/** An instant in a request. Responses use `z.date()`, which is documented and serialized in the same format. */
+export const timestampSchema = isoTimestampSchema.transform((timestamp) => new Date(timestamp));
 
 export const emailSchema = z
   .string()

@@ -71,7 +71,15 @@ async function insertHealthRows(transaction: Transaction, { patient, resourceId:
   const now = context.getNow();
   const bandCounts = countBands([], DEFAULT_TARGET_RANGE);
   const row = { id, patientId: patient.id, createdAt: now };
-  const record = { ...row, revision: 0, occurredAt: now, updatedAt: now, clientUpdatedAt: now };
+  const time = now.toISOString();
+  const record = {
+    ...row,
+    revision: 0,
+    occurredAt: time,
+    createdAt: time,
+    updatedAt: time,
+    clientUpdatedAt: time,
+  };
   await transaction.insert(entries).values({
     ...record,
     type: 'glucose',

@@ -22,7 +22,7 @@ async function buildExpectedReport(patientId: string) {
   const rows = await database.select().from(entries).where(eq(entries.patientId, patientId));
   const records = rows.map((row) => ({
     ...row,
-    occurredAtMs: row.occurredAt.getTime(),
+    occurredAtMs: Date.parse(row.occurredAt),
     valueMgdl: row.value,
   }));
   const readings = records.filter((record) => record.type === 'glucose');

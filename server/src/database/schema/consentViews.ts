@@ -14,7 +14,7 @@ import {
 import { GLUCOSE_UNITS } from '@domain/glucose';
 import type { MoodScore } from '@domain/moods';
 import { DIABETES_TYPES } from '@domain/profile';
-import { utcDateTime, uuid } from '../columns';
+import { isoDateTime, uuid } from '../columns';
 import { careLinks, glucoseSummaries, glucoseSummaryColumns } from './careLinks';
 import { entries, entryColumns, moodLogs } from './records';
 import { patientProfiles, users } from './users';
@@ -53,7 +53,7 @@ export const consentedEntries = defineView('consented_entries', { ...entryColumn
 export const consentedMoodLogs = defineView('consented_mood_logs', {
   ...partyColumns,
   score: tinyint().$type<MoodScore>().notNull(),
-  occurredAt: utcDateTime().notNull(),
+  occurredAt: isoDateTime().notNull(),
 }).as(
   queryBuilder
     .select({

@@ -23,7 +23,7 @@ import {
 import type { MoodScore } from '@domain/moods';
 import { MAX_REMINDER_LABEL_LENGTH, REMINDER_TYPES } from '@domain/reminders';
 import { COLLECTION_NAMES } from '@domain/sync';
-import { defineJsonText, utcDateTime, uuid } from '../columns';
+import { defineJsonText, isoDateTime, uuid } from '../columns';
 import { users } from './users';
 
 const stringList = defineJsonText<string[]>();
@@ -41,9 +41,9 @@ const versionColumns = {
   /** Unique per patient across all synced tables; the sync cursor counts in these. */
   revision: bigint({ mode: 'number', unsigned: true }).notNull(),
   /** In server time. */
-  updatedAt: utcDateTime().notNull(),
+  updatedAt: isoDateTime().notNull(),
   /** `updatedAt` as the client sent it, before clock correction. Identifies the version in a retry. */
-  clientUpdatedAt: utcDateTime().notNull(),
+  clientUpdatedAt: isoDateTime().notNull(),
 };
 
 export const entryColumns = {
@@ -51,7 +51,7 @@ export const entryColumns = {
   type: mysqlEnum(ENTRY_TYPES).notNull(),
   value: decimal({ precision: 6, scale: 2, mode: 'number' }).notNull(),
   unit: mysqlEnum(ENTRY_UNITS).notNull(),
-  occurredAt: utcDateTime().notNull(),
+  occurredAt: isoDateTime().notNull(),
   source: mysqlEnum(ENTRY_SOURCES).notNull(),
   note: varchar({ length: MAX_NOTE_LENGTH }),
   glucoseContext: mysqlEnum(GLUCOSE_CONTEXTS),
@@ -64,7 +64,7 @@ export const entryColumns = {
   importId: uuid(),
   /** Identifies the imported value in later files. It contains that value, so a tombstone has no such column. */
   importKey: varbinary({ length: 48 }),
-  createdAt: utcDateTime().notNull(),
+  createdAt: isoDateTime().notNull(),
 };
 
 export const entries = mysqlTable('entries', entryColumns, (table) => [
@@ -89,7 +89,7 @@ export const moodLogs = mysqlTable(
     score: tinyint().$type<MoodScore>().notNull(),
     tags: stringList().notNull(),
     note: varchar({ length: MAX_NOTE_LENGTH }),
-    occurredAt: utcDateTime().notNull(),
+    occurredAt: isoDateTime().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.patientId, table.id] }),
@@ -124,6 +124,6 @@ export const tombstones = mysqlTable(
 /** Versions that lost against another one. A client that sends one again is retrying a lost response. */
 export const supersededVersions = mysqlTable(
   'superseded_versions',
-  { ...recordKeyColumns, clientUpdatedAt: utcDateTime().notNull() },
+  { ...recordKeyColumns, clientUpdatedAt: isoDateTime().notNull() },
   (table) => [primaryKey({ columns: [table.patientId, table.id, table.clientUpdatedAt] })],
 );

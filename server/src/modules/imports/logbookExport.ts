@@ -1,8 +1,9 @@
-import { and, eq, gte, inArray, lt, max, min } from 'drizzle-orm';
+import { and, eq, inArray, max, min } from 'drizzle-orm';
 import { DAY_MS, getLocalDate } from '@domain/calendar';
 import { ENTRY_TYPES } from '@domain/entries';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
+import { matchWindow } from '../../database/expressions';
 import { entries } from '../../database/schema/records';
 import type { FileDownload } from '../../http/route';
 import { getUser } from '../profile/repository';
@@ -26,19 +27,15 @@ async function* generateCsvChunks(
   if (!timeSpan?.first || !timeSpan.last) return;
 
   for (
-    let startMs = timeSpan.first.getTime();
-    startMs <= timeSpan.last.getTime();
+    let startMs = Date.parse(timeSpan.first);
+    startMs <= Date.parse(timeSpan.last);
     startMs += PAGE_DURATION_MS
   ) {
     const rows = await database
       .select()
       .from(entries, { forceIndex: 'entries_report' })
       .where(
-        and(
-          isPatientEntry,
-          gte(entries.occurredAt, new Date(startMs)),
-          lt(entries.occurredAt, new Date(startMs + PAGE_DURATION_MS)),
-        ),
+        and(isPatientEntry, matchWindow(entries.occurredAt, { startMs, endMs: startMs + PAGE_DURATION_MS })),
       )
       .orderBy(entries.occurredAt, entries.id);
     if (rows.length > 0) yield formatLogbookRows(rows, timeZone);

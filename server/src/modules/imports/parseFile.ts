@@ -90,7 +90,7 @@ export async function parseFile(
     // Checked before the zone lookup too, because that memoizes an offset for each day that it sees.
     const isNearRange = timestamp.wallClockMs > 0 && timestamp.wallClockMs < latestWallClockMs;
     const occurredAtMs = isNearRange ? resolveTime(timestamp, content.sensor) : timestamp.wallClockMs;
-    if (!isPlausibleTime(new Date(occurredAtMs), options.now)) {
+    if (!isPlausibleTime(occurredAtMs, options.now.getTime())) {
       skipRow(line, 'time_out_of_range');
       return;
     }

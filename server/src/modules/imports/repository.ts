@@ -24,7 +24,7 @@ export function selectAmounts(
   patientId: string,
   type: EntryType,
   [start, end]: [Date, Date],
-): Promise<{ id: string; importKey: string | null; value: number; occurredAt: Date }[]> {
+): Promise<{ id: string; importKey: string | null; value: number; occurredAt: string }[]> {
   return executor
     .select({
       id: entries.id,
@@ -34,7 +34,11 @@ export function selectAmounts(
     })
     .from(entries)
     .where(
-      and(eq(entries.patientId, patientId), eq(entries.type, type), between(entries.occurredAt, start, end)),
+      and(
+        eq(entries.patientId, patientId),
+        eq(entries.type, type),
+        between(entries.occurredAt, start.toISOString(), end.toISOString()),
+      ),
     );
 }
 
@@ -43,17 +47,18 @@ export function createBatchWriter(
   { patientId, importId, lockedRevision, now }: ImportWrite,
 ): BatchWriter {
   const generateEntryId = createEntryIdGenerator();
+  const importedAt = now.toISOString();
   let revision = lockedRevision;
   return async (newEntries) => {
     const rows = newEntries.map((entry): typeof entries.$inferInsert => ({
       patientId,
       importId,
       revision: (revision += 1),
-      occurredAt: new Date(entry.occurredAtMs),
+      occurredAt: new Date(entry.occurredAtMs).toISOString(),
       source: 'import',
-      createdAt: now,
-      updatedAt: now,
-      clientUpdatedAt: now,
+      createdAt: importedAt,
+      updatedAt: importedAt,
+      clientUpdatedAt: importedAt,
       ...entry,
       id: entry.id ?? generateEntryId(),
     }));
@@ -69,7 +74,7 @@ export async function deleteImportedEntries(
   { patientId, importId, lockedRevision, now }: ImportWrite,
 ): Promise<number> {
   const isImportedEntry = and(eq(entries.patientId, patientId), eq(entries.importId, importId));
-  const deletedAt = sql`${sql.param(now, tombstones.updatedAt)}`;
+  const deletedAt = sql`${sql.param(now.toISOString(), tombstones.updatedAt)}`;
   await transaction.insert(tombstones).select(
     transaction
       .select({

@@ -49,7 +49,7 @@ export async function findResemblances(
     const storedKeys = new Set(
       storedRows
         .filter((row) => !fileIds.has(row.id) && !fileImportKeys.has(row.importKey))
-        .map((row) => getMinuteKey(row.value, row.occurredAt.getTime())),
+        .map((row) => getMinuteKey(row.value, Date.parse(row.occurredAt))),
     );
     const hasStoredMatch = ({ value, occurredAtMs }: ParsedEntry): boolean =>
       RESEMBLANCE_OFFSETS_MS.some((offsetMs) => storedKeys.has(getMinuteKey(value, occurredAtMs + offsetMs)));

@@ -7,11 +7,10 @@ import { createReportPeriod, getPeriodWindow, getPreviousPeriod } from '@domain/
 import type { BandCounts } from '@domain/timeInRange';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
-import { selectEpochMicroseconds } from '../../database/expressions';
+import { matchWindow, selectEpochMicroseconds } from '../../database/expressions';
 import { glucoseSummaries } from '../../database/schema/careLinks';
 import { consentedPatientProfiles } from '../../database/schema/consentViews';
 import { entries } from '../../database/schema/records';
-import { matchWindow } from '../report/repository';
 
 /** Patients calculated concurrently. Less than the pool size, so that other requests still get a connection. */
 const CALCULATION_CONCURRENCY = 8;
@@ -66,13 +65,13 @@ async function calculateSummary(database: Database, inputs: SummaryInputs, now: 
   const [lastReading] = await database
     .select({ occurredAt: max(entries.occurredAt) })
     .from(entries)
-    .where(and(matchReadings(patientId), lt(entries.occurredAt, new Date(window.endMs))));
+    .where(and(matchReadings(patientId), lt(entries.occurredAt, new Date(window.endMs).toISOString())));
   return {
     patientId,
     cacheKey: createCacheKey(inputs, now),
     bandCounts: await selectBandCounts(database, inputs, window),
     previousBandCounts: await selectBandCounts(database, inputs, getPeriodWindow(getPreviousPeriod(period))),
-    lastReadingAt: lastReading?.occurredAt ?? null,
+    lastReadingAt: lastReading?.occurredAt ? new Date(lastReading.occurredAt) : null,
     startedAtMicroseconds,
   };
 }

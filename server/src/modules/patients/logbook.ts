@@ -3,11 +3,11 @@ import { getDateWindow, getLocalDate, type LocalDate } from '@domain/calendar';
 import { ENTRY_TYPES, type EntryType } from '@domain/entries';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/client';
+import { matchWindow } from '../../database/expressions';
 import { consentedEntries } from '../../database/schema/consentViews';
 import type { Page } from '../../http/pagination';
 import { authorizeClinicianRead, matchParties } from '../careLinks/clinicianAccess';
 import type { CareLinkParties } from '../careLinks/repository';
-import { matchWindow } from '../report/repository';
 import type { Entry } from '../sync/recordSchemas';
 import type { LogbookDay, LogbookQuery } from './schemas';
 
@@ -26,7 +26,8 @@ async function listLatestTimesMs(
   beforeMs: number | null,
   limit: number,
 ): Promise<number[]> {
-  const timeCondition = beforeMs === null ? undefined : lt(consentedEntries.occurredAt, new Date(beforeMs));
+  const timeCondition =
+    beforeMs === null ? undefined : lt(consentedEntries.occurredAt, new Date(beforeMs).toISOString());
   const rowsByType = await Promise.all(
     types.map((type) =>
       database
@@ -37,14 +38,14 @@ async function listLatestTimesMs(
         .limit(limit),
     ),
   );
-  const timesMs = rowsByType.flat().map((row) => row.occurredAt.getTime());
+  const timesMs = rowsByType.flat().map((row) => Date.parse(row.occurredAt));
   return timesMs.sort((left, right) => right - left).slice(0, limit);
 }
 
 function groupEntriesByDate(entries: Entry[], timezone: string): LogbookDay[] {
   const daysByDate = new Map<LocalDate, LogbookDay>();
   for (const entry of entries) {
-    const date = getLocalDate(entry.occurredAt.getTime(), timezone);
+    const date = getLocalDate(Date.parse(entry.occurredAt), timezone);
     const day = daysByDate.get(date) ?? { date, entries: [] };
     day.entries.push(entry);
     daysByDate.set(date, day);

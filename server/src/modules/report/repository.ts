@@ -1,5 +1,4 @@
-import { and, count, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
-import type { MySqlColumn } from 'drizzle-orm/mysql-core';
+import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { TimeWindow } from '@domain/calendar';
 import type { GlucoseContext } from '@domain/entries';
 import type {
@@ -11,7 +10,7 @@ import type {
 } from '@domain/report/input';
 import { getPeriodWindow, getPreviousPeriod, type ReportPeriod } from '@domain/report/period';
 import type { Database } from '../../database/client';
-import { selectEpochMs } from '../../database/expressions';
+import { matchWindow, selectEpochMs } from '../../database/expressions';
 import { consentedEntries, consentedMoodLogs } from '../../database/schema/consentViews';
 import { entries, moodLogs } from '../../database/schema/records';
 import { matchParties } from '../careLinks/clinicianAccess';
@@ -45,10 +44,6 @@ export function getConsentedSources(parties: CareLinkParties): RecordSources {
     entries: { table: consentedEntries, patientFilter: matchParties(consentedEntries, parties) },
     moodLogs: { table: consentedMoodLogs, patientFilter: matchParties(consentedMoodLogs, parties) },
   };
-}
-
-export function matchWindow(column: MySqlColumn, { startMs, endMs }: TimeWindow): SQL | undefined {
-  return and(gte(column, new Date(startMs)), lt(column, new Date(endMs)));
 }
 
 const parseReadingTuples: (json: string) => ReadingTuple[] = JSON.parse;

@@ -4,11 +4,12 @@ import { COLLECTION_NAMES, type CollectionName } from '@domain/sync';
 import { COLLECTIONS, type Collection, type FieldsByCollection } from './collections';
 import { changeHeaderSchema } from './recordSchemas';
 import type { StoredVersion } from './repository';
+import { convertToServerTime, createRequestClock, type RequestClock } from './requestClock';
 import type { SyncRequest, SyncResult } from './schemas';
 
 /** A valid uploaded record. `fields` is null for a deletion. */
 export interface Change<Fields> extends StoredVersion {
-  baseVersions: Date[];
+  baseVersions: string[];
   fields: Fields | null;
 }
 
@@ -19,18 +20,7 @@ export interface Upload {
 
 type RejectedRecords = SyncResult['rejectedRecords'];
 
-interface RequestClock {
-  now: Date;
-  /** Server time minus client time. */
-  offsetMs: number;
-}
-
 const compiledHeaderSchema = z.compile(changeHeaderSchema);
-
-/** Clamps the result to server time, so that client clock skew cannot block later edits. */
-function convertToServerTime(clientTime: Date, { now, offsetMs }: RequestClock): Date {
-  return new Date(Math.max(0, Math.min(clientTime.getTime() + offsetMs, now.getTime())));
-}
 
 /** Validates each record on its own. Of several valid records with one ID, the latest is kept. */
 function parseChanges<Name extends CollectionName>(
@@ -47,7 +37,7 @@ function parseChanges<Name extends CollectionName>(
       continue;
     }
     const { id, updatedAt, deletedAt, baseVersions = [] } = header;
-    const fields = deletedAt ? null : collection.parseFields(record, clock.now);
+    const fields = deletedAt ? null : collection.parseFields(record, clock);
     const duplicate = changesById.get(id);
     if (typeof fields === 'string') {
       rejectedRecords.push({ id, code: fields });
@@ -69,7 +59,7 @@ export function parseUpload(
   request: SyncRequest,
   now: Date,
 ): { upload: Upload; rejectedRecords: RejectedRecords } {
-  const clock = { now, offsetMs: now.getTime() - (request.clientTime ?? now).getTime() };
+  const clock = createRequestClock(now, request.clientTime);
   const entries = parseChanges(COLLECTIONS.entries, request.entries, clock);
   const moodLogs = parseChanges(COLLECTIONS.moodLogs, request.moodLogs, clock);
   const reminders = parseChanges(COLLECTIONS.reminders, request.reminders, clock);

@@ -3,16 +3,16 @@ import type { Change } from './changes';
 import { insertSupersededVersions, selectSupersededVersions, type StoredVersion } from './repository';
 
 function getVersionKey({ id, clientUpdatedAt }: Omit<StoredVersion, 'updatedAt'>): string {
-  return `${id}@${clientUpdatedAt.getTime()}`;
+  return `${id}@${clientUpdatedAt}`;
 }
 
 /** The later `updatedAt` wins, a tie goes to the upload, and an edit wins over the version it was made from. */
 function shouldReplace(change: Change<unknown>, stored: StoredVersion): boolean {
-  const storedTimesMs = [stored.updatedAt.getTime(), stored.clientUpdatedAt.getTime()];
   return (
     change.updatedAt >= stored.updatedAt ||
     getVersionKey(change) === getVersionKey(stored) ||
-    change.baseVersions.some((baseVersion) => storedTimesMs.includes(baseVersion.getTime()))
+    change.baseVersions.includes(stored.updatedAt) ||
+    change.baseVersions.includes(stored.clientUpdatedAt)
   );
 }
 

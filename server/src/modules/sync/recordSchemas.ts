@@ -11,15 +11,15 @@ import {
 import { MAX_MOOD_TAG_COUNT, MAX_MOOD_TAG_LENGTH, MOOD_SCORES } from '@domain/moods';
 import { MAX_REMINDER_LABEL_LENGTH, REMINDER_TIME_PATTERN, REMINDER_TYPES } from '@domain/reminders';
 import { MAX_BASE_VERSION_COUNT } from '@domain/sync';
-import { createOptionalTextSchema, idSchema, timestampSchema } from '../../http/schemas';
+import { createOptionalTextSchema, idSchema, isoTimestampSchema } from '../../http/schemas';
 
 /** The fields that every uploaded record has. With `deletedAt`, all other fields are ignored. */
 export const changeHeaderSchema = z.object({
   id: idSchema,
-  updatedAt: timestampSchema,
-  deletedAt: timestampSchema.nullish(),
+  updatedAt: isoTimestampSchema,
+  deletedAt: isoTimestampSchema.nullish(),
   baseVersions: z
-    .array(timestampSchema)
+    .array(isoTimestampSchema)
     .max(MAX_BASE_VERSION_COUNT)
     .optional()
     .describe(
@@ -34,7 +34,7 @@ export const entryFieldsSchema = z.object({
   type: z.enum(ENTRY_TYPES),
   value: z.number(),
   unit: z.enum(ENTRY_UNITS),
-  occurredAt: timestampSchema,
+  occurredAt: isoTimestampSchema,
   source: z.enum(ENTRY_SOURCES),
   note: noteSchema,
   glucoseContext: z.enum(GLUCOSE_CONTEXTS).nullable().default(null),
@@ -51,7 +51,7 @@ export const entryFieldsSchema = z.object({
     .describe('Used only for an imported dose without insulinName. Otherwise the server derives it.'),
   activityKind: nameSchema,
   medicationName: nameSchema,
-  createdAt: timestampSchema.optional(),
+  createdAt: isoTimestampSchema.optional(),
 });
 
 // A union, because the OpenAPI generator keeps only the first value of a multi-value literal.
@@ -61,7 +61,7 @@ export const moodLogFieldsSchema = z.object({
   score: moodScoreSchema,
   tags: z.array(z.string().trim().min(1).max(MAX_MOOD_TAG_LENGTH)).max(MAX_MOOD_TAG_COUNT).default([]),
   note: noteSchema,
-  occurredAt: timestampSchema,
+  occurredAt: isoTimestampSchema,
 });
 
 export const reminderFieldsSchema = z.object({
@@ -72,7 +72,7 @@ export const reminderFieldsSchema = z.object({
   enabled: z.boolean(),
 });
 
-const versionFields = { id: z.string(), updatedAt: z.date() };
+const versionFields = { id: z.string(), updatedAt: z.iso.datetime() };
 
 export const entrySchema = z
   .object({
@@ -80,7 +80,7 @@ export const entrySchema = z
     type: z.enum(ENTRY_TYPES),
     value: z.number(),
     unit: z.enum(ENTRY_UNITS),
-    occurredAt: z.date(),
+    occurredAt: z.iso.datetime(),
     source: z.enum(ENTRY_SOURCES),
     note: z.string().nullable(),
     glucoseContext: z.enum(GLUCOSE_CONTEXTS).nullable(),
@@ -89,7 +89,7 @@ export const entrySchema = z
     insulinActionClass: z.enum(INSULIN_ACTION_CLASSES).nullable(),
     activityKind: z.string().nullable(),
     medicationName: z.string().nullable(),
-    createdAt: z.date(),
+    createdAt: z.iso.datetime(),
   })
   .meta({ id: 'Entry' });
 export type Entry = z.output<typeof entrySchema>;
@@ -100,7 +100,7 @@ export const moodLogSchema = z
     score: moodScoreSchema,
     tags: z.array(z.string()),
     note: z.string().nullable(),
-    occurredAt: z.date(),
+    occurredAt: z.iso.datetime(),
   })
   .meta({ id: 'MoodLog' });
 export type MoodLog = z.output<typeof moodLogSchema>;
@@ -110,5 +110,7 @@ export const reminderSchema = z
   .meta({ id: 'Reminder' });
 export type Reminder = z.output<typeof reminderSchema>;
 
-export const tombstoneSchema = z.object({ ...versionFields, deletedAt: z.date() }).meta({ id: 'Tombstone' });
+export const tombstoneSchema = z
+  .object({ ...versionFields, deletedAt: z.iso.datetime() })
+  .meta({ id: 'Tombstone' });
 export type Tombstone = z.output<typeof tombstoneSchema>;

@@ -56,7 +56,7 @@ export function selectRecentEntries(
       and(
         matchRevisionRange(entries, range),
         inArray(entries.type, ENTRY_TYPES),
-        gt(entries.occurredAt, occurredAfter),
+        gt(entries.occurredAt, occurredAfter.toISOString()),
       ),
     );
 }
@@ -103,6 +103,21 @@ export function selectStoredVersions(
     .from(table, { forceIndex: 'PRIMARY' })
     .where(matchPatientRecords(table, patients))
     .unionAll(tombstoneVersions);
+}
+
+/** Whether a row in `range` has the ID of a tombstone. The join spares MySQL from parsing a list of IDs. */
+export async function hasTombstonedRow(
+  transaction: Transaction,
+  { name, table }: CollectionTable,
+  range: RevisionRange,
+): Promise<boolean> {
+  const rows = await transaction
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .innerJoin(table, and(eq(table.patientId, tombstones.patientId), eq(table.id, tombstones.id)))
+    .where(and(eq(tombstones.collection, name), matchRevisionRange(table, range)))
+    .limit(1);
+  return rows.length > 0;
 }
 
 export async function selectSupersededVersions(

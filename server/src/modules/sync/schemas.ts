@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../http/schemas';
+import { isoTimestampSchema, timestampSchema } from '../../http/schemas';
 import {
   changeHeaderSchema,
   entryFieldsSchema,
@@ -17,7 +17,7 @@ export const MAX_UPLOADED_RECORD_COUNT = 5000;
 function createChangeListSchema(fieldsSchema: z.ZodObject): z.ZodDefault<z.ZodType<{ id: string }[]>> {
   const changeSchema = z.union([
     changeHeaderSchema.extend(fieldsSchema.shape),
-    changeHeaderSchema.extend({ deletedAt: timestampSchema }),
+    changeHeaderSchema.extend({ deletedAt: isoTimestampSchema }),
   ]);
   const { anyOf } = z.toJSONSchema(changeSchema, { io: 'input' });
   return z

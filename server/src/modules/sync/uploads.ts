@@ -2,11 +2,12 @@ import { defineBatchedOperation } from '../../database/batchedOperation';
 import type { Database } from '../../database/client';
 import { isConnectionError } from '../../database/errors';
 import { countChanges, mergeUploads, type Upload } from './changes';
+import { insertOptimistically } from './optimisticInsert';
 import { getSyncRevision, lockAvailableSyncRevisions, lockSyncRevision } from './revisions';
 import { applyWrites, createWrite, type PatientWrite } from './writes';
 
 /** A larger upload has its own transaction, so that it does not delay other patients' uploads. */
-const MAX_GROUPED_CHANGE_COUNT = 20;
+export const MAX_GROUPED_CHANGE_COUNT = 20;
 
 function storeSeparately(database: Database, upload: Upload): Promise<PatientWrite> {
   return database.transaction(async (transaction) => {
@@ -48,7 +49,6 @@ export async function storeUpload(database: Database, upload: Upload): Promise<P
   const changeCount = countChanges(upload);
   // A download takes no lock, so it does not wait for a long import.
   if (changeCount === 0) return createWrite(upload, await getSyncRevision(database, upload.patientId));
-  return changeCount <= MAX_GROUPED_CHANGE_COUNT
-    ? storeInGroup(database, upload)
-    : storeSeparately(database, upload);
+  if (changeCount <= MAX_GROUPED_CHANGE_COUNT) return storeInGroup(database, upload);
+  return (await insertOptimistically(database, upload)) ?? storeSeparately(database, upload);
 }

@@ -1,12 +1,24 @@
 import { COLLECTION_NAMES, type CollectionName } from '@domain/sync';
 import type { Transaction } from '../../database/client';
-import type { Upload } from './changes';
-import { COLLECTIONS, createTombstone, type RecordsByCollection } from './collections';
+import type { Change, Upload } from './changes';
+import {
+  createTombstone,
+  getCollection,
+  type Collection,
+  type FieldsByCollection,
+  type RecordsByCollection,
+  type Row,
+} from './collections';
 import { resolveConflicts } from './conflicts';
-import { deleteTombstones, replaceWithTombstones, selectStoredVersions } from './repository';
+import {
+  deleteTombstones,
+  replaceWithTombstones,
+  selectStoredVersions,
+  type VersionColumns,
+} from './repository';
 import { saveSyncRevisions } from './revisions';
 
-/** One patient's upload under that patient's revision lock. `applyWrites` updates the last two fields. */
+/** One patient's upload under that patient's revision lock. `addChanges` updates the last two fields. */
 export interface PatientWrite extends Upload {
   previousRevision: number;
   latestRevision: number;
@@ -23,13 +35,31 @@ export function createWrite({ patientId, changes }: Upload, revision: number): P
   };
 }
 
-// eslint-disable-next-line @typescript-eslint/no-unnecessary-type-parameters -- Name correlates changes and rows.
+/** Gives each change the patient's next revision, and returns the rows and tombstones to store. */
+export function addChanges<Name extends CollectionName>(
+  write: PatientWrite,
+  name: Name,
+  changes: Change<FieldsByCollection[Name]>[],
+): { rows: Row<Name>[]; deletions: VersionColumns[] } {
+  const { patientId } = write;
+  const rows = [];
+  const deletions = [];
+  for (const { id, updatedAt, clientUpdatedAt, fields } of changes) {
+    const version = { patientId, id, updatedAt, clientUpdatedAt, revision: (write.latestRevision += 1) };
+    // Extending `fields` is several times faster than spreading both objects into a new one.
+    if (fields) rows.push(Object.assign(fields, version));
+    else deletions.push(version);
+  }
+  write.writtenRecords[name].push(...rows, ...deletions.map(createTombstone));
+  return { rows, deletions };
+}
+
 async function writeCollection<Name extends CollectionName>(
   transaction: Transaction,
-  name: Name,
+  collection: Collection<Name>,
   writes: PatientWrite[],
 ): Promise<void> {
-  const collection = COLLECTIONS[name];
+  const { name } = collection;
   const allStoredVersions = await selectStoredVersions(
     transaction,
     collection,
@@ -47,20 +77,12 @@ async function writeCollection<Name extends CollectionName>(
       storedVersions,
     );
 
-    const rows = [];
-    const deletions = [];
-    for (const { id, updatedAt, clientUpdatedAt, fields } of acceptedChanges) {
-      const version = { patientId, id, updatedAt, clientUpdatedAt, revision: (write.latestRevision += 1) };
-      // Extending `fields` is several times faster than spreading both objects into a new one.
-      if (fields) rows.push(Object.assign(fields, version));
-      else deletions.push(version);
-    }
+    const { rows, deletions } = addChanges(write, name, acceptedChanges);
     if (storedVersions.length > 0) {
       const ids = rows.map((row) => row.id);
       await deleteTombstones(transaction, name, patientId, ids);
     }
     await replaceWithTombstones(transaction, collection, patientId, deletions);
-    write.writtenRecords[name].push(...rows, ...deletions.map(createTombstone));
     allRows.push(...rows);
   }
   await collection.upsertRows(transaction, allRows);
@@ -70,7 +92,8 @@ async function writeCollection<Name extends CollectionName>(
 export async function applyWrites(transaction: Transaction, writes: PatientWrite[]): Promise<void> {
   for (const name of COLLECTION_NAMES) {
     const collectionWrites = writes.filter(({ changes }) => changes[name].length > 0);
-    if (collectionWrites.length > 0) await writeCollection(transaction, name, collectionWrites);
+    if (collectionWrites.length === 0) continue;
+    await writeCollection(transaction, getCollection(name), collectionWrites);
   }
   await saveSyncRevisions(transaction, writes);
 }

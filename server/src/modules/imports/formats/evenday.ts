@@ -67,9 +67,9 @@ const rowSchema = z.object({
 });
 
 /** ISO 8601 in local time with its offset. `getUtcOffsetMs` is memoized, unlike date-fns' zone formatting. */
-function formatLocalTimestamp(time: Date, timeZone: string): string {
-  const offsetMs = getUtcOffsetMs(time.getTime(), timeZone);
-  const wallClockTime = new Date(time.getTime() + offsetMs).toISOString().replace(/(\.000)?Z$/, '');
+function formatLocalTimestamp(timeMs: number, timeZone: string): string {
+  const offsetMs = getUtcOffsetMs(timeMs, timeZone);
+  const wallClockTime = new Date(timeMs + offsetMs).toISOString().replace(/(\.000)?Z$/, '');
   const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
   return `${wallClockTime}${offsetMs < 0 ? '-' : '+'}${offset}`;
 }
@@ -77,7 +77,7 @@ function formatLocalTimestamp(time: Date, timeZone: string): string {
 export function formatLogbookRows(entries: Entry[], timeZone: string): string {
   const rows = entries.map((entry) => ({
     ...entry,
-    occurredAt: formatLocalTimestamp(entry.occurredAt, timeZone),
+    occurredAt: formatLocalTimestamp(Date.parse(entry.occurredAt), timeZone),
     unit: UNIT_LABELS[entry.unit],
     glucoseMmolL: entry.type === 'glucose' ? convertFromMgdl(entry.value, 'mmoll') : null,
   }));
