@@ -2,7 +2,7 @@ const { availableParallelism } = require('node:os');
 
 /** Packages that publish ES modules or Flow, which Jest has to transform. */
 const TRANSFORMED_PACKAGES = [
-  '(jest-)?react-native',
+  '(jest-)?react-native(?!-gifted-charts)',
   '@react-native',
   'expo',
   '@expo',
@@ -11,10 +11,12 @@ const TRANSFORMED_PACKAGES = [
   '@notifee',
   '@shopify/flash-list',
   'd3-',
-  'gifted-charts-core',
   'internmap',
   'standard-navigation',
 ];
+
+/** Reading a global is slow in Jest's sandbox, and React reads these for every element. */
+const INJECTED_GLOBALS = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Reflect', 'Set'];
 
 function definePlatformProject(platform, testMatch) {
   return {
@@ -24,6 +26,7 @@ function definePlatformProject(platform, testMatch) {
     testMatch,
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/support/jestSetup.ts'],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -3,12 +3,15 @@ import { once } from 'node:events';
 import { mkdirSync, openSync, readFileSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { availableParallelism } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { build } from 'esbuild';
 import sirv from 'sirv';
 import { SERVER_LOG_PATH } from './environment';
 
 const POLL_INTERVAL_MS = 200;
+const BUNDLE_DIRECTORY = 'dev/dist/_expo/static/js/web';
 
 async function listenOnFreePort(server: Server): Promise<number> {
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -24,9 +27,19 @@ async function findFreePort(): Promise<number> {
 
 async function buildPreview(): Promise<void> {
   if (process.env.SKIP_PREVIEW_BUILD) return;
-  await promisify(exec)('npx expo export --platform web --no-minify', {
+  // Metro's default worker count uses one of two cores.
+  const command = `npx expo export --platform web --no-minify --max-workers ${availableParallelism()}`;
+  await promisify(exec)(command, {
     cwd: 'dev',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+  // Chromium parses the bundle for every simulated phone. esbuild minifies it in a fraction of Metro's time.
+  await build({
+    entryPoints: [`${BUNDLE_DIRECTORY}/*.js`],
+    outdir: BUNDLE_DIRECTORY,
+    allowOverwrite: true,
+    minify: true,
+    logLevel: 'error',
   });
 }
 
