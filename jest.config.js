@@ -36,7 +36,7 @@ function definePlatformProject(platform, testMatch) {
   };
 }
 
-const SCREEN_TESTS = '<rootDir>/test/screens/**/*.spec.ts?(x)';
+const SCREEN_TESTS = '<rootDir>/test/screens.spec.ts';
 
 module.exports = {
   testTimeout: 120_000,

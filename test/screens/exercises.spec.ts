@@ -7,11 +7,6 @@ import { EXERCISES } from '@/lib/exercises/exerciseCatalog';
 import { advanceTime, pressButton, selectOption, setOnline } from '@/test/support/interactions';
 import { renderApp } from '@/test/support/renderApp';
 
-jest.mock('expo-haptics');
-jest.mock('expo-keep-awake');
-
-beforeEach(() => jest.clearAllMocks());
-
 async function startExercise(id: string) {
   await renderApp(`/wellbeing/exercises/${id}`);
   await pressButton(/^Start/);

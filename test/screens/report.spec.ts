@@ -38,8 +38,6 @@ async function touchChart(name: RegExp, locationX: number) {
   await triggerEvent(() => fireEvent(chart, 'responderGrant', { nativeEvent: { locationX } }));
 }
 
-afterEach(() => jest.spyOn(reportLoader, 'loadReport').mockRestore());
-
 describe('figures', () => {
   it('says how many more readings are needed', async () => {
     await renderReport(buildReadings(7));

@@ -22,7 +22,6 @@ async function startRecording() {
 beforeEach(async () => {
   fakeApi.setResponse('GET /ai/capabilities', { canTranscribe: true, canChat: true });
   setServerTranscript('sugar 120');
-  jest.mocked(AppState).addEventListener.mockClear();
   await renderApp();
 });
 

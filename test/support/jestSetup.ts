@@ -14,6 +14,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
 }));
 jest.mock('expo-crypto', () => jest.requireActual<object>('node:crypto'));
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
 jest.mock('expo-localization', () => jest.requireActual<object>('@/test/fakes/localization'));
 jest.mock('socket.io-client', () => jest.requireActual<object>('@/test/fakes/socketIo'));
 
