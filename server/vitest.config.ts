@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -14,7 +15,7 @@ export default defineConfig(({ mode }) => ({
     setupFiles: 'test/support/hooks.ts',
     // A worker loads and starts the server once. The hooks reset its state between tests and files.
     isolate: false,
-    maxWorkers: 3,
+    maxWorkers: Math.min(availableParallelism(), 3),
     testTimeout: mode === 'cluster' ? 120_000 : 30_000,
     hookTimeout: 60_000,
   },
