@@ -70,6 +70,18 @@ describe.each(Object.entries(FILES))('a %s file', (format, file) => {
   });
 });
 
+it.each([
+  ['\n', '\r'],
+  ['\r', '\n'],
+  ['\r\n', '\r'],
+])('reads every row when the line break changes from %j to %j', async (firstBreak, secondBreak) => {
+  const file = buildClarityFile([buildClarityReading('100'), buildClarityReading('110')]);
+
+  const { entries } = await parseText(file.replaceAll('\n', secondBreak).replace(secondBreak, firstBreak));
+
+  expect(entries).toMatchObject([{ value: 100 }, { value: 110 }]);
+});
+
 it('keeps multi-line notes and line numbers across chunk boundaries', async () => {
   const note = 'First line\n"Second", line';
   const rows = Array.from({ length: 2000 }, () => ({ 3: '100', 17: note }));

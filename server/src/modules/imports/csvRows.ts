@@ -2,11 +2,6 @@ import { isUtf8 } from 'node:buffer';
 import Papa from 'papaparse';
 import { ApiError } from '../../http/errors';
 
-export interface CsvDialect {
-  delimiter: string;
-  newline: '\n' | '\r';
-}
-
 export interface CsvRow {
   /** The line on which the row starts, from 1. */
   line: number;
@@ -20,13 +15,17 @@ const CHUNK_BYTES = 16 * 1024;
 const MAX_LINE_COUNT = 1_000_000;
 
 const BYTE_ORDER_MARK = Buffer.from(Papa.BYTE_ORDER_MARK);
-const DELIMITERS = [',', ';', '\t', '|'];
+const CR = 0x0d;
+const LF = 0x0a;
 
-/** `\n` also covers CRLF and the CRCRLF of some Clarity files, because cells are trimmed. */
-export function listDialects(bytes: Buffer): CsvDialect[] {
-  const firstLineBreak = /\r*\n|\r/.exec(bytes.toString('utf8', 0, CHUNK_BYTES))?.[0];
-  const newline = firstLineBreak === '\r' ? '\r' : '\n';
-  return DELIMITERS.map((delimiter) => ({ delimiter, newline }));
+export const DELIMITERS = [',', ';', '\t', '|'];
+
+/** Replaces each lone CR in place. CRLF and the CRCRLF of some Clarity files can stay, because cells are trimmed. */
+export function normalizeLineBreaks(bytes: Buffer): void {
+  for (let index = bytes.indexOf(CR); index >= 0; index = bytes.indexOf(CR, index + 1)) {
+    const nextByte = bytes[index + 1] === CR ? bytes[index + 2] : bytes[index + 1];
+    if (nextByte !== LF) bytes[index] = LF;
+  }
 }
 
 export function requireUtf8(bytes: Buffer): void {
@@ -39,7 +38,7 @@ export function requireUtf8(bytes: Buffer): void {
 }
 
 /** Yields the non-blank rows of `bytes` one chunk at a time, so that the caller can yield to the event loop. */
-export function* readRowChunks(bytes: Buffer, dialect: CsvDialect): Generator<CsvRow[], void> {
+export function* readRowChunks(bytes: Buffer, delimiter: string): Generator<CsvRow[], void> {
   let offset = 0;
   let line = 1;
   while (offset < bytes.length) {
@@ -52,7 +51,7 @@ export function* readRowChunks(bytes: Buffer, dialect: CsvDialect): Generator<Cs
     }
     const chunk = bytes.toString('utf8', offset, offset + CHUNK_BYTES);
     const results: Papa.ParseStepResult<string[]>[] = [];
-    Papa.parse<string[]>(chunk, { ...dialect, step: (result) => results.push(result) });
+    Papa.parse<string[]>(chunk, { delimiter, newline: '\n', step: (result) => results.push(result) });
     // The chunk boundary can split the last row, so the next chunk starts with that row.
     if (offset + CHUNK_BYTES < bytes.length) results.pop();
 
@@ -61,7 +60,7 @@ export function* readRowChunks(bytes: Buffer, dialect: CsvDialect): Generator<Cs
     for (const { data, errors, meta } of results) {
       const cells = data.map((cell) => cell.trim());
       if (cells.some(Boolean)) rows.push({ line, cells, isMalformed: errors.length > 0 });
-      line += chunk.slice(rowOffset, meta.cursor).split(dialect.newline).length - 1;
+      line += chunk.slice(rowOffset, meta.cursor).split('\n').length - 1;
       rowOffset = meta.cursor;
     }
     if (rowOffset === 0) {

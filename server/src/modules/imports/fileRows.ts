@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { IMPORT_FORMAT_NAMES, IMPORT_FORMATS, type DateOrder, type ImportFormat } from '@domain/imports';
 import { getLocalDate } from '@domain/calendar';
 import { ApiError } from '../../http/errors';
-import { listDialects, readRowChunks, requireUtf8, type CsvDialect, type CsvRow } from './csvRows';
+import { DELIMITERS, normalizeLineBreaks, readRowChunks, requireUtf8, type CsvRow } from './csvRows';
 import { createClarityParser } from './formats/clarity';
 import { createEvendayParser } from './formats/evenday';
 import { createLibreViewParser } from './formats/libreView';
@@ -20,7 +20,7 @@ const PARSER_FACTORIES: Record<ImportFormat, RowParserFactory> = {
 interface RecognizedFile {
   bytes: Buffer;
   format: ImportFormat;
-  dialect: CsvDialect;
+  delimiter: string;
   header: CsvRow;
   parseRow: RowParser;
 }
@@ -33,12 +33,13 @@ interface FileRow {
 /** Searches the first chunk for a known header. Title rows would mislead a delimiter guess, so each is tried. */
 export function recognizeFile(bytes: Buffer): RecognizedFile {
   requireUtf8(bytes);
-  for (const dialect of listDialects(bytes)) {
-    const [rows = []] = readRowChunks(bytes, dialect);
+  normalizeLineBreaks(bytes);
+  for (const delimiter of DELIMITERS) {
+    const [rows = []] = readRowChunks(bytes, delimiter);
     for (const header of rows) {
       for (const format of IMPORT_FORMATS) {
         const parseRow = PARSER_FACTORIES[format](header.cells);
-        if (parseRow) return { bytes, format, dialect, header, parseRow };
+        if (parseRow) return { bytes, format, delimiter, header, parseRow };
       }
     }
   }
@@ -65,7 +66,7 @@ function parseDataRow({ header, parseRow }: RecognizedFile, { line, cells, isMal
 
 /** Yields the rows below the header in chunks, and lets the event loop run between chunks. */
 export async function* readFileRows(file: RecognizedFile): AsyncGenerator<FileRow[]> {
-  for (const rows of readRowChunks(file.bytes, file.dialect)) {
+  for (const rows of readRowChunks(file.bytes, file.delimiter)) {
     yield rows.filter((row) => row.line > file.header.line).map((row) => parseDataRow(file, row));
     await setImmediate();
   }
