@@ -21,6 +21,15 @@ const DISABLED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+const CHROMIUM_ARGUMENTS = [
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  '--disable-quic',
+  '--use-fake-device-for-media-stream',
+];
+
+/** A test's pages close before V8's optimizing compilers repay their CPU time. */
+const NO_OPTIMIZATION_ARGUMENT = '--js-flags=--max-opt=1 --liftoff-only';
+
 export default defineConfig({
   globalSetup: './test/e2e/support/globalSetup.ts',
   outputDir: 'test-results/playwright',
@@ -36,17 +45,15 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath,
-      args: [
-        `--disable-features=${DISABLED_FEATURES.join(',')}`,
-        '--disable-quic',
-        '--use-fake-device-for-media-stream',
-      ],
-    },
+    launchOptions: { executablePath, args: CHROMIUM_ARGUMENTS },
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e', testMatch: '*.test.ts' },
+    {
+      name: 'e2e',
+      testDir: 'test/e2e',
+      testMatch: '*.test.ts',
+      use: { launchOptions: { executablePath, args: [...CHROMIUM_ARGUMENTS, NO_OPTIMIZATION_ARGUMENT] } },
+    },
     { name: 'screenshots', testDir: 'test/screenshots', testMatch: '*.capture.ts', timeout: 300_000 },
     { name: 'benchmarks', testDir: 'test/benchmarks', testMatch: '*.benchmark.ts', timeout: 1_200_000 },
   ],
