@@ -52,7 +52,7 @@ async function selectBandCounts(
       above: countMatches(gt(entries.value, inputs.rangeHigh)),
       veryHigh: countMatches(gt(entries.value, VERY_HIGH_THRESHOLD_MGDL)),
     })
-    .from(entries)
+    .from(entries, { forceIndex: 'entries_report' })
     .where(and(matchReadings(inputs.patientId), matchWindow(entries.occurredAt, window)));
   const { total = 0, veryLow = 0, below = 0, above = 0, veryHigh = 0 } = row ?? {};
   return { veryLow, low: below - veryLow, inRange: total - below - above, high: above - veryHigh, veryHigh };
